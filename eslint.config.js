@@ -1,0 +1,92 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const globals = require('globals');
+
+// Imports point down this list. Folders on one row don't import each other.
+const LAYERS = [
+    ['routes'],
+    ['screens'],
+    ['components'],
+    ['hooks'],
+    ['runtime'],
+    ['services'],
+    ['stores', 'db', 'storage', 'sensors'],
+    ['theme', 'locale', 'metrics'],
+    ['running'],
+];
+const TESTS = ['**/*.test.*', 'test/**', 'e2e/**'];
+
+const layerRules = LAYERS.flatMap((row, depth) =>
+    row.map((folder) => {
+        const above = LAYERS.slice(0, depth + 1)
+            .flat()
+            .filter((other) => other !== folder);
+        const patterns = [
+            { regex: '^lucide-react-native$', message: 'Import each icon by its own path.' },
+        ];
+        if (above.length) {
+            patterns.push({
+                regex: `^(@/|(\\.\\./)+)(${above.join('|')})(/|$)`,
+                message: `${folder}/ may only import the layers below it.`,
+            });
+        }
+        if (folder === 'running') {
+            patterns.push({ regex: '^(react|expo|node:)', message: 'running/ is pure maths.' });
+        }
+        return {
+            files: [`src/${folder}/**`],
+            ignores: TESTS,
+            rules: { 'no-restricted-imports': ['error', { patterns }] },
+        };
+    }),
+);
+
+module.exports = defineConfig([
+    { ignores: ['dist', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts'] },
+    expo,
+    ...layerRules,
+    {
+        // tsc checks imports already; these rules would parse every dependency again.
+        rules: {
+            'import/namespace': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
+    {
+        files: ['**/*.ts', '**/*.tsx'],
+        rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+        files: ['src/**'],
+        rules: { 'no-restricted-globals': ['error', 'crypto', 'Buffer'] }, // absent on Hermes
+    },
+    {
+        files: ['src/running/**'],
+        rules: { 'no-restricted-properties': ['error', { object: 'Date', property: 'now' }] },
+    },
+    {
+        files: ['src/**/*.tsx'],
+        ignores: TESTS,
+        plugins: { i18next },
+        rules: {
+            'i18next/no-literal-string': [
+                'error',
+                {
+                    mode: 'jsx-only',
+                    'jsx-attributes': {
+                        include: [
+                            '^(aria-label|accessibility(Label|Hint))$',
+                            '^(label|title|subtitle|body|detail|placeholder|caption|message)$',
+                        ],
+                    },
+                },
+            ],
+        },
+    },
+    {
+        files: ['*.js', 'scripts/**', 'plugins/**', 'bench/**', ...TESTS],
+        languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    },
+]);

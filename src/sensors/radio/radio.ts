@@ -1,0 +1,53 @@
+import type { Cancel } from '@/running/clock';
+import type { DeviceKind } from '@/running/device';
+
+/** `unknown` also covers "not asked yet". `unsupported` means that there is no Bluetooth at all. */
+export type RadioState = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported';
+
+/** Both identifiers are lower-case, 128-bit UUIDs. */
+export interface Characteristic {
+    service: string;
+    uuid: string;
+}
+
+export interface Advert {
+    id: string;
+    name: string | null;
+    /** Signal strength in dBm. */
+    rssi: number | null;
+    /** Advertised service UUIDs. Some pods advertise none. */
+    services: string[];
+}
+
+/** One connection, with its services already discovered. */
+export interface Link {
+    has(characteristic: Characteristic): boolean;
+    read(characteristic: Characteristic): Promise<Uint8Array>;
+    /** A subscription that fails stays silent; subscribing again is the cure. */
+    subscribe(characteristic: Characteristic, onValue: (bytes: Uint8Array) => void): Cancel;
+    /** Writes without response. It may never settle, so callers time it out. */
+    write(characteristic: Characteristic, bytes: Uint8Array): Promise<void>;
+    /** Asks for a larger MTU, and gives the one in force. */
+    requestMtu(mtu: number): Promise<number>;
+    /** Calls back once if the link ends by any cause but `close`, Bluetooth going off included. */
+    onDrop(listener: () => void): Cancel;
+    /** Ends the link and its subscriptions. Safe to call twice, or after a drop. */
+    close(): void;
+}
+
+/** What the app needs from Bluetooth: the phone's, the browser's or the simulated one. */
+export interface Radio {
+    /** Reports the state now and at each change. Never prompts. */
+    watchState(listener: (state: RadioState) => void): Cancel;
+    /** Prompts for permission where it is needed. The answer arrives through `watchState`. */
+    requestAccess(): Promise<void>;
+    /** Reports every advert heard, repeats included, until cancelled. */
+    scan(onAdvert: (advert: Advert) => void, onError: (error: Error) => void): Cancel;
+    /** Present where a system chooser stands in for the scan. Null if the runner closes it. */
+    choose?(kind: DeviceKind): Promise<Advert | null>;
+    /**
+     * Connects by id, with no scan. It waits for as long as the device is out of reach, and
+     * rejects when the device refuses, the radio is not on, or the signal aborts.
+     */
+    connect(id: string, signal: AbortSignal): Promise<Link>;
+}

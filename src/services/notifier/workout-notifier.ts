@@ -1,0 +1,29 @@
+import type { Cancel } from '@/running/clock';
+
+export type NotifierAction = 'pause' | 'resume';
+
+/** What the notification shows, already translated and formatted as on screen. */
+export interface NotifierState {
+    isPaused: boolean;
+    /** Time and distance, such as "24:18 · 4.89 km". */
+    title: string;
+    /** Pace and heart rate, such as "4:52 /km · 152 bpm". */
+    body: string;
+    labels: Record<NotifierAction | 'channel', string>;
+}
+
+/**
+ * The notification that mirrors a run and keeps it alive behind a locked screen. No method throws
+ * or needs waiting for: a run goes on whatever happens to its notification.
+ */
+export interface WorkoutNotifier {
+    /** Called from the Start tap. Asks for permission the first time. */
+    show(state: NotifierState): void;
+    /** Called once a second, and at each pause and resume. */
+    update(state: NotifierState): void;
+    /** Called when a run ends, and at launch to clear what a crash left behind. */
+    dismiss(): void;
+    onAction(listener: (action: NotifierAction) => void): Cancel;
+    /** The runner tapped the notification itself. */
+    onOpen(listener: () => void): Cancel;
+}
