@@ -1,0 +1,17 @@
+import { Adapter } from './ble/adapter';
+import { Connector } from './ble/connector';
+import { Scanner } from './ble/scanner';
+import type { Radio } from './radio';
+
+/** The phone's Bluetooth. Make only one: the library has a single scan and a single client. */
+export function createDeviceRadio(): Radio {
+    const adapter = new Adapter();
+    const scanner = new Scanner(adapter);
+    const connector = new Connector(adapter);
+    return {
+        watchState: (listener) => adapter.watch(listener),
+        requestAccess: () => adapter.requestAccess(),
+        scan: (onAdvert, onError) => scanner.scan(onAdvert, onError),
+        connect: (id, signal) => connector.connect(id, signal),
+    };
+}
