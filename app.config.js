@@ -1,3 +1,31 @@
+const { APP_VARIANT, APP_ID, BUILD_NUMBER, APP_STORE_URL, PLAY_STORE_URL } = process.env;
+
+const isDevelopment = APP_VARIANT === 'development';
+const appId = APP_ID || 'com.example.treadmillcompanion';
+const buildNumber = BUILD_NUMBER || '1';
+
+const LIME = '#a3e635';
+const NEAR_BLACK = '#0a0a0a';
+const icon = (name) => `./assets/icons/${name}.png`;
+
+// Android words its own prompts.
+const BLUETOOTH_REASON = {
+    en: 'Bluetooth connects to your foot pod and heart rate monitor, and keeps recording while the screen is locked.',
+    th: 'แอปใช้บลูทูธเพื่อเชื่อมต่อกับฟุตพอดและเครื่องวัดอัตราการเต้นของหัวใจ และบันทึกการวิ่งต่อขณะล็อกหน้าจอ',
+};
+
+// Expo's template and the libraries' own manifests ask for these.
+const UNUSED_PERMISSIONS = [
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_NOTIFICATION_POLICY',
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'SYSTEM_ALERT_WINDOW',
+    'WAKE_LOCK',
+    'WRITE_EXTERNAL_STORAGE',
+];
+
 module.exports = {
     name: 'Treadmill Companion',
     slug: 'treadmill-running-companion',
@@ -5,7 +33,71 @@ module.exports = {
     scheme: 'treadmill-companion',
     orientation: 'default',
     userInterfaceStyle: 'automatic',
+    icon: icon('app'),
     experiments: { typedRoutes: true, reactCompiler: true },
-    web: { output: 'single' },
-    plugins: [['expo-router', { root: './src/routes' }], 'expo-sqlite', 'expo-localization'],
+    locales: Object.fromEntries(
+        Object.entries(BLUETOOTH_REASON).map(([language, reason]) => [
+            language,
+            { ios: { NSBluetoothAlwaysUsageDescription: reason } },
+        ]),
+    ),
+    web: { output: 'single', favicon: icon('favicon') },
+    android: {
+        package: appId,
+        versionCode: Number(buildNumber),
+        playStoreUrl: PLAY_STORE_URL || undefined,
+        allowBackup: false,
+        adaptiveIcon: {
+            foregroundImage: icon('adaptive'),
+            monochromeImage: icon('adaptive'),
+            backgroundColor: LIME,
+        },
+        permissions: ['POST_NOTIFICATIONS', 'VIBRATE'],
+        // A development build loads its JavaScript over the network.
+        blockedPermissions: [...UNUSED_PERMISSIONS, ...(isDevelopment ? [] : ['INTERNET'])],
+    },
+    ios: {
+        bundleIdentifier: appId,
+        buildNumber,
+        appStoreUrl: APP_STORE_URL || undefined,
+        supportsTablet: true,
+        config: { usesNonExemptEncryption: false },
+    },
+    plugins: [
+        // The first listed runs last, so these can undo what the libraries' plugins add.
+        './plugins/with-legacy-bluetooth-cap.ts',
+        ['./plugins/with-no-ios-network.ts', { isDevelopment }],
+        './plugins/with-no-backup.ts',
+
+        ['expo-router', { root: './src/routes' }],
+        'expo-sqlite',
+        ['expo-localization', { supportedLocales: Object.keys(BLUETOOTH_REASON) }],
+        ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+        [
+            'expo-splash-screen',
+            {
+                image: icon('splash'),
+                imageWidth: 160,
+                backgroundColor: '#ffffff',
+                dark: { image: icon('splash'), backgroundColor: NEAR_BLACK },
+            },
+        ],
+        [
+            'react-native-ble-plx',
+            {
+                modes: ['central'],
+                neverForLocation: true,
+                bluetoothAlwaysPermission: BLUETOOTH_REASON.en,
+            },
+        ],
+        [
+            'react-native-notify-kit',
+            {
+                android: {
+                    foregroundService: { types: ['connectedDevice'] },
+                    icons: [{ name: 'ic_workout', type: 'small', path: icon('notification') }],
+                },
+            },
+        ],
+    ],
 };
