@@ -1,0 +1,43 @@
+export function sum(values: readonly number[]): number {
+    return values.reduce((total, value) => total + value, 0);
+}
+
+/** The mean of the values that are there, or null if none is. */
+export function meanOf<Item>(
+    items: readonly Item[],
+    valueOf: (item: Item) => number | null,
+): number | null {
+    let total = 0;
+    let count = 0;
+    for (const item of items) {
+        const value = valueOf(item);
+        if (value === null) continue;
+        total += value;
+        count += 1;
+    }
+    return count > 0 ? total / count : null;
+}
+
+export function ascending(values: Iterable<number>): number[] {
+    return [...values].sort((a, b) => a - b);
+}
+
+/** The value a share of the way along a sorted list that is not empty. */
+export function quantile(sorted: readonly number[], share: number): number {
+    return sorted[Math.round(share * (sorted.length - 1))] ?? NaN;
+}
+
+export function median(values: readonly number[]): number {
+    return quantile(ascending(values), 0.5);
+}
+
+/** Whole percentages that add up to 100: the points left over go to the largest remainders. */
+export function wholePercentages(shares: readonly number[]): number[] {
+    const floors = shares.map((share) => Math.floor(share * 100));
+    const roundedUp = shares
+        .map((share, index) => ({ index, remainder: (share * 100) % 1 }))
+        .sort((a, b) => b.remainder - a.remainder)
+        .slice(0, 100 - sum(floors))
+        .map(({ index }) => index);
+    return floors.map((floor, index) => floor + (roundedUp.includes(index) ? 1 : 0));
+}

@@ -1,0 +1,56 @@
+import { POD_FACTOR_RANGE } from '../device';
+import { isWithin, type Range } from '../limits';
+import type { Sample, Workout } from '../types';
+
+/** The pod's own values, and what the runner has said about them. */
+export type Correctable = Pick<
+    Workout,
+    'activeMs' | 'podDistanceM' | 'podUnmeasuredMs' | 'podFactor' | 'treadmillDistanceM'
+>;
+
+/** The console's distance may be this share of the pod's. */
+const MATCH_SHARE: Range = { min: 0.5, max: 2 };
+/** The console's rounding weighs too much in a shorter run. */
+const SHORTEST_CALIBRATION_M = 1000;
+
+export function matchableDistanceM({ podDistanceM }: Correctable): Range {
+    return { min: podDistanceM * MATCH_SHARE.min, max: podDistanceM * MATCH_SHARE.max };
+}
+
+/**
+ * Applies the treadmill's distance, or else the pod's factor. It always starts from the pod's own
+ * values, so corrections never compound. The console counts through dropouts, so in a matched run
+ * unmeasured time first takes its share of the distance, and then the rest is scaled.
+ */
+export function correct(run: Correctable, podSamples: readonly Sample[]) {
+    const { treadmillDistanceM: matchedM, podDistanceM, podUnmeasuredMs } = run;
+    const isMatched = matchedM !== null;
+    const gapMetresPerMs = isMatched ? matchedM / run.activeMs : 0;
+    const scale = isMatched
+        ? (matchedM - gapMetresPerMs * podUnmeasuredMs) / podDistanceM
+        : run.podFactor;
+    const scaled = (value: number | null) => (value === null ? null : value * scale);
+    return {
+        distanceM: matchedM ?? podDistanceM * scale,
+        unmeasuredMs: isMatched ? 0 : podUnmeasuredMs,
+        samples: podSamples.map((sample) => ({
+            ...sample,
+            speedMps: scaled(sample.speedMps),
+            strideCm: scaled(sample.strideCm),
+            distanceM: sample.distanceM * scale + sample.unmeasuredMs * gapMetresPerMs,
+            unmeasuredMs: isMatched ? 0 : sample.unmeasuredMs,
+        })),
+    };
+}
+
+/** The factor that a matched run suggests for its pod, if the run was clean enough to trust. */
+export function suggestedPodFactor(
+    run: Correctable & Pick<Workout, 'movedWhilePaused'>,
+): number | null {
+    if (run.treadmillDistanceM === null || run.treadmillDistanceM < SHORTEST_CALIBRATION_M) {
+        return null;
+    }
+    const factor = run.treadmillDistanceM / run.podDistanceM;
+    const isClean = run.podUnmeasuredMs === 0 && !run.movedWhilePaused;
+    return isClean && isWithin(factor, POD_FACTOR_RANGE) ? factor : null;
+}

@@ -1,0 +1,55 @@
+import { averageSpeed } from '../gait';
+import type { Progress, Sample } from '../types';
+import { averagesOf, type Averages } from './averages';
+
+export interface Split extends Averages {
+    distanceM: number;
+    activeMs: number;
+    /** Left out of the split's speed. */
+    unmeasuredMs: number;
+    speedMps: number;
+    /** False for the part left at the end. */
+    isWhole: boolean;
+}
+
+/** Floating point must neither miss a whole km nor leave a sliver after it. */
+const ROUNDING_M = 1e-6;
+
+/** Cuts a run at each whole `lengthM`. The splits add up to `end` in distance and time. */
+export function splitsOf(samples: readonly Sample[], end: Progress, lengthM: number): Split[] {
+    const splits: Split[] = [];
+    let start: Progress = { tMs: 0, distanceM: 0, unmeasuredMs: 0 };
+    let before = start;
+    let firstSample = 0;
+
+    const cut = (at: Progress, nextSample: number, isWhole: boolean) => {
+        const distanceM = at.distanceM - start.distanceM;
+        const activeMs = at.tMs - start.tMs;
+        const unmeasuredMs = at.unmeasuredMs - start.unmeasuredMs;
+        const speedMps = averageSpeed(distanceM, activeMs, unmeasuredMs);
+        const averages = averagesOf(samples.slice(firstSample, nextSample));
+        splits.push({ distanceM, activeMs, unmeasuredMs, speedMps, isWhole, ...averages });
+        start = at;
+        firstSample = nextSample;
+    };
+
+    [...samples, end].forEach((point, index) => {
+        while (point.distanceM + ROUNDING_M >= (splits.length + 1) * lengthM) {
+            const at = reaching((splits.length + 1) * lengthM, before, point);
+            cut(at, at.tMs === point.tMs ? index + 1 : index, true);
+        }
+        before = point;
+    });
+    if (end.distanceM > 0 && end.tMs > start.tMs) cut(end, samples.length, false);
+    return splits;
+}
+
+function reaching(distanceM: number, from: Progress, to: Progress): Progress {
+    const share = Math.min(1, (distanceM - from.distanceM) / (to.distanceM - from.distanceM));
+    const between = (a: number, b: number) => Math.round(a + (b - a) * share);
+    return {
+        distanceM,
+        tMs: between(from.tMs, to.tMs),
+        unmeasuredMs: between(from.unmeasuredMs, to.unmeasuredMs),
+    };
+}

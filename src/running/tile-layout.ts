@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import type { Range } from './limits';
+
+export const METRIC_IDS = [
+    'time',
+    'speed',
+    'pace',
+    'distance',
+    'cadence',
+    'heartRate',
+    'hrZone',
+    'stride',
+    'groundContact',
+    'footStrike',
+    'legSwing',
+] as const;
+export type MetricId = (typeof METRIC_IDS)[number];
+
+export const TILE_SIZES = ['S', 'M', 'L'] as const;
+export type TileSize = (typeof TILE_SIZES)[number];
+export const TILE_STYLES = ['number', 'bar', 'dial'] as const;
+export type TileStyle = (typeof TILE_STYLES)[number];
+export const ORIENTATIONS = ['portrait', 'landscape'] as const;
+export type Orientation = (typeof ORIENTATIONS)[number];
+export const TILE_COUNT: Range = { min: 1, max: 8 };
+
+export function stylesFor(metric: MetricId): readonly TileStyle[] {
+    return metric === 'hrZone' ? TILE_STYLES : ['number'];
+}
+
+const tileSchema = z
+    .object({ metric: z.enum(METRIC_IDS), style: z.enum(TILE_STYLES), size: z.enum(TILE_SIZES) })
+    .refine(({ metric, style }) => stylesFor(metric).includes(style));
+export type Tile = z.infer<typeof tileSchema>;
+
+const editedTiles = z
+    .array(tileSchema)
+    .min(TILE_COUNT.min)
+    .max(TILE_COUNT.max)
+    .refine((tiles) => new Set(tiles.map(({ metric }) => metric)).size === tiles.length)
+    .nullable()
+    .catch(null);
+
+/** Null until the runner edits that orientation. */
+export const layoutsSchema = z.object({ portrait: editedTiles, landscape: editedTiles });
+export type Layouts = z.infer<typeof layoutsSchema>;
+
+const numberTile = (metric: MetricId, size: TileSize): Tile => ({ metric, size, style: 'number' });
+
+/** The five core metrics, then form on a pod that sends it and heart rate on one that does not. */
+export function defaultTiles(orientation: Orientation, hasForm: boolean): Tile[] {
+    const secondary = orientation === 'portrait' ? 'M' : 'S';
+    const extras: Tile[] = hasForm
+        ? [
+              numberTile('groundContact', 'S'),
+              numberTile('footStrike', 'S'),
+              numberTile('legSwing', 'S'),
+          ]
+        : [numberTile('heartRate', 'S'), { metric: 'hrZone', size: 'S', style: 'bar' }];
+    return [
+        numberTile('pace', 'L'),
+        numberTile('time', 'M'),
+        numberTile('distance', 'M'),
+        numberTile('speed', secondary),
+        numberTile('cadence', secondary),
+        ...extras,
+    ];
+}
