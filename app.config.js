@@ -1,8 +1,6 @@
-const { APP_VARIANT, APP_ID, BUILD_NUMBER, APP_STORE_URL, PLAY_STORE_URL } = process.env;
-
-const isDevelopment = APP_VARIANT === 'development';
-const appId = APP_ID || 'com.example.treadmillcompanion';
-const buildNumber = BUILD_NUMBER || '1';
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const appId = process.env.APP_ID || 'com.example.treadmillcompanion';
+const buildNumber = process.env.BUILD_NUMBER || '1';
 
 const LIME = '#a3e635';
 const NEAR_BLACK = '#0a0a0a';
@@ -45,7 +43,7 @@ module.exports = {
     android: {
         package: appId,
         versionCode: Number(buildNumber),
-        playStoreUrl: PLAY_STORE_URL || undefined,
+        playStoreUrl: process.env.PLAY_STORE_URL || undefined,
         allowBackup: false,
         adaptiveIcon: {
             foregroundImage: icon('adaptive'),
@@ -59,7 +57,7 @@ module.exports = {
     ios: {
         bundleIdentifier: appId,
         buildNumber,
-        appStoreUrl: APP_STORE_URL || undefined,
+        appStoreUrl: process.env.APP_STORE_URL || undefined,
         supportsTablet: true,
         config: { usesNonExemptEncryption: false },
     },
