@@ -1,5 +1,5 @@
 // What the notifier has to do on both phones. It runs on Jest's fake time.
-import { BLUETOOTH_PERMISSIONS, pass, startPhone } from './native/phone';
+import { BLUETOOTH_PERMISSIONS, fakeTimeClock, pass, startPhone } from './native/phone';
 
 const LABELS = { pause: 'Pause', resume: 'Resume', channel: 'Workout' };
 
@@ -11,14 +11,14 @@ export const stateAt = (second, changes = {}) => ({
     ...changes,
 });
 
-/** Gives a function that launches the app, with a clock whose timers never fire. */
+/** Gives a function that launches the app, with its timers stalled unless `hasTimers`. */
 export const launcher =
     (install) =>
-    ({ before = null, beforeReady = () => {}, ...options } = {}) => {
+    ({ before = null, hasTimers = false, beforeReady = () => {}, ...options } = {}) => {
         const phone = startPhone({ held: BLUETOOTH_PERMISSIONS, ...options });
         const tray = install(phone, before);
         beforeReady(tray);
-        const clock = { now: () => Date.now(), wallTime: () => Date.now(), after: () => () => {} };
+        const clock = hasTimers ? fakeTimeClock : { ...fakeTimeClock, after: () => () => {} };
         const { createPlatformNotifier } = jest.requireActual(
             '@/services/notifier/platform-notifier',
         );
@@ -116,6 +116,16 @@ export function describeNotifierContract(launch) {
         notifier.update(stateAt(0));
         await pass();
         expect(tray.posts).toBe(postsBefore);
+    });
+
+    it('catches up with a change that came too soon and was the last', async () => {
+        const { tray, notifier, start } = launch({ hasTimers: true });
+        await start();
+        notifier.update(stateAt(1));
+        await pass(50);
+        expect(tray.visible.title).toBe('0 s');
+        await pass(5000);
+        expect(tray.visible.title).toBe('1 s');
     });
 
     it('follows a change of language', async () => {

@@ -28,7 +28,7 @@ const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.st
 /** A refused notification is an everyday event, and the next update tries again. */
 const carryOn = () => {};
 
-/** Keeps a tray in step with the run. It uses no timer, as those stall behind a locked screen. */
+/** Keeps a tray in step with the run. */
 export class NotificationMirror implements WorkoutNotifier {
     private readonly actions = new Listeners<NotifierAction>();
     private readonly opened = new Listeners();
@@ -36,6 +36,7 @@ export class NotificationMirror implements WorkoutNotifier {
     private last: Attempt | null = null;
     private labels: NotifierState['labels'] | null = null;
     private hasUnheardOpen = false;
+    private cancelCatchUp: Cancel | null = null;
     private queue: Promise<unknown> = Promise.resolve();
 
     constructor(
@@ -62,6 +63,7 @@ export class NotificationMirror implements WorkoutNotifier {
 
     dismiss(): void {
         this.wanted = null;
+        this.cancelCatchUp?.();
         this.enqueue(() => {
             this.last = null;
             return this.tray.clear();
@@ -113,8 +115,17 @@ export class NotificationMirror implements WorkoutNotifier {
     }
 
     private async postIfDue(): Promise<void> {
+        this.cancelCatchUp?.();
         const state = this.wanted;
-        if (!state || !this.isDue(state)) return;
+        if (!state || (this.last?.isShown && isSame(this.last.state, state))) return;
+        const waitMs = this.waitBefore(state);
+        if (waitMs > 0) {
+            // For a change that no other follows. If timers are stalled, the next update posts.
+            this.cancelCatchUp = this.clock.after(waitMs, () =>
+                this.enqueue(() => this.postIfDue()),
+            );
+            return;
+        }
         const attempt = { state, atMs: this.clock.now(), isShown: false };
         this.last = attempt;
         if (!isSame(state.labels, this.labels)) {
@@ -125,11 +136,10 @@ export class NotificationMirror implements WorkoutNotifier {
         attempt.isShown = true;
     }
 
-    private isDue(state: NotifierState): boolean {
+    private waitBefore(state: NotifierState): number {
         const { last } = this;
-        if (!last || last.state.isPaused !== state.isPaused) return true;
-        if (last.isShown && isSame(last.state, state)) return false;
-        return this.clock.now() - last.atMs >= this.tray.minGapMs;
+        if (!last || last.state.isPaused !== state.isPaused) return 0;
+        return last.atMs + this.tray.minGapMs - this.clock.now();
     }
 
     private enqueue(task: () => Promise<unknown>): void {

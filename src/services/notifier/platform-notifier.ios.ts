@@ -7,8 +7,7 @@ const ACTIONS: NotifierAction[] = ['pause', 'resume'];
 
 /** iOS has no ongoing notification, so a silent one is replaced. Each button is a category. */
 const tray: Tray = {
-    // Every fifth update, even when that one comes a little early.
-    minGapMs: 4500,
+    minGapMs: 5000,
 
     async hasAskedPermission() {
         const { status } = await Notifications.getPermissionsAsync();
