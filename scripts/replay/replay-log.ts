@@ -23,6 +23,7 @@ export function replayLog(name: string, rows: LogRow[], onClockSetBack?: (row: L
         id: name,
         name,
         startedAt: 0,
+        utcOffsetMin: 0,
         isDemo: false,
         zoneSetup: DEFAULT_ZONE_SETUP,
         podId: pod.advert.id,

@@ -3,6 +3,18 @@ import { z } from 'zod';
 export const DEVICE_KINDS = ['pod', 'hr'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
+/** `unknown` also covers "not asked yet". `unsupported` means that there is no Bluetooth at all. */
+export type BluetoothState = 'unknown' | 'on' | BluetoothTrouble;
+export type BluetoothTrouble = 'off' | 'denied' | 'unsupported';
+
+/** A device heard in a scan. Its kinds are empty if it advertises no service that the app uses. */
+export interface NearbyDevice {
+    id: string;
+    name: string | null;
+    rssi: number | null;
+    kinds: DeviceKind[];
+}
+
 const feetSchema = z.enum(['one', 'both']);
 /** Whose steps a pod's raw cadence counts. */
 export type Feet = z.infer<typeof feetSchema>;
@@ -28,6 +40,10 @@ export const deviceSchema = z.object({
     factor: z.number().min(POD_FACTOR_RANGE.min).max(POD_FACTOR_RANGE.max).catch(1),
 });
 export type Device = z.infer<typeof deviceSchema>;
+
+const pairedDevice = deviceSchema.nullable().catch(null);
+export const pairedDevicesSchema = z.object({ pod: pairedDevice, hr: pairedDevice });
+export type PairedDevices = z.infer<typeof pairedDevicesSchema>;
 
 export type Version = readonly [major: number, minor: number, patch: number];
 

@@ -25,7 +25,7 @@ interface Gap {
 export class DistanceMeter {
     /** The pod's total grew by more than the run did, across a pause that it was silent for. */
     hasCountedThroughPause = false;
-    private readonly total = new PodTotal();
+    private total = new PodTotal();
     private gap: Gap = {
         fromMs: 0,
         speedMps: null,
@@ -59,6 +59,10 @@ export class DistanceMeter {
         const freshMs = Math.max(0, Math.min(toMs, this.gap.fromMs + POD_FRESH_MS) - fromMs);
         this.gap.freshMs += freshMs;
         this.gap.silentMs += toMs - fromMs - freshMs;
+    }
+
+    forgetTotal(): void {
+        this.total = new PodTotal();
     }
 
     pause(): void {

@@ -90,6 +90,8 @@ export class RunRecorder {
             case 'resume':
                 this.paused = false;
                 return;
+            case 'newPod':
+                return this.meter.forgetTotal();
             case 'motion':
                 this.takeMotion(event);
         }

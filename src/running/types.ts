@@ -44,8 +44,8 @@ export interface HrReading {
 }
 
 export interface RunCommand {
-    /** A tick only moves time on. */
-    kind: 'pause' | 'resume' | 'tick';
+    /** A tick only moves time on. A new pod's total has nothing to do with the old one's. */
+    kind: 'pause' | 'resume' | 'tick' | 'newPod';
     tMs: number;
 }
 
@@ -88,6 +88,8 @@ export interface RunHeader {
     id: string;
     name: string;
     startedAt: number;
+    /** The phone's offset at Start, so that the run keeps its local day wherever it is read. */
+    utcOffsetMin: number;
     isDemo: boolean;
     zoneSetup: ZoneSetup;
     podId: string;

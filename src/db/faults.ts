@@ -1,0 +1,17 @@
+import type { StorageFault } from '@/running/storage-fault';
+import { NewerDatabaseError } from './migrate';
+
+const SIGNS: [StorageFault, RegExp][] = [
+    ['full', /disk is full|quota|no space left/i],
+    ['damaged', /malformed|not a database|no such table/i],
+    // A browser gives the database's file to one tab at a time.
+    ['inUse', /access handle|database is locked/i],
+];
+
+export function faultOf(error: unknown): StorageFault {
+    if (error instanceof NewerDatabaseError) return 'newer';
+    if (!(error instanceof Error)) return 'other';
+    // Drizzle wraps SQLite's error in one that quotes the query, and with it the runner's text.
+    if (error.cause) return faultOf(error.cause);
+    return SIGNS.find(([, sign]) => sign.test(error.message))?.[0] ?? 'other';
+}

@@ -1,0 +1,14 @@
+import { pairedDevicesSchema } from '@/running/device';
+import { settingsSchema } from '@/running/settings';
+import { layoutsSchema } from '@/running/tile-layout';
+import { SavedValue, type KeyValueStore } from './saved-value';
+
+/** Everything that is kept outside the database. */
+export function savedValuesIn(store: KeyValueStore) {
+    return {
+        settings: new SavedValue(store, 'settings', settingsSchema),
+        layouts: new SavedValue(store, 'layouts', layoutsSchema),
+        devices: new SavedValue(store, 'devices', pairedDevicesSchema),
+    };
+}
+export type SavedValues = ReturnType<typeof savedValuesIn>;
