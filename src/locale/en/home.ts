@@ -1,0 +1,29 @@
+export const home = {
+    thisWeek: 'this week',
+    weekDays: 'Monday to Sunday',
+    runs_one: 'run',
+    runs_other: 'runs',
+    day_one: '{{date}}: {{count}} run',
+    day_other: '{{date}}: {{count}} runs',
+    demoLeftOut_one: '{{count}} Demo run is not counted.',
+    demoLeftOut_other: '{{count}} Demo runs are not counted.',
+    start: 'Start Workout',
+    recent: 'Recent',
+    inProgress: 'Run in progress',
+    backToRun: 'Back to your run',
+    pod: {
+        none: 'No pod',
+        away: 'Pod not connected',
+        connected: 'Pod connected',
+    },
+    hr: {
+        none: 'No heart rate monitor',
+        away: 'Monitor not connected',
+    },
+    needPod: {
+        title: 'Pair a pod first',
+        body: 'Speed, distance and cadence come from the pod on your shoe. With no pod, Demo mode shows the app with made-up readings.',
+        devices: 'Go to Devices',
+        demo: 'Turn on Demo mode',
+    },
+};

@@ -1,0 +1,11 @@
+export { common } from './common';
+export { devices } from './devices';
+export { history } from './history';
+export { home } from './home';
+export { layout } from './layout';
+export { metrics } from './metrics';
+export { onboarding } from './onboarding';
+export { podCare } from './pod-care';
+export { settings } from './settings';
+export { summary } from './summary';
+export { workout } from './workout';

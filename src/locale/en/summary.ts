@@ -1,0 +1,68 @@
+export const summary = {
+    gone: 'This run has been deleted.',
+    rename: 'Rename',
+    name: 'Name',
+    duration: 'Duration',
+    averageOf: 'Avg {{metric}}',
+    maxHr: 'Max heart rate',
+    unmeasured:
+        '{{time}} was not measured, because the pod was not sending. Pace and speed leave it out.',
+    match: {
+        action: 'Match the treadmill',
+        done: 'Matched · pod said {{distance}}',
+        body: 'The pod measured {{distance}}. Type what the treadmill’s console shows, and pace, speed, stride and splits will follow.',
+        field: 'Treadmill distance ({{unit}})',
+        apply: 'Match',
+        undo: 'Undo the match',
+        factorNote: 'Includes this pod’s treadmill factor of {{factor}}.',
+        offerTitle: 'Use this for future runs?',
+        offerBody:
+            'This pod’s speed and distance would be multiplied by {{factor}} from now on. You can reset that in Pod Care.',
+        offerYes: 'Use for future runs',
+        offerNo: 'Only this run',
+    },
+    form: {
+        title: 'Running form',
+        about: 'What is {{metric}}?',
+        explain: {
+            groundContact:
+                'How long one foot stays on the belt with each step. It gets shorter as you speed up, so compare it only at the same pace.',
+            legSwing:
+                'How long the same foot is in the air, from leaving the belt to landing again. With ground contact, it makes one full cycle of that leg.',
+            stride: 'How far one step takes you. Speed is stride times cadence, so it grows as you run faster.',
+            footStrike:
+                'Which part of the foot lands first. Runners differ, it shifts with speed and shoes, and no pattern is best for everyone.',
+        },
+    },
+    usual: {
+        title: 'Your usual at this pace',
+        pace: 'At {{pace}}, where this run spent longest.',
+        range: 'usually {{min}}–{{max}}',
+        notYet: 'After {{runs}} earlier runs with a minute at {{pace}}, this shows how a run compares with your usual.',
+    },
+    byPace: 'Form by pace',
+    drift: {
+        title: 'Start to finish',
+        longer: 'At the same pace, ground contact was {{ms}} ms longer in the last third than in the first, and {{cadence}}.',
+        shorter:
+            'At the same pace, ground contact was {{ms}} ms shorter in the last third than in the first, and {{cadence}}.',
+        same: 'At the same pace, ground contact was about the same in the last third as in the first, and {{cadence}}.',
+        cadence: {
+            higher: 'cadence was {{spm}} spm higher',
+            lower: 'cadence was {{spm}} spm lower',
+            same: 'cadence held',
+        },
+        cannot: 'The start and the finish can’t be compared: that takes two minutes of the first third and of the last at paces that they share.',
+    },
+    splits: {
+        title: 'Splits',
+        unmeasured: '* Part of this split was not measured; its pace leaves that out.',
+    },
+    charts: {
+        title: 'Over time',
+        at: 'at {{time}}',
+        hint: 'Touch a chart to read it',
+        describe: '{{metric}} over {{time}}: from {{min}} to {{max}}, average {{average}}.',
+    },
+    zones: 'Time in zones',
+};

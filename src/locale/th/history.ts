@@ -1,0 +1,5 @@
+import type { history as english } from '../en/history';
+
+export const history: typeof english = {
+    deleteNamed: 'ลบ {{name}}',
+};

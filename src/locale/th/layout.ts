@@ -1,0 +1,3 @@
+import type { layout as english } from '../en/layout';
+
+export const layout: typeof english = {};

@@ -1,0 +1,41 @@
+import type { workout as english } from '../en/workout';
+
+export const workout: typeof english = {
+    pause: 'หยุดพัก',
+    resume: 'วิ่งต่อ',
+    paused: 'หยุดพักอยู่',
+    saving: 'กำลังบันทึก…',
+    stop: 'จบการวิ่ง',
+    holdToStop: 'กดปุ่มจบการวิ่ง ค้างไว้ 1 วินาที',
+    turn: 'หมุนหน้าจอ',
+    editLayout: 'แก้ไขช่องข้อมูล',
+    leave: 'กลับหน้าหลัก โดยยังวิ่งต่อ',
+    podLost: 'ฟุตพอดไม่ส่งข้อมูล — ตรวจดูว่าปลุกแล้ว',
+    writeFault: {
+        full: 'พื้นที่เต็ม ข้อมูลยังอยู่ กำลังลองบันทึกใหม่',
+        other: 'บันทึกไม่สำเร็จ ข้อมูลยังอยู่ กำลังลองใหม่',
+    },
+    average: 'เฉลี่ย {{value}}',
+    stride: 'ช่วงก้าว {{value}}',
+    usual: 'ปกติของคุณ {{min}}–{{max}}',
+    form: {
+        oldFirmware: 'ต้องใช้ เฟิร์มแวร์ 1.3.0',
+        none: 'ฟุตพอดนี้ ไม่ส่งข้อมูล ท่าวิ่ง',
+        walking: 'กำลังเดิน',
+    },
+    confirmStop: {
+        title: 'จบการวิ่งนี้ไหม',
+        end: 'จบการวิ่ง',
+    },
+    short: {
+        title: 'ทิ้งการวิ่งสั้น ๆ นี้ไหม',
+        body: 'การวิ่งนี้สั้นกว่า 30 วินาที',
+        keep: 'เก็บไว้',
+    },
+    discard: 'ทิ้ง',
+    interrupted: {
+        title: 'มีการวิ่งที่ค้างอยู่',
+        body: '“{{name}}” วิ่งไปแล้ว {{distance}} ใน {{time}} ตอนที่แอปปิดไป',
+    },
+    notificationChannel: 'การวิ่งที่กำลังบันทึก',
+};

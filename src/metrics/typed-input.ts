@@ -1,0 +1,86 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+import { isWithin, type Range } from '@/running/limits';
+import { NAME_LENGTH } from '@/running/settings';
+import { METRES_PER, type Units } from '@/running/units';
+
+/** Nobody types a number this long, so longer text is refused unread. */
+const LONGEST_NUMBER_TEXT = 40;
+const THAI_ZERO = 0x0e50;
+
+/** The units that may follow a typed number, in lower case and without dots, and their sizes. */
+export type TypedUnits = Record<string, number>;
+
+const named = (size: number, ...names: string[]): TypedUnits =>
+    Object.fromEntries(names.map((name) => [name, size]));
+
+export const TYPED_UNITS = {
+    bpm: named(1, '', 'bpm', 'ครั้ง/นาที', 'ครั้งต่อนาที', 'ครั้ง'),
+    years: named(1, '', 'y', 'yr', 'yrs', 'year', 'years', 'ปี'),
+    percent: named(1, '', '%', 'percent', 'เปอร์เซ็นต์'),
+};
+
+/** In metres. A bare number is in the units shown. */
+export const typedDistanceUnits = (shown: Units): TypedUnits => ({
+    ...named(METRES_PER[shown], ''),
+    ...named(METRES_PER.km, 'km', 'kms', 'k', 'kilometres', 'kilometers', 'กม', 'กิโลเมตร', 'กิโล'),
+    ...named(METRES_PER.mi, 'mi', 'mile', 'miles', 'ไมล์'),
+    ...named(1, 'm', 'metres', 'meters', 'ม', 'เมตร'),
+});
+
+export interface NumberRule {
+    range: Range;
+    units: TypedUnits;
+    isWhole?: boolean;
+    /** Shows an end of the range in the message about it. */
+    showLimit?: (limit: number) => string;
+}
+
+/** Accepts a decimal comma, Thai digits, spaces around, and a trailing unit. */
+export function parseTypedNumber(
+    typed: string,
+    { range, units, isWhole, showLimit = String }: NumberRule,
+    t: TFunction,
+): { value: number } | { problem: string } {
+    const text = typed.normalize('NFKC').trim().toLowerCase();
+    if (text === '') return { problem: t('common:input.empty') };
+    if (text.length > LONGEST_NUMBER_TEXT) return { problem: t('common:input.tooLong') };
+
+    const parts = text
+        .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO))
+        .match(/^([-+]?(?:\d+[.,]?\d*|[.,]\d+))\s*([^\d,]*)$/);
+    if (!parts) return { problem: t('common:input.notNumber', { text }) };
+    const [, digits = '', unit = ''] = parts;
+    const unitName = unit.replace(/[.\s]/g, '');
+    const size = Object.hasOwn(units, unitName) ? units[unitName] : undefined;
+    if (size === undefined) return { problem: t('common:input.unknownUnit', { unit }) };
+
+    const value = Number(digits.replace(',', '.')) * size;
+    if (isWhole && !Number.isInteger(value)) return { problem: t('common:input.notWhole') };
+    if (isWithin(value, range)) return { value };
+    const limits = { min: showLimit(range.min), max: showLimit(range.max) };
+    return { problem: t('common:input.outOfRange', limits) };
+}
+
+/** A form field that holds text and gives a number. */
+export function typedNumberSchema(rule: NumberRule, t: TFunction) {
+    return z.string().transform((typed, context) => {
+        const result = parseTypedNumber(typed, rule, t);
+        if ('value' in result) return result.value;
+        context.addIssue({ code: 'custom', message: result.problem });
+        return z.NEVER;
+    });
+}
+
+/** A name's length is counted in Unicode code points. */
+export function runNameSchema(t: TFunction) {
+    const { min, max } = NAME_LENGTH;
+    return z
+        .string()
+        .trim()
+        .refine((name) => name.length >= min, t('common:input.nameEmpty'))
+        .refine(
+            (name) => name.length <= 2 * max && [...name].length <= max,
+            t('common:input.nameTooLong', { max }),
+        );
+}

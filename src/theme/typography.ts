@@ -1,0 +1,31 @@
+export type Weight = 'regular' | 'semibold' | 'heavy';
+
+export const FONT_FAMILIES = {
+    latin: { regular: 'Inter-400', semibold: 'Inter-600', heavy: 'Inter-800' },
+    thai: { regular: 'NotoSansThai-400', semibold: 'NotoSansThai-600', heavy: 'NotoSansThai-800' },
+} as const;
+
+export type Script = keyof typeof FONT_FAMILIES;
+
+/** Line height over font size. Thai stacks marks above and below its letters. */
+export const LEADING: Record<Script, number> = { latin: 1.3, thai: 1.6 };
+
+/** `most` caps the phone's font scale, for text that is large already. */
+export const TEXT_STYLES = {
+    hero: { size: 64, weight: 'heavy', most: 1 },
+    title: { size: 34, weight: 'heavy', most: 1.2 },
+    figure: { size: 24, weight: 'heavy', most: 1.5 },
+    heading: { size: 20, weight: 'heavy', most: 1.6 },
+    strong: { size: 16, weight: 'semibold', most: 2 },
+    body: { size: 16, weight: 'regular', most: 2 },
+    label: { size: 14, weight: 'semibold', most: 2 },
+    note: { size: 14, weight: 'regular', most: 2 },
+    small: { size: 12, weight: 'semibold', most: 1.4 },
+} satisfies Record<string, { size: number; weight: Weight; most: number }>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** By content and not by language, so that a Thai name in the English app looks right too. */
+export function scriptOf(text: string): Script {
+    return /[\u0e00-\u0e7f]/.test(text) ? 'thai' : 'latin';
+}
