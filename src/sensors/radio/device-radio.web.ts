@@ -1,8 +1,8 @@
 import type { Cancel } from '@/running/clock';
-import type { DeviceKind } from '@/running/device';
+import type { BluetoothState, DeviceKind } from '@/running/device';
 import { Listeners } from '../listeners';
 import { GATT, MAIN_CHARACTERISTIC } from '../protocol/identifiers';
-import type { Advert, Link, Radio, RadioState } from './radio';
+import type { Advert, Link, Radio } from './radio';
 import { openWebLink } from './web-link';
 
 const SERVICES = [...new Set(Object.values(GATT).map(({ service }) => service))];
@@ -11,10 +11,10 @@ const SERVICES = [...new Set(Object.values(GATT).map(({ service }) => service))]
 class WebRadio implements Radio {
     private readonly bluetooth: Bluetooth | undefined = navigator.bluetooth;
     private readonly chosen = new Map<string, BluetoothDevice>();
-    private readonly stateChanged = new Listeners<RadioState>();
-    private state: RadioState = this.bluetooth ? 'on' : 'unsupported';
+    private readonly stateChanged = new Listeners<BluetoothState>();
+    private state: BluetoothState = this.bluetooth ? 'on' : 'unsupported';
 
-    watchState(listener: (state: RadioState) => void): Cancel {
+    watchState(listener: (state: BluetoothState) => void): Cancel {
         listener(this.state);
         return this.stateChanged.add(listener);
     }

@@ -1,8 +1,5 @@
 import type { Cancel } from '@/running/clock';
-import type { DeviceKind } from '@/running/device';
-
-/** `unknown` also covers "not asked yet". `unsupported` means that there is no Bluetooth at all. */
-export type RadioState = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported';
+import type { BluetoothState, DeviceKind } from '@/running/device';
 
 /** Both identifiers are lower-case, 128-bit UUIDs. */
 export interface Characteristic {
@@ -38,7 +35,7 @@ export interface Link {
 /** What the app needs from Bluetooth: the phone's, the browser's or the simulated one. */
 export interface Radio {
     /** Reports the state now and at each change. Never prompts. */
-    watchState(listener: (state: RadioState) => void): Cancel;
+    watchState(listener: (state: BluetoothState) => void): Cancel;
     /** Prompts for permission where it is needed. The answer arrives through `watchState`. */
     requestAccess(): Promise<void>;
     /** Reports every advert heard, repeats included, until cancelled. */

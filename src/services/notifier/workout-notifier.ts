@@ -19,7 +19,7 @@ export interface NotifierState {
 export interface WorkoutNotifier {
     /** Called from the Start tap. Asks for permission the first time. */
     show(state: NotifierState): void;
-    /** Called once a second, and at each pause and resume. */
+    /** Called at each change. The notifier itself keeps to the rate that its platform allows. */
     update(state: NotifierState): void;
     /** Called when a run ends, and at launch to clear what a crash left behind. */
     dismiss(): void;

@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 import { BleManager, type State } from 'react-native-ble-plx';
 import type { Cancel } from '@/running/clock';
+import type { BluetoothState } from '@/running/device';
 import { Listeners } from '../../listeners';
-import type { RadioState } from '../radio';
 import { askPermission, checkPermission, type Permission } from './permission';
 
-const RADIO_STATES: Record<State, RadioState> = {
+const RADIO_STATES: Record<State, BluetoothState> = {
     Unknown: 'unknown',
     Resetting: 'off',
     Unsupported: 'unsupported',
@@ -16,9 +16,9 @@ const RADIO_STATES: Record<State, RadioState> = {
 
 /** Joins permission and power into one state, and starts the library only once it may. */
 export class Adapter {
-    readonly changed = new Listeners<RadioState>();
-    private state: RadioState = 'unknown';
-    private power: RadioState = 'unknown';
+    readonly changed = new Listeners<BluetoothState>();
+    private state: BluetoothState = 'unknown';
+    private power: BluetoothState = 'unknown';
     private powerEvents = 0;
     private permission: Permission = 'hidden';
     private manager: BleManager | null = null;
@@ -46,7 +46,7 @@ export class Adapter {
         return new Error(`Bluetooth is ${this.state}`);
     }
 
-    watch(listener: (state: RadioState) => void): Cancel {
+    watch(listener: (state: BluetoothState) => void): Cancel {
         const cancel = this.changed.add(listener);
         listener(this.state);
         return cancel;

@@ -1,0 +1,93 @@
+import { QueryClient } from '@tanstack/react-query';
+import { RunDatabase } from '@/db/run-database';
+import type { SqlConnection } from '@/db/sql-connection';
+import { createTranslator } from '@/locale/translator';
+import type { Clock } from '@/running/clock';
+import type { Language } from '@/running/settings';
+import type { Radio } from '@/sensors/radio/radio';
+import { DemoMode } from '@/services/devices/demo-mode';
+import { PairedSensors, type SensorWorld } from '@/services/devices/paired-sensors';
+import { mirrorRun } from '@/services/notifier/mirror-run';
+import type { WorkoutNotifier } from '@/services/notifier/workout-notifier';
+import { Preferences } from '@/services/preferences';
+import { RunLibrary } from '@/services/workout/run-library';
+import { RunStarter } from '@/services/workout/run-starter';
+import { WorkoutSession } from '@/services/workout/workout-session';
+import type { KeyValueStore } from '@/storage/saved-value';
+import { savedValuesIn } from '@/storage/saved-values';
+import { createStores } from '@/stores';
+
+/** All that the services take from the phone. Tests supply their own. */
+export interface PlatformParts {
+    clock: Clock;
+    radio: Radio;
+    notifier: WorkoutNotifier;
+    keyValues: KeyValueStore;
+    connectDatabase: () => Promise<SqlConnection>;
+    phoneLanguage: () => Language;
+    watchForeground: (listener: (isInForeground: boolean) => void) => void;
+    vibrate: () => void;
+    newId: () => string;
+    random: () => number;
+}
+
+/** Builds the services and wires them together. Nothing here needs a screen. */
+export function createRuntime(platform: PlatformParts) {
+    const { clock, notifier } = platform;
+    const stores = createStores();
+    const preferences = new Preferences(savedValuesIn(platform.keyValues), stores);
+
+    const language = () => stores.settings.getState().language ?? platform.phoneLanguage();
+    const i18n = createTranslator(language());
+    const { t } = i18n;
+    const followLanguage = () => {
+        if (i18n.language !== language()) void i18n.changeLanguage(language());
+    };
+    stores.settings.subscribe(followLanguage);
+    platform.watchForeground((isInForeground) => {
+        stores.app.setState({ isInForeground });
+        followLanguage();
+    });
+
+    // Stored runs change only through the library, so a query is fresh until the library writes.
+    const queries = new QueryClient({
+        defaultOptions: {
+            queries: { staleTime: Infinity, retry: false, networkMode: 'always' },
+            mutations: { networkMode: 'always' },
+        },
+    });
+    const database = new RunDatabase(platform.connectDatabase);
+    const library = new RunLibrary(database, () => void queries.invalidateQueries());
+
+    const realWorld = (): SensorWorld => ({
+        radio: platform.radio,
+        paired: preferences.pairedDevices,
+        save: (paired) => preferences.setPairedDevices(paired),
+    });
+    const sensors = new PairedSensors(clock, stores.devices, realWorld());
+    const demo = new DemoMode(clock, platform.random, stores, sensors, realWorld);
+    sensors.sources.hr.connected.add((isConnected) => {
+        if (isConnected) platform.vibrate();
+    });
+
+    const session = new WorkoutSession(clock, stores, library, sensors.sources);
+    const starter = new RunStarter({ clock, stores, library, session, t, newId: platform.newId });
+    mirrorRun(notifier, session, stores, t);
+    void starter.launch();
+
+    return {
+        clock,
+        stores,
+        preferences,
+        i18n,
+        queries,
+        library,
+        sensors,
+        demo,
+        session,
+        starter,
+        notifier,
+    };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,0 +1,51 @@
+import { getRandomBytes } from 'expo-crypto';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { customRandom, urlAlphabet } from 'nanoid';
+import { AppState } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+import { openExpoConnection } from '@/db/expo-connection';
+import { forwardOnlyTime, type Clock } from '@/running/clock';
+import { LANGUAGES, type Language } from '@/running/settings';
+import { createDeviceRadio } from '@/sensors/radio/device-radio';
+import { createPlatformNotifier } from '@/services/notifier/platform-notifier';
+import type { PlatformParts } from './create-runtime';
+
+/** Every sample carries its run's id, so it is as short as one phone's history safely allows. */
+const ID_LENGTH = 10;
+
+function systemClock(): Clock {
+    const wallTime = () => Date.now();
+    return {
+        wallTime,
+        now: forwardOnlyTime(wallTime, () => performance.now()),
+        after(delayMs, task) {
+            const timer = setTimeout(task, delayMs);
+            return () => clearTimeout(timer);
+        },
+    };
+}
+
+function phoneLanguage(): Language {
+    const spoken = getLocales().flatMap(({ languageCode }) =>
+        LANGUAGES.filter((language) => language === languageCode),
+    );
+    return spoken[0] ?? 'en';
+}
+
+export function createPlatformParts(): PlatformParts {
+    const clock = systemClock();
+    return {
+        clock,
+        radio: createDeviceRadio(),
+        notifier: createPlatformNotifier(clock),
+        keyValues: createMMKV(),
+        connectDatabase: openExpoConnection,
+        phoneLanguage,
+        watchForeground: (listener) =>
+            AppState.addEventListener('change', (state) => listener(state !== 'background')),
+        vibrate: () => void notificationAsync(NotificationFeedbackType.Success),
+        newId: customRandom(urlAlphabet, ID_LENGTH, getRandomBytes),
+        random: Math.random,
+    };
+}

@@ -1,0 +1,79 @@
+import type { RunDatabase } from '@/db/run-database';
+import {
+    readFormAtPace,
+    readRunPage,
+    readRunsStarted,
+    readSamples,
+    readSavedRun,
+    readUnfinishedRun,
+    type ListedRun,
+    type UsualQuery,
+} from '@/db/run-reads';
+import { eraseRun, writeName, writeProgress, writeSummary } from '@/db/run-writes';
+import { weekOf, weekSpan } from '@/running/calendar';
+import { usualForm } from '@/running/summary/pace-bands';
+import { summarise, type RecordedRun } from '@/running/summary/summarise';
+import type { Sample } from '@/running/types';
+
+/** The stored runs. `onChange` is called after each write that a list or summary would show. */
+export class RunLibrary {
+    constructor(
+        private readonly database: RunDatabase,
+        private readonly onChange: () => void,
+    ) {}
+
+    unfinished() {
+        return this.database.read(readUnfinishedRun);
+    }
+
+    open(id: string) {
+        return this.database.read((db) => readSavedRun(db, id));
+    }
+
+    page(count: number, after: ListedRun | null) {
+        return this.database.read((db) => readRunPage(db, count, after));
+    }
+
+    async week(today: string, withDemo: boolean) {
+        const runs = await this.database.read((db) => readRunsStarted(db, weekSpan(today)));
+        return weekOf(today, runs, withDemo);
+    }
+
+    async usual(query: UsualQuery) {
+        return usualForm(await this.database.read((db) => readFormAtPace(db, query)));
+    }
+
+    record(run: RecordedRun, samples: readonly Sample[]): Promise<void> {
+        return this.database.write((db) => writeProgress(db, run, samples));
+    }
+
+    /** Works out a recorded run's figures and lists it. Doing it twice makes one workout. */
+    finish(run: RecordedRun): Promise<void> {
+        return this.change(async (db) =>
+            writeSummary(db, summarise(run, await readSamples(db, run.id))),
+        );
+    }
+
+    /** Null goes back to the pod's distance. */
+    matchTreadmill(id: string, treadmillDistanceM: number | null): Promise<void> {
+        return this.change(async (db) => {
+            const saved = await readSavedRun(db, id);
+            if (!saved) return;
+            const run = { ...saved.workout, treadmillDistanceM };
+            await writeSummary(db, summarise(run, await readSamples(db, id)));
+        });
+    }
+
+    rename(id: string, name: string): Promise<void> {
+        return this.change((db) => writeName(db, id, name));
+    }
+
+    remove(id: string): Promise<void> {
+        return this.change((db) => eraseRun(db, id));
+    }
+
+    private async change(work: Parameters<RunDatabase['write']>[0]): Promise<void> {
+        await this.database.write(work);
+        this.onChange();
+    }
+}

@@ -1,0 +1,14 @@
+import { createStore } from 'zustand/vanilla';
+import type { StorageFault } from '@/running/storage-fault';
+
+export type Notice = 'settingsDamaged' | 'settingsNotSaved';
+
+export interface AppStatus {
+    /** Anything else is why the database would not open. */
+    database: 'opening' | 'open' | StorageFault;
+    isInForeground: boolean;
+    notice: Notice | null;
+}
+
+export const createAppStore = () =>
+    createStore<AppStatus>(() => ({ database: 'opening', isInForeground: true, notice: null }));

@@ -1,0 +1,16 @@
+import { createStore } from 'zustand/vanilla';
+import { settingsSchema } from '@/running/settings';
+import { layoutsSchema } from '@/running/tile-layout';
+import { createAppStore } from './app-store';
+import { createDeviceStore } from './device-store';
+import { createRunStore } from './run-store';
+
+/** Live state. Services write it, and screens read it. */
+export const createStores = () => ({
+    app: createAppStore(),
+    run: createRunStore(),
+    devices: createDeviceStore(),
+    settings: createStore(() => settingsSchema.parse({})),
+    layouts: createStore(() => layoutsSchema.parse({})),
+});
+export type Stores = ReturnType<typeof createStores>;
