@@ -75,6 +75,8 @@ module.exports = defineConfig([
                 'error',
                 {
                     mode: 'jsx-only',
+                    // These take the name of a text or a style, not text itself.
+                    callees: { exclude: ['t', 'dateText', 'labelOf', 'require', 'styles\\.\\w+'] },
                     'jsx-attributes': {
                         include: [
                             '^(aria-label|accessibility(Label|Hint))$',

@@ -1,0 +1,79 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { useDevices, useRunState } from '@/hooks/use-stores';
+import { batteryText, deviceName, firmwareText } from '@/metrics/device-text';
+import type { Device } from '@/running/device';
+import { runtime } from '@/runtime';
+import { AppText } from '../primitives/app-text';
+import { Glyph } from '../primitives/glyph';
+
+const SHOWN_MS = 4000;
+const SLIDE = { distance: 200, duration: 250 };
+
+/** Slides up when the pod connects. Not during a run, where it would cover the controls. */
+export function PodConnectedCard() {
+    const isConnected = useDevices(({ connected }) => connected.pod);
+    const pod = useDevices(({ paired }) => paired.pod);
+    return isConnected && pod ? <Announcement key={pod.id} pod={pod} /> : null;
+}
+
+function Announcement({ pod }: { pod: Device }) {
+    const { t } = useTranslation();
+    const isIdle = useRunState(({ phase }) => phase === 'idle');
+    const [isOver, setIsOver] = useState(!isIdle);
+    const offset = useSharedValue(SLIDE.distance);
+    const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+    useEffect(() => {
+        offset.set(withTiming(0, { duration: SLIDE.duration }));
+        return runtime.clock.after(SHOWN_MS, () => setIsOver(true));
+    }, [offset]);
+
+    if (isOver || !isIdle) return null;
+    return (
+        <View style={styles.place}>
+            <Animated.View style={slide}>
+                <View testID="pod-card" role="alert" style={styles.card}>
+                    <Glyph icon={Footprints} size={28} color="onFill" />
+                    <View style={styles.words}>
+                        <AppText variant="strong" color="onFill">
+                            {t('devices:podConnected', { name: deviceName(pod, t) })}
+                        </AppText>
+                        <AppText variant="note" color="onFill">
+                            {[batteryText(pod.battery, t), firmwareText(pod.firmware, t)].join(
+                                ' · ',
+                            )}
+                        </AppText>
+                    </View>
+                </View>
+            </Animated.View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    place: {
+        position: 'absolute',
+        bottom: 0,
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: theme.pageWidth,
+        paddingHorizontal: theme.gap(4),
+        paddingBottom: insets.bottom + theme.gap(20),
+        overflow: 'hidden',
+        pointerEvents: 'none',
+    },
+    card: {
+        padding: theme.gap(5),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.gap(4),
+        borderRadius: theme.corner.card,
+        backgroundColor: theme.colors.accent,
+    },
+    words: { flex: 1 },
+}));

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from './primitives/app-text';
+import { RoundButton, type ButtonLook } from './primitives/pill-button';
+
+/** A screen that was opened by a link has nothing behind it, so it goes Home. */
+export function goBack(): void {
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+}
+
+export function BackControl({ look }: { look?: ButtonLook }) {
+    const { t } = useTranslation();
+    return <RoundButton label={t('common:back')} icon={ChevronLeft} look={look} onPress={goBack} />;
+}
+
+interface PageProps {
+    title: string;
+    /** Tabs have a large title, and pages above them a way back. */
+    kind?: 'tab' | 'child';
+    /** At the end of the title's row. */
+    trailing?: ReactNode;
+    /** The content scrolls by itself, as a long list does. */
+    hasOwnScroll?: boolean;
+    children: ReactNode;
+}
+
+/** The frame of an ordinary screen: safe areas, a title, and a column that scrolls. */
+export function Page({ title, kind = 'child', trailing, hasOwnScroll, children }: PageProps) {
+    const heading = (
+        <View style={styles.heading}>
+            {kind === 'child' && <BackControl />}
+            <AppText
+                variant={kind === 'tab' ? 'title' : 'figure'}
+                role="heading"
+                style={styles.title}
+            >
+                {title}
+            </AppText>
+            {trailing}
+        </View>
+    );
+    return (
+        <View style={styles.page}>
+            <KeyboardAvoidingView behavior="padding" style={FILL}>
+                {hasOwnScroll ? (
+                    <View style={[styles.column, FILL]}>
+                        {heading}
+                        {children}
+                    </View>
+                ) : (
+                    <ScrollView keyboardShouldPersistTaps="handled">
+                        <View style={[styles.column, styles.end(kind)]}>
+                            {heading}
+                            {children}
+                        </View>
+                    </ScrollView>
+                )}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+const FILL = { flex: 1 };
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    page: {
+        flex: 1,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: theme.colors.ground,
+    },
+    column: {
+        width: '100%',
+        maxWidth: theme.pageWidth,
+        alignSelf: 'center',
+        paddingHorizontal: theme.gap(4),
+        gap: theme.gap(3),
+    },
+    // Under a tab, the tab bar keeps clear of the home bar.
+    end: (kind: PageProps['kind']) => ({
+        paddingBottom: theme.gap(6) + (kind === 'child' ? insets.bottom : 0),
+    }),
+    heading: {
+        marginTop: theme.gap(5),
+        marginBottom: theme.gap(1),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.gap(3),
+    },
+    title: { flex: 1 },
+}));

@@ -1,0 +1,48 @@
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { ListedRun } from '@/db/run-reads';
+import { runtime } from '@/runtime';
+import { useSetting } from './use-stores';
+import { useToday } from './use-today';
+
+const RECENT_COUNT = 5;
+const PAGE_SIZE = 20;
+const { library } = runtime;
+
+export function useWeek() {
+    const today = useToday();
+    const withDemo = useSetting((settings) => settings.demoMode);
+    return useQuery({
+        queryKey: ['week', today, withDemo],
+        queryFn: () => library.week(today, withDemo),
+        placeholderData: keepPreviousData,
+    });
+}
+
+export function useRecentRuns() {
+    return useQuery({ queryKey: ['recent'], queryFn: () => library.page(RECENT_COUNT, null) });
+}
+
+export function useAllRuns() {
+    return useInfiniteQuery({
+        queryKey: ['history'],
+        queryFn: ({ pageParam }) => library.page(PAGE_SIZE, pageParam),
+        initialPageParam: null as ListedRun | null,
+        getNextPageParam: (page) => page[PAGE_SIZE - 1],
+        select: ({ pages }) => pages.flat(),
+    });
+}
+
+export function useSavedRun(id: string) {
+    return useQuery({ queryKey: ['run', id], queryFn: () => library.open(id) });
+}
+
+/** The runner's usual form in one pace band, from the runs that started before a moment. */
+export function useUsualForm(fromPace: number | null, before: number) {
+    const units = useSetting((settings) => settings.units);
+    const withDemo = useSetting((settings) => settings.demoMode);
+    const query = fromPace === null ? null : { units, fromPace, before, withDemo };
+    return useQuery({
+        queryKey: ['usual', query],
+        queryFn: query ? () => library.usual(query) : skipToken,
+    });
+}

@@ -1,0 +1,1 @@
+export { DevicesPage as default } from '@/screens/devices/devices-page';

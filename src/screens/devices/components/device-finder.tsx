@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/primitives/app-text';
+import { ListRow, RowGroup } from '@/components/primitives/list-row';
+import { SectionTitle } from '@/components/primitives/panel';
+import { DEVICE_KINDS } from '@/running/device';
+import { runtime } from '@/runtime';
+import { usePairing, type Pairing } from '../use-pairing';
+import { KIND_ICONS } from './kind-icons';
+import { NearbyList } from './nearby-list';
+
+/** A live scan on a phone, and the chooser's buttons in a browser. */
+export function DeviceFinder() {
+    const { t } = useTranslation();
+    const pairing = usePairing();
+    return (
+        <>
+            <SectionTitle title={t('devices:nearby')} />
+            {pairing.failure && (
+                <AppText color="danger" role="alert">
+                    {pairing.failure}
+                </AppText>
+            )}
+            {runtime.sensors.radio.choose ? <Choosers {...pairing} /> : <NearbyList {...pairing} />}
+        </>
+    );
+}
+
+function Choosers({ pair, pending }: Pairing) {
+    const { t } = useTranslation();
+    return (
+        <RowGroup>
+            {DEVICE_KINDS.map((kind) => (
+                <ListRow
+                    key={kind}
+                    testID={`choose-${kind}`}
+                    icon={KIND_ICONS[kind]}
+                    title={t(`devices:choose.${kind}`)}
+                    detail={pending?.kind === kind ? t('devices:pairing') : undefined}
+                    disabled={pending !== null}
+                    onPress={() => pair({ device: null, kind })}
+                />
+            ))}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Question } from '@/components/overlays/question';
+import { ListRow } from '@/components/primitives/list-row';
+import { PillButton } from '@/components/primitives/pill-button';
+import { useDevices } from '@/hooks/use-stores';
+import { batteryText, deviceName } from '@/metrics/device-text';
+import type { Device } from '@/running/device';
+import { runtime } from '@/runtime';
+import { KIND_ICONS } from './kind-icons';
+
+export function PairedDeviceRow({ device }: { device: Device }) {
+    const { t } = useTranslation();
+    const { kind, battery } = device;
+    const isConnected = useDevices(({ connected }) => connected[kind]);
+    const [isAsking, setIsAsking] = useState(false);
+    const name = deviceName(device, t);
+    const details = [
+        t(`devices:kind.${kind}`),
+        t(isConnected ? 'devices:connected' : 'devices:waiting'),
+        ...(isConnected && battery !== null ? [batteryText(battery, t)] : []),
+    ];
+    const forget = () => runtime.sensors.forget(kind);
+    return (
+        <>
+            <ListRow
+                testID={`paired-${kind}`}
+                icon={KIND_ICONS[kind]}
+                title={name}
+                detail={details.join(' · ')}
+                trailing={
+                    <PillButton
+                        size="small"
+                        label={t('devices:forget')}
+                        aria-label={t('devices:forgetNamed', { name })}
+                        onPress={() => setIsAsking(true)}
+                    />
+                }
+            />
+            {isAsking && (
+                <Question
+                    title={t('devices:forgetTitle', { name })}
+                    body={t('devices:forgetBody')}
+                    answers={[{ label: t('devices:forget'), look: 'danger', onPress: forget }]}
+                    onCancel={() => setIsAsking(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+import type { BluetoothTrouble } from '@/running/device';
+
+/** iOS lets an app open only its own page of Settings. */
+export function openBluetoothSettings(_trouble: BluetoothTrouble): void {
+    void Linking.openSettings();
+}

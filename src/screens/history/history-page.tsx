@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReadFailure } from '@/components/explanation';
+import { DeleteRunQuestion } from '@/components/overlays/delete-run-question';
+import { Page } from '@/components/page';
+import { NoRunsYet } from '@/components/run-card';
+import type { ListedRun } from '@/db/run-reads';
+import { useAllRuns } from '@/hooks/use-stored-runs';
+import { SwipeableRun } from './swipeable-run';
+
+export function HistoryPage() {
+    const { t } = useTranslation();
+    const { data: runs, error, refetch, fetchNextPage } = useAllRuns();
+    const [doomed, setDoomed] = useState<ListedRun | null>(null);
+    const closeQuestion = () => setDoomed(null);
+    return (
+        <Page kind="tab" title={t('common:tabs.history')} hasOwnScroll>
+            {error && <ReadFailure error={error} onRetry={refetch} />}
+            {runs?.length === 0 && <NoRunsYet />}
+            {!!runs?.length && (
+                <FlashList
+                    data={runs}
+                    keyExtractor={(run) => run.id}
+                    renderItem={({ item }) => <SwipeableRun run={item} onDelete={setDoomed} />}
+                    // A new run goes on top, where it must show and not push the list down.
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+                />
+            )}
+            {doomed && (
+                <DeleteRunQuestion
+                    run={doomed}
+                    onCancel={closeQuestion}
+                    onDeleted={closeQuestion}
+                />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/primitives/app-text';
+import { Glyph } from '@/components/primitives/glyph';
+import { Tappable } from '@/components/primitives/tappable';
+import { useDisplay } from '@/hooks/use-display';
+import { useRunState } from '@/hooks/use-stores';
+import { useWhileFocused } from '@/hooks/use-while-focused';
+import { readMetrics } from '@/metrics/metric-table';
+import { runtime } from '@/runtime';
+
+export function RunInProgress() {
+    const display = useDisplay();
+    const { t } = display;
+    const isRunning = useRunState(({ phase }) => phase === 'running');
+    const progress = useWhileFocused(runtime.stores.run, ({ view }) =>
+        view ? readMetrics(['time', 'distance'], view, display) : '',
+    );
+    return (
+        <Tappable style={styles.card(isRunning)} onPress={() => router.navigate('/workout')}>
+            <View style={styles.words}>
+                <AppText variant="label" color="onFill">
+                    {t(isRunning ? 'home:inProgress' : 'workout:paused')}
+                </AppText>
+                <AppText variant="figure" color="onFill" style={styles.digits}>
+                    {progress}
+                </AppText>
+                <AppText variant="note" color="onFill">
+                    {t('home:backToRun')}
+                </AppText>
+            </View>
+            <Glyph icon={ChevronRight} color="onFill" size={28} />
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    card: (isRunning: boolean) => ({
+        padding: theme.gap(5),
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: theme.corner.card,
+        backgroundColor: isRunning ? theme.colors.accent : theme.colors.warning,
+    }),
+    words: { flex: 1 },
+    digits: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Heart from 'lucide-react-native/icons/heart';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { PillButton } from '@/components/primitives/pill-button';
+import { useDisplay } from '@/hooks/use-display';
+import { useDevices } from '@/hooks/use-stores';
+import { METRICS, textWithUnit } from '@/metrics/metric-table';
+import { useWhileFocused } from '@/hooks/use-while-focused';
+import { runtime } from '@/runtime';
+
+const openDevices = () => router.navigate('/devices');
+
+export function SensorChips() {
+    const display = useDisplay();
+    const { t } = display;
+    const podText = useDevices(({ paired: { pod }, connected }) => {
+        if (!pod || !connected.pod) return t(pod ? 'home:pod.away' : 'home:pod.none');
+        return t('home:pod.connected') + (pod.battery === null ? '' : ` · ${pod.battery}%`);
+    });
+    const hrText = useWhileFocused(runtime.stores.devices, ({ paired, connected, heartRate }) => {
+        if (!connected.hr) return t(paired.hr ? 'home:hr.away' : 'home:hr.none');
+        return textWithUnit(METRICS.heartRate, heartRate, display);
+    });
+    const chip = { size: 'small', onPress: openDevices } as const;
+    return (
+        <View style={styles.chips}>
+            <PillButton {...chip} testID="pod-chip" icon={Footprints} label={podText} />
+            <PillButton {...chip} testID="hr-chip" icon={Heart} label={hrText} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.gap(2) },
+}));

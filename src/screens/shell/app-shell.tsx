@@ -1,0 +1,61 @@
+import { useFonts } from 'expo-font';
+import { Stack, router } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+import { InterruptedRunQuestion } from '@/components/overlays/interrupted-run-question';
+import { NoticeBar } from '@/components/overlays/notice-bar';
+import { PodConnectedCard } from '@/components/overlays/pod-connected-card';
+import { useAppStatus, useSetting } from '@/hooks/use-stores';
+import { runtime } from '@/runtime';
+import { FONT_FILES } from '@/theme/font-files';
+import { DatabaseFaultPage } from './database-fault-page';
+import { ScreenGuard } from './screen-guard';
+
+void preventAutoHideAsync();
+
+/** Keeps the splash up until the fonts and the database are ready. */
+export function AppShell() {
+    const [hasFonts, fontError] = useFonts(FONT_FILES);
+    const database = useAppStatus((status) => status.database);
+    const isReady = (hasFonts || fontError !== null) && database !== 'opening';
+    useEffect(() => {
+        if (isReady) hide();
+    }, [isReady]);
+
+    if (!isReady) return null;
+    return database === 'open' ? <Screens /> : <DatabaseFaultPage fault={database} />;
+}
+
+function Screens() {
+    const { theme } = useUnistyles();
+    const onboardingDone = useSetting((settings) => settings.onboardingDone);
+    useEffect(() => runtime.notifier.onOpen(returnToRun), []);
+    return (
+        <>
+            <Stack
+                screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+                screenOptions={{
+                    headerShown: false,
+                    contentStyle: { backgroundColor: theme.colors.ground },
+                }}
+            >
+                <Stack.Protected guard={onboardingDone}>
+                    <Stack.Screen name="(tabs)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!onboardingDone}>
+                    <Stack.Screen name="onboarding" />
+                </Stack.Protected>
+                {/* A wet thumb near the edge must not swipe the run away. */}
+                <Stack.Screen name="workout" options={{ gestureEnabled: false }} />
+            </Stack>
+            <PodConnectedCard />
+            <NoticeBar />
+            <InterruptedRunQuestion />
+        </>
+    );
+}
+
+function returnToRun(): void {
+    if (runtime.stores.run.getState().phase !== 'idle') router.dismissTo('/workout');
+}
