@@ -17,16 +17,18 @@ const shared = {
     moduleNameMapper: {
         '^@/(.*)$': '<rootDir>/src/$1',
         '^@test/(.*)$': '<rootDir>/test/$1',
+        // It offers only an `import` entry, which Jest does not look for.
+        '^cborg$': '<rootDir>/node_modules/cborg/cborg.js',
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 };
 
 /** Tests that load React Native, with the platform's own files and its native modules mocked. */
-const phone = (platform, testMatch) => ({
+const phone = (platform) => ({
     ...shared,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [`**/*.${platform}.test.ts`, '**/*.phone.test.ts', ...testMatch],
+    testMatch: [`**/*.${platform}.test.ts`, '**/*.phone.test.ts'],
 });
 
 module.exports = {
@@ -39,7 +41,21 @@ module.exports = {
             testPathIgnorePatterns: ['\\.(android|ios|phone)\\.test\\.ts$'],
             setupFiles: ['<rootDir>/test/setup-logic.ts'],
         },
-        phone('android', []),
-        phone('ios', ['**/*.test.tsx']),
+        phone('android'),
+        phone('ios'),
+        {
+            ...phone('ios'),
+            displayName: 'screens',
+            testMatch: ['**/*.test.tsx'],
+            resolver: 'react-native-worklets/jest/resolver',
+            setupFiles: ['<rootDir>/test/setup-screens.tsx'],
+            moduleNameMapper: {
+                ...shared.moduleNameMapper,
+                '^lucide-react-native/icons/(.*)$':
+                    '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+                '^react-native-draggable-flatlist$':
+                    '<rootDir>/node_modules/react-native-draggable-flatlist/src',
+            },
+        },
     ],
 };

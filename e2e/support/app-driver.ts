@@ -1,0 +1,141 @@
+import { expect, type Page } from '@playwright/test';
+import {
+    encodeForm,
+    encodeHeartRate,
+    encodeRunningSpeed,
+} from '../../src/sensors/protocol/encoders';
+import { scriptBluetooth } from './scripted-bluetooth';
+
+/** Wednesday 6 January 2027, 06:30 in Bangkok. */
+export const MORNING = new Date('2027-01-06T06:30:00+07:00');
+const EASY = { speedMps: 3, cadenceSpm: 170, hr: 150, gctMs: 250, legSwingMs: 456, strike: 'mid' };
+
+/** Uses the app as a runner does. It knows only the screens, the browser's storage and its clock. */
+export class AppDriver {
+    private podTotalM = 100;
+
+    constructor(readonly page: Page) {}
+
+    /** `settings: null` is a fresh install. Stored values are set once, so a reload keeps changes. */
+    async open({
+        path = '/',
+        settings = {},
+        layouts,
+        bluetooth = {},
+        time = MORNING,
+        fontScale,
+    } = {}) {
+        const { page } = this;
+        if (time) await page.clock.install({ time });
+        if (bluetooth) await scriptBluetooth(page, bluetooth);
+        const stored = { settings: settings && { onboardingDone: true, ...settings }, layouts };
+        await page.addInitScript((values) => {
+            for (const [key, value] of Object.entries(values)) {
+                const name = `mmkv.default\\${key}`;
+                if (value && !localStorage.getItem(name))
+                    localStorage.setItem(name, JSON.stringify(value));
+            }
+        }, stored);
+        if (fontScale) {
+            const browser = await page.context().newCDPSession(page);
+            await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+        }
+        await page.goto(path);
+    }
+
+    button(name: string | RegExp) {
+        return this.page.getByRole('button', { name, exact: true });
+    }
+
+    text(text: string | RegExp) {
+        return this.page.getByText(text).filter({ visible: true });
+    }
+
+    byId(testId: string) {
+        return this.page.getByTestId(testId).filter({ visible: true });
+    }
+
+    /** By position, so that it works in either language. */
+    goTo(tab: 'home' | 'history' | 'devices' | 'settings') {
+        const index = ['home', 'history', 'devices', 'settings'].indexOf(tab);
+        return this.page.getByRole('tablist').last().getByRole('tab').nth(index).click();
+    }
+
+    /** The digits on a tile. */
+    value(metric: string) {
+        return this.byId(`tile-${metric}`).getByTestId('value');
+    }
+
+    /** Pairs through the browser's chooser, and goes back Home. */
+    async pair(kinds = ['pod', 'hr']) {
+        await this.goTo('devices');
+        for (const kind of kinds) {
+            await this.byId(`choose-${kind}`).click();
+            await expect(this.byId(`paired-${kind}`)).toBeVisible();
+        }
+        await this.goTo('home');
+    }
+
+    /** Starts a workout with the page's clock held, so that only the test moves time. */
+    async start() {
+        await this.holdClock();
+        await this.byId('start').click();
+        await this.until(this.byId('stop'));
+    }
+
+    async holdClock() {
+        const now = await this.page.evaluate(() => Date.now());
+        await this.page.clock.pauseAt(Math.ceil(now / 1000) * 1000 + 2000);
+    }
+
+    /** Waits for something that needs the page's timers, without moving its clock. */
+    async until(locator) {
+        await expect(async () => {
+            await this.page.clock.runFor(0);
+            await expect(locator).toBeVisible({ timeout: 200 });
+        }).toPass({ timeout: 15_000 });
+    }
+
+    /** Sends pod and strap bytes now and after each second. A null value leaves that device out. */
+    async stride(seconds: number, changes = {}) {
+        const now = { ...EASY, ...changes };
+        const rows = [];
+        for (let second = 0; second <= seconds; second += 1) {
+            const add = (key, bytes) => rows.push([second * 1000, key, [...bytes]]);
+            if (now.hr !== null) add('heartRate', encodeHeartRate(now.hr));
+            if (now.speedMps === null) continue;
+            if (second > 0) this.podTotalM += now.speedMps;
+            add('runningSpeed', encodeRunningSpeed(now.speedMps, now.cadenceSpm, this.podTotalM));
+            add('form', encodeForm(now));
+        }
+        await this.play(rows);
+    }
+
+    async play(rows) {
+        await this.page.evaluate((packets) => window.air.play(packets), rows);
+        await this.page.clock.runFor(rows.at(-1)[0]);
+    }
+
+    /** Holds Stop for its second, which the run counts too, and lets the clock go. */
+    async holdStop() {
+        await this.byId('stop').hover();
+        await this.page.mouse.down();
+        await this.page.clock.runFor(1000);
+        await this.page.mouse.up();
+        await this.page.clock.resume();
+    }
+
+    /** Pauses, so that the time stays as it is, then stops and waits for the summary. */
+    async finish() {
+        await this.byId('pause').click();
+        await this.holdStop();
+        await expect(this.byId('summary-distance')).toBeVisible();
+    }
+
+    /** A whole run on the paired pod, from Home to its summary. */
+    async record(seconds: number, changes = {}) {
+        await this.start();
+        await this.stride(seconds, changes);
+        await this.finish();
+    }
+}

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/chromium';
+
+// Both can be set, so that several builds can be tested side by side.
+const folder = process.env.WEB_BUILD ?? 'dist/web';
+const port = Number(process.env.WEB_PORT ?? 8317);
+
+export default defineConfig({
+    testDir: 'e2e',
+    outputDir: `test-results/${port}`,
+    fullyParallel: true,
+    forbidOnly: true,
+    timeout: 120_000,
+    expect: { timeout: 10_000 },
+    reporter: 'list',
+    use: {
+        baseURL: `http://127.0.0.1:${port}`,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        timezoneId: 'Asia/Bangkok',
+        actionTimeout: 15_000,
+        launchOptions: { executablePath: findChromium() },
+    },
+    webServer: { command: `npm run --silent serve -- ${folder} ${port}`, port },
+});
