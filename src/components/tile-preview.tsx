@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { METRICS, labelOf } from '@/metrics/metric-table';
+import type { Orientation, Tile } from '@/running/tile-layout';
+import { placeTiles } from '@/running/tile-placement';
+import { fitWording } from '@/theme/text-fit';
+import { FittedLine } from './primitives/fitted-line';
+
+/** The room for tiles on a common phone, and how much smaller the picture is. */
+const PHONE = {
+    portrait: { width: 374, height: 600, scale: 0.36 },
+    landscape: { width: 690, height: 300, scale: 0.4 },
+};
+const GAP = 8;
+const LABEL_SIZE = 12;
+
+/** A small picture of where a layout's tiles go. The list beside it says the same in words. */
+export function TilePreview({ tiles, orientation }: { tiles: Tile[]; orientation: Orientation }) {
+    const { t } = useTranslation();
+    const { scale, ...area } = PHONE[orientation];
+    const frames = placeTiles(tiles, area, GAP);
+    return (
+        <View
+            aria-hidden
+            style={[styles.picture, { width: area.width * scale, height: area.height * scale }]}
+        >
+            {frames.map(({ left, top, width, height }, index) => {
+                const metric = METRICS[tiles[index]?.metric ?? 'time'];
+                const wordings = [labelOf(metric, t), labelOf(metric, t, 'short')];
+                const place = {
+                    left: left * scale,
+                    top: top * scale,
+                    width: width * scale,
+                    height: height * scale,
+                };
+                return (
+                    <View key={metric.id} style={[styles.tile, place]}>
+                        <FittedLine {...fitWording(wordings, place.width - 4, LABEL_SIZE)} />
+                    </View>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    picture: { alignSelf: 'center' },
+    tile: {
+        position: 'absolute',
+        justifyContent: 'center',
+        borderRadius: theme.gap(2),
+        backgroundColor: theme.colors.raised,
+    },
+}));

@@ -1,0 +1,72 @@
+import type { Size } from '@/running/tile-placement';
+import { LEADING, scriptOf } from './typography';
+
+// Sizing text from known widths takes one pass and no measuring, so digits never flicker into place.
+
+/** Widths in ems, of the heaviest weight with tabular digits; the wider font where they differ. */
+const WIDTHS: [RegExp, number][] = [
+    [/[\d-]/, 0.65],
+    [/[:. ijlI]/, 0.29],
+    [/[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/, 0], // Thai marks above and below a letter
+    [/[·'’/tfrเโใไะ]/, 0.42],
+    [/[าำ]/, 0.45],
+    [/[mwMW%—ญฌฒณ]/, 1.04],
+    [/[A-Zผฝพฟฬ]/, 0.77],
+];
+const OTHER_WIDTH = 0.66;
+/** Engines round glyph positions differently. */
+const SAFETY = 1.02;
+
+const known = new Map<string, number>();
+
+function widthOfCharacter(character: string): number {
+    let width = known.get(character);
+    if (width === undefined) {
+        width = WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH;
+        known.set(character, width);
+    }
+    return width;
+}
+
+/** The largest font size at which a line fits a width. */
+export function sizeToFit(line: string, width: number): number {
+    let ems = 0;
+    for (const character of line) ems += widthOfCharacter(character);
+    return width / (ems * SAFETY);
+}
+
+export interface FittedText {
+    text: string;
+    fontSize: number;
+}
+
+/** Smaller than this, a shorter wording is the better choice. */
+const LEGIBLE_SIZE = 11;
+
+/** The first wording that fits legibly, or else the last one, shrunk until it fits. */
+export function fitWording(wordings: string[], width: number, largest: number): FittedText {
+    const fitted = wordings.map((text) => ({
+        text,
+        fontSize: Math.min(largest, sizeToFit(text, width)),
+    }));
+    const isGood = ({ fontSize }: FittedText) =>
+        fontSize >= Math.min(largest, Math.max(LEGIBLE_SIZE, largest * 0.75));
+    return fitted.find(isGood) ?? fitted.at(-1) ?? { text: '', fontSize: largest };
+}
+
+/** Breaks a message at its spaces, into lines that fill a box at the largest size. */
+export function fitParagraph(message: string, box: Size, largest: number): FittedText {
+    for (let fontSize = Math.floor(largest); ; fontSize -= 1) {
+        const fits = (line: string) => sizeToFit(line, box.width) >= fontSize;
+        const lines: string[] = [];
+        for (const word of message.split(' ')) {
+            const longer = `${lines.at(-1)} ${word}`;
+            if (lines.length > 0 && fits(longer)) lines[lines.length - 1] = longer;
+            else lines.push(word);
+        }
+        const height = lines.length * fontSize * LEADING[scriptOf(message)];
+        if (fontSize <= 1 || (height <= box.height && lines.every(fits))) {
+            return { text: lines.join('\n'), fontSize };
+        }
+    }
+}
