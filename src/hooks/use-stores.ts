@@ -11,5 +11,6 @@ function storeHook<State>(store: StoreApi<State>) {
 export const useAppStatus = storeHook(runtime.stores.app);
 export const useRunState = storeHook(runtime.stores.run);
 export const useDevices = storeHook(runtime.stores.devices);
+export const useFirmware = storeHook(runtime.stores.firmware);
 export const useSetting = storeHook(runtime.stores.settings);
 export const useLayouts = storeHook(runtime.stores.layouts);

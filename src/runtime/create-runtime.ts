@@ -7,6 +7,8 @@ import type { Language } from '@/running/settings';
 import type { Radio } from '@/sensors/radio/radio';
 import { DemoMode } from '@/services/devices/demo-mode';
 import { PairedSensors, type SensorWorld } from '@/services/devices/paired-sensors';
+import { BUNDLED_IMAGES } from '@/services/firmware/bundled-images';
+import { FirmwareUpdater } from '@/services/firmware/firmware-updater';
 import { mirrorRun } from '@/services/notifier/mirror-run';
 import type { WorkoutNotifier } from '@/services/notifier/workout-notifier';
 import { Preferences } from '@/services/preferences';
@@ -69,6 +71,7 @@ export function createRuntime(platform: PlatformParts) {
     sensors.sources.hr.connected.add((isConnected) => {
         if (isConnected) platform.vibrate();
     });
+    const firmware = new FirmwareUpdater(clock, stores, sensors.sources.pod, BUNDLED_IMAGES);
 
     const session = new WorkoutSession(clock, stores, library, sensors.sources);
     const starter = new RunStarter({ clock, stores, library, session, t, newId: platform.newId });
@@ -84,6 +87,7 @@ export function createRuntime(platform: PlatformParts) {
         library,
         sensors,
         demo,
+        firmware,
         session,
         starter,
         notifier,

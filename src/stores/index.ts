@@ -3,6 +3,7 @@ import { settingsSchema } from '@/running/settings';
 import { layoutsSchema } from '@/running/tile-layout';
 import { createAppStore } from './app-store';
 import { createDeviceStore } from './device-store';
+import { createFirmwareStore } from './firmware-store';
 import { createRunStore } from './run-store';
 
 /** Live state. Services write it, and screens read it. */
@@ -10,6 +11,7 @@ export const createStores = () => ({
     app: createAppStore(),
     run: createRunStore(),
     devices: createDeviceStore(),
+    firmware: createFirmwareStore(),
     settings: createStore(() => settingsSchema.parse({})),
     layouts: createStore(() => layoutsSchema.parse({})),
 });

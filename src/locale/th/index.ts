@@ -1,5 +1,6 @@
 export { common } from './common';
 export { devices } from './devices';
+export { firmware } from './firmware';
 export { history } from './history';
 export { home } from './home';
 export { layout } from './layout';

@@ -1,0 +1,37 @@
+export const firmware = {
+    title: 'Firmware update',
+    update: 'Update firmware',
+    available: 'Version {{version}} is available.',
+    keepClose: 'Keep the app open and the pod close by until the update ends.',
+    obstacle: {
+        noPod: 'Pair a pod to check for an update.',
+        noUpdate: 'No update available.',
+        notConnected: 'The pod is not connected. Wake it and bring it closer.',
+        running: 'Finish your run before updating.',
+        background: 'The app must be open on screen to update.',
+        batteryUnknown:
+            'The pod has not reported its battery. An update needs {{percent}}% or more.',
+        batteryLow: 'The pod’s battery is too low. An update needs {{percent}}% or more.',
+    },
+    step: {
+        preparing: 'Checking the pod…',
+        uploading: 'Sending the firmware: {{percent}}%',
+        restarting: 'Restarting the pod…',
+        confirming: 'Checking the new firmware…',
+    },
+    updated: 'Updated to firmware {{version}}.',
+    failure: {
+        linkLost: 'The connection to the pod was lost.',
+        silent: 'The pod stopped answering.',
+        refused: 'The pod did not accept the update.',
+        notStarted: 'The new firmware did not start.',
+        wrongPod: 'This firmware was not made for this pod, so the update stopped.',
+        unsupported: 'This pod can’t take an update over this connection.',
+        badImage: 'The firmware file in this app is missing or damaged.',
+        battery: 'The pod’s battery is too low or could not be read.',
+        background: 'The update stopped because you left the app.',
+        running: 'The update stopped because a run started.',
+    },
+    oldKept: 'The pod keeps its old firmware.',
+    onTrial: 'Until the update is finished, a restart puts the pod back on its old firmware.',
+};

@@ -1,0 +1,110 @@
+import { toByteArray } from 'base64-js';
+import type { Cancel } from '@/running/clock';
+import { batteryObstacle, type UpdateProgress } from '@/running/firmware';
+import type { PodSource } from '@/sensors/pod-source';
+import { decodeBattery, decodeText } from '@/sensors/protocol/decoders';
+import { GATT } from '@/sensors/protocol/identifiers';
+import type { Characteristic, Link } from '@/sensors/radio/radio';
+import { identifyImage, isSameHash } from '@/sensors/update/mcuboot-image';
+import { REPLY_TIMEOUT_MS, SmpClient } from '@/sensors/update/smp-client';
+import { COMMANDS, stateSchema, successSchema, type Slot } from '@/sensors/update/smp-commands';
+import { UpdateError, failureOf, type UpdateGuard } from '@/sensors/update/update-guard';
+import { uploadImage } from '@/sensors/update/upload-image';
+import { isMadeFor, type BundledImage } from './bundled-images';
+
+/** The bootloader swaps both slots before the pod can be heard again. */
+export const RESTART_TIMEOUT_MS = 120_000;
+
+/** One try at putting an image on a pod. It goes on from wherever an earlier try left the pod. */
+export class UpdateAttempt {
+    private readonly cleanUps: Cancel[] = [];
+
+    constructor(
+        private readonly pod: PodSource,
+        private readonly image: BundledImage,
+        private readonly guard: UpdateGuard,
+        private readonly report: (progress: UpdateProgress) => void,
+    ) {}
+
+    async run(): Promise<void> {
+        try {
+            await this.install();
+        } finally {
+            this.cleanUps.forEach((cleanUp) => cleanUp());
+        }
+    }
+
+    private async install(): Promise<void> {
+        this.report({ step: 'preparing', sent: 0 });
+        const bytes = toByteArray(this.image.base64);
+        const hash = identifyImage(bytes)?.hash;
+        if (!hash) throw new UpdateError('badImage');
+        const newSlot = ({ images }: { images: Slot[] }) =>
+            images.find((slot) => isSameHash(slot.hash, hash));
+        await this.checkBattery();
+        let client = await this.openClient();
+        const readSlot = async () =>
+            newSlot(await client.request(COMMANDS.readState, {}, stateSchema));
+        const changeSlot = async (change: object) =>
+            newSlot(await client.request(COMMANDS.writeState, change, stateSchema));
+
+        const found = await readSlot();
+        if (!found?.active) {
+            // A pod refuses to overwrite an image that is waiting for its restart.
+            if (!found?.pending) {
+                await uploadImage(client, bytes, (sent) =>
+                    this.report({ step: 'uploading', sent }),
+                );
+                const uploaded = await readSlot();
+                const tested =
+                    uploaded && (await changeSlot({ hash: uploaded.hash, confirm: false }));
+                if (!tested?.pending) throw new UpdateError('refused');
+            }
+            this.report({ step: 'restarting', sent: 1 });
+            await this.restart(client);
+            this.report({ step: 'confirming', sent: 1 });
+            client = await this.openClient();
+            if (!(await readSlot())?.active) throw new UpdateError('notStarted');
+        }
+        if (!(await changeSlot({ confirm: true }))?.confirmed) throw new UpdateError('refused');
+    }
+
+    /** The only way to write to a pod. What is saved may be stale, so the link itself is asked. */
+    private async openClient(): Promise<SmpClient> {
+        const link = this.link();
+        const maker = decodeText(await this.read(link, GATT.maker));
+        const model = decodeText(await this.read(link, GATT.model));
+        if (!isMadeFor(this.image, { maker, model })) throw new UpdateError('wrongPod');
+        const client = await SmpClient.open(link, this.guard);
+        this.cleanUps.push(() => client.close());
+        return client;
+    }
+
+    /** The saved level can be minutes old. */
+    private async checkBattery(): Promise<void> {
+        const battery = decodeBattery(await this.read(this.link(), GATT.battery));
+        this.pod.facts.emit({ battery });
+        if (batteryObstacle(battery)) throw new UpdateError('battery');
+    }
+
+    private link(): Link {
+        if (!this.pod.link) throw new UpdateError('linkLost');
+        return this.pod.link;
+    }
+
+    private async read(link: Link, characteristic: Characteristic): Promise<Uint8Array> {
+        if (!link.has(characteristic)) return new Uint8Array();
+        return this.guard.within(REPLY_TIMEOUT_MS, () => link.read(characteristic));
+    }
+
+    private async restart(client: SmpClient): Promise<void> {
+        const reconnected = new Promise<void>((resolve) => {
+            this.cleanUps.push(this.pod.connected.add((isBack) => isBack && resolve()));
+        });
+        await client.request(COMMANDS.reset, {}, successSchema).catch((error: unknown) => {
+            // A pod may go down before its reply gets out.
+            if (failureOf(error) === 'refused') throw error;
+        });
+        await this.guard.within(RESTART_TIMEOUT_MS, () => reconnected);
+    }
+}
