@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { identifyImage } from './mcuboot-image';
 
 const HASH = 'ab'.repeat(32);

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import { DEMO_FIRMWARE } from '@/running/demo';
 import { GATT } from '@/sensors/protocol/identifiers';
