@@ -17,3 +17,8 @@ export function zonePosition(hr: number, setup: ZoneSetup): number {
     const withinZone = to > from ? ((hr * 100) / setup.maxHr - from) / (to - from) : 1;
     return (zone - 1 + clampTo(withinZone, { min: 0, max: 1 })) / ZONES.length;
 }
+
+/** The lowest whole heart rate of zones 2 to 5. */
+export function zoneStarts({ maxHr, zoneBounds }: ZoneSetup): number[] {
+    return zoneBounds.map((bound) => Math.ceil((bound * maxHr) / 100));
+}

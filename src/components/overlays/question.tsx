@@ -18,6 +18,7 @@ interface QuestionProps {
     answers: Answer[];
     /** Adds Cancel, and lets Back and Escape close it. Without it an answer must be chosen. */
     onCancel?: () => void;
+    cancelLabel?: string;
     /** The write that an answer started: buttons wait for it, and its failure is shown. */
     write?: { isPending: boolean; error: Error | null };
     children?: ReactNode;
@@ -27,9 +28,12 @@ interface QuestionProps {
  * A dialog, shown while it is mounted. The system's modal keeps focus and screen readers inside
  * it, and a tap outside does nothing, so that typed text is not lost by accident.
  */
-export function Question({ title, body, answers, onCancel, write, children }: QuestionProps) {
+export function Question(props: QuestionProps) {
+    const { title, body, answers, onCancel, cancelLabel, write, children } = props;
     const { t } = useTranslation();
-    const cancel = onCancel ? [{ label: t('common:cancel'), onPress: onCancel }] : [];
+    const cancel = onCancel
+        ? [{ label: cancelLabel ?? t('common:cancel'), onPress: onCancel }]
+        : [];
     return (
         <Modal
             transparent

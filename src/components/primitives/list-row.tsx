@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './app-text';
 import { Glyph, type Icon } from './glyph';
 import { Tappable, type TappableProps } from './tappable';
 
 /** A rounded list with a line between its rows. */
-export function RowGroup({ children, ...rest }: { children: ReactNode; role?: 'radiogroup' }) {
+export function RowGroup({ children, ...rest }: Omit<ViewProps, 'style'>) {
     return (
         <View {...rest} style={styles.group}>
             {Children.map(Children.toArray(children), (row, index) => (
@@ -17,7 +17,7 @@ export function RowGroup({ children, ...rest }: { children: ReactNode; role?: 'r
     );
 }
 
-interface ListRowProps extends Omit<TappableProps, 'children' | 'style'> {
+export interface ListRowProps extends Omit<TappableProps, 'children' | 'style'> {
     title: string;
     detail?: string;
     icon?: Icon;

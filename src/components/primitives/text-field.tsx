@@ -14,11 +14,13 @@ interface TextFieldProps<Typed extends FieldValues, Parsed> extends Pick<
     control: Control<Typed, unknown, Parsed>;
     name: Path<Typed>;
     label: string;
+    /** The runner has finished typing, by Done or by leaving the field. */
+    onFinish?: () => void;
 }
 
 /** A labelled field of a react-hook-form form, with its error beside it. */
 export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldProps<Typed, Parsed>) {
-    const { control, name, label, onChangeText, ...options } = props;
+    const { control, name, label, onChangeText, onFinish, ...options } = props;
     const { field, fieldState } = useController({ control, name });
     const { theme } = useUnistyles();
     return (
@@ -37,7 +39,10 @@ export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldPro
                 keyboardAppearance={theme.isDark ? 'dark' : 'light'}
                 outlineStyle={{ borderRadius: theme.corner.small }}
                 contentStyle={{ fontFamily: FONT_FAMILIES[scriptOf(field.value)].regular }}
-                onBlur={field.onBlur}
+                onBlur={() => {
+                    field.onBlur();
+                    onFinish?.();
+                }}
                 onChangeText={(text) => {
                     field.onChange(text);
                     onChangeText?.(text);

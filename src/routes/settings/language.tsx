@@ -1,0 +1,1 @@
+export { LanguagePage as default } from '@/screens/settings/choice-pages';

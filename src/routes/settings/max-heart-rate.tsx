@@ -1,0 +1,1 @@
+export { MaxHeartRatePage as default } from '@/screens/settings/max-heart-rate-page';

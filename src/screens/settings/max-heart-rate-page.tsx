@@ -1,0 +1,82 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useUnistyles } from 'react-native-unistyles';
+import { z } from 'zod';
+import { Page } from '@/components/page';
+import { AppText } from '@/components/primitives/app-text';
+import { Panel } from '@/components/primitives/panel';
+import { TextField } from '@/components/primitives/text-field';
+import { useSetting } from '@/hooks/use-stores';
+import { ageSchema, maxHrSchema, orBlank } from '@/metrics/typed-settings';
+import { MAX_HR_RANGE, maxHrForAge } from '@/running/settings';
+import { runtime } from '@/runtime';
+import { useSettingForm } from './use-setting-form';
+
+export function MaxHeartRatePage() {
+    const { t } = useTranslation();
+    const savedAge = useSetting((settings) => settings.age);
+    const savedMaxHr = useSetting((settings) => settings.maxHr);
+
+    const ageForm = useSettingForm(
+        z.object({ age: orBlank(ageSchema(t)) }),
+        { age: String(savedAge ?? '') },
+        ({ age }) => {
+            // Clearing the age takes back its estimate, but not a rate that the runner chose.
+            const keepsOwnRate = age === null && savedMaxHr !== maxHrForAge(savedAge);
+            runtime.preferences.change(keepsOwnRate ? { age } : { age, maxHr: maxHrForAge(age) });
+        },
+    );
+    const maxHrForm = useSettingForm(
+        z.object({ maxHr: maxHrSchema(t) }),
+        { maxHr: String(savedMaxHr) },
+        (changes) => runtime.preferences.change(changes),
+    );
+    return (
+        <Page title={t('settings:maxHr.title')}>
+            <Panel>
+                <TextField
+                    {...ageForm}
+                    name="age"
+                    label={t('settings:maxHr.age')}
+                    inputMode="numeric"
+                />
+                <TextField
+                    {...maxHrForm}
+                    name="maxHr"
+                    label={t('settings:maxHr.field')}
+                    inputMode="numeric"
+                />
+                <MaxHrSlider value={savedMaxHr} />
+            </Panel>
+            <AppText variant="note" color="muted">
+                {t('settings:maxHr.note')}
+            </AppText>
+        </Page>
+    );
+}
+
+function MaxHrSlider({ value }: { value: number }) {
+    const { t } = useTranslation();
+    const { colors, touch } = useUnistyles().theme;
+    return (
+        <Slider
+            aria-label={t('settings:maxHr.title')}
+            aria-valuemin={MAX_HR_RANGE.min}
+            aria-valuemax={MAX_HR_RANGE.max}
+            aria-valuenow={value}
+            minimumValue={MAX_HR_RANGE.min}
+            maximumValue={MAX_HR_RANGE.max}
+            step={1}
+            value={value}
+            tapToSeek
+            minimumTrackTintColor={colors.highlight}
+            maximumTrackTintColor={colors.mark}
+            thumbTintColor={colors.highlight}
+            style={{ height: touch.normal }}
+            // Finishes any typing first, so that the later change wins.
+            onSlidingStart={() => Keyboard.dismiss()}
+            onValueChange={(maxHr) => runtime.preferences.change({ maxHr: Math.round(maxHr) })}
+        />
+    );
+}

@@ -1,0 +1,31 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+
+/**
+ * A form that shows a setting and has no Save button. It saves when typing is finished and not on
+ * each key, or a refused "2300" would leave 230 behind.
+ */
+export function useSettingForm<Typed extends FieldValues, Parsed>(
+    schema: z.ZodType<Parsed, Typed>,
+    saved: Typed,
+    save: (parsed: Parsed) => void,
+) {
+    const { control, handleSubmit, getValues, clearErrors } = useForm<Typed, unknown, Parsed>({
+        resolver: zodResolver(schema),
+        values: saved,
+        reValidateMode: 'onBlur',
+    });
+    const finish = () => {
+        const isEdited = JSON.stringify(getValues()) !== JSON.stringify(saved);
+        if (isEdited) void handleSubmit(save)();
+        else clearErrors();
+    };
+
+    // On a phone, going back takes the field away without a blur.
+    const finishOnLeaving = useEffectEvent(finish);
+    useEffect(() => () => finishOnLeaving(), []);
+
+    return { control, onFinish: finish };
+}
