@@ -1,9 +1,17 @@
 import type { TFunction } from 'i18next';
-import type { Device } from '@/running/device';
+import { DEMO_IDS } from '@/running/demo';
+import type { DeviceKind } from '@/running/device';
 
-/** Some devices have no name of their own. */
-export function deviceName({ name, kind }: Pick<Device, 'name' | 'kind'>, t: TFunction): string {
-    return name || t(`devices:kind.${kind}`);
+interface Named {
+    id: string;
+    name: string | null;
+    kind: DeviceKind | null;
+}
+
+/** Some devices have no name of their own, and the demo's are the app's to translate. */
+export function deviceName({ id, name, kind }: Named, t: TFunction): string {
+    if (kind && id === DEMO_IDS[kind]) return t(`devices:demoName.${kind}`);
+    return name || t(`devices:kind.${kind ?? 'unknown'}`);
 }
 
 export function batteryText(percent: number | null, t: TFunction): string {
@@ -12,4 +20,8 @@ export function batteryText(percent: number | null, t: TFunction): string {
 
 export function firmwareText(version: string | null, t: TFunction): string {
     return version === null ? t('devices:firmwareUnknown') : t('devices:firmware', { version });
+}
+
+export function factorText(factor: number): string {
+    return factor.toFixed(3);
 }

@@ -66,11 +66,7 @@ const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
         widest: '000',
     },
     heartRate: { valueIn: (view) => view.hr, format: whole, unit: both('bpm'), widest: '000' },
-    hrZone: {
-        valueIn: (view) => view.zone,
-        format: (zone, { t }) => t('metrics:zoneShort', { zone }),
-        widest: 'Z0',
-    },
+    hrZone: { valueIn: (view) => view.zone, format: whole, widest: '0' },
     stride: {
         valueIn: (view) => view.strideCm,
         format: (strideCm, { units }) => decimals(strideCm / CM_PER[units], 2),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isWithin, type Range } from '@/running/limits';
 import { NAME_LENGTH } from '@/running/settings';
 import { METRES_PER, type Units } from '@/running/units';
+import { METRICS, textOf, textWithUnit, type Display } from './metric-table';
 
 /** Nobody types a number this long, so longer text is refused unread. */
 const LONGEST_NUMBER_TEXT = 40;
@@ -21,7 +22,7 @@ export const TYPED_UNITS = {
 };
 
 /** In metres. A bare number is in the units shown. */
-export const typedDistanceUnits = (shown: Units): TypedUnits => ({
+const typedDistanceUnits = (shown: Units): TypedUnits => ({
     ...named(METRES_PER[shown], ''),
     ...named(METRES_PER.km, 'km', 'kms', 'k', 'kilometres', 'kilometers', 'กม', 'กิโลเมตร', 'กิโล'),
     ...named(METRES_PER.mi, 'mi', 'mile', 'miles', 'ไมล์'),
@@ -70,6 +71,20 @@ export function typedNumberSchema(rule: NumberRule, t: TFunction) {
         context.addIssue({ code: 'custom', message: result.problem });
         return z.NEVER;
     });
+}
+
+/** Gives metres. The range is taken as it is shown, so that typing either of its ends works. */
+export function treadmillDistanceSchema(rangeM: Range, display: Display) {
+    const asShown = (metres: number) =>
+        Number(textOf(METRICS.distance, metres, display)) * METRES_PER[display.units];
+    return typedNumberSchema(
+        {
+            range: { min: asShown(rangeM.min) || rangeM.min, max: asShown(rangeM.max) },
+            units: typedDistanceUnits(display.units),
+            showLimit: (metres) => textWithUnit(METRICS.distance, metres, display),
+        },
+        display.t,
+    );
 }
 
 /** A name's length is counted in Unicode code points. */

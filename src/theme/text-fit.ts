@@ -28,11 +28,15 @@ function widthOfCharacter(character: string): number {
     return width;
 }
 
-/** The largest font size at which a line fits a width. */
-export function sizeToFit(line: string, width: number): number {
+export function widthInEms(line: string): number {
     let ems = 0;
     for (const character of line) ems += widthOfCharacter(character);
-    return width / (ems * SAFETY);
+    return ems * SAFETY;
+}
+
+/** The largest font size at which a line fits a width. */
+export function sizeToFit(line: string, width: number): number {
+    return width / widthInEms(line);
 }
 
 export interface FittedText {

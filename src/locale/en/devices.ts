@@ -49,6 +49,7 @@ export const devices = {
         },
     },
     openSettings: 'Open Settings',
+    demoName: { pod: 'Demo pod', hr: 'Demo strap' },
     demoNote: 'Demo mode is on, so these devices are simulated. Your own stay paired.',
     battery: 'Battery {{percent}}%',
     batteryUnknown: 'Battery unknown',

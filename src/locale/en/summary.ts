@@ -2,9 +2,15 @@ export const summary = {
     gone: 'This run has been deleted.',
     rename: 'Rename',
     name: 'Name',
-    duration: 'Duration',
-    averageOf: 'Avg {{metric}}',
-    maxHr: 'Max heart rate',
+    totals: {
+        duration: 'Duration',
+        pace: 'Average pace',
+        speed: 'Average speed',
+        cadence: 'Average cadence',
+        avgHr: 'Average heart rate',
+        maxHr: 'Max heart rate',
+        stride: 'Average stride',
+    },
     unmeasured:
         '{{time}} was not measured, because the pod was not sending. Pace and speed leave it out.',
     match: {
@@ -23,7 +29,6 @@ export const summary = {
     },
     form: {
         title: 'Running form',
-        about: 'What is {{metric}}?',
         explain: {
             groundContact:
                 'How long one foot stays on the belt with each step. It gets shorter as you speed up, so compare it only at the same pace.',
@@ -55,12 +60,13 @@ export const summary = {
         cannot: 'The start and the finish can’t be compared: that takes two minutes of the first third and of the last at paces that they share.',
     },
     splits: {
+        showAll: 'Show all {{total}} splits',
         title: 'Splits',
         unmeasured: '* Part of this split was not measured; its pace leaves that out.',
     },
     charts: {
         title: 'Over time',
-        at: 'at {{time}}',
+        at: '{{value}} at {{time}}',
         hint: 'Touch a chart to read it',
         describe: '{{metric}} over {{time}}: from {{min}} to {{max}}, average {{average}}.',
     },

@@ -14,8 +14,9 @@ export const workout = {
         other: 'Can’t write to storage. The run is kept; retrying.',
     },
     average: 'average {{value}}',
+    averageShort: 'avg {{value}}',
+    recording: 'Recording',
     stride: 'stride {{value}}',
-    usual: 'Your usual: {{min}}–{{max}}',
     form: {
         oldFirmware: 'Needs firmware 1.3.0',
         none: 'This pod doesn’t send form data',

@@ -50,6 +50,7 @@ export const devices: typeof english = {
         },
     },
     openSettings: 'เปิดการตั้งค่า',
+    demoName: { pod: 'ฟุตพอดสาธิต', hr: 'สายวัดชีพจรสาธิต' },
     demoNote: 'โหมดสาธิตเปิดอยู่ อุปกรณ์เหล่านี้จึงเป็นแบบจำลอง อุปกรณ์ของคุณยังจับคู่อยู่เหมือนเดิม',
     battery: 'แบตเตอรี่ {{percent}}%',
     batteryUnknown: 'ไม่ทราบระดับแบตเตอรี่',

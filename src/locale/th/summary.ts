@@ -4,9 +4,15 @@ export const summary: typeof english = {
     gone: 'การวิ่งนี้ถูกลบไปแล้ว',
     rename: 'เปลี่ยนชื่อ',
     name: 'ชื่อ',
-    duration: 'เวลารวม',
-    averageOf: '{{metric}}เฉลี่ย',
-    maxHr: 'ชีพจรสูงสุด',
+    totals: {
+        duration: 'เวลารวม',
+        pace: 'เพซเฉลี่ย',
+        speed: 'ความเร็วเฉลี่ย',
+        cadence: 'รอบขาเฉลี่ย',
+        avgHr: 'ชีพจรเฉลี่ย',
+        maxHr: 'ชีพจรสูงสุด',
+        stride: 'ความยาวก้าวเฉลี่ย',
+    },
     unmeasured: 'มี {{time}} ที่วัดไม่ได้เพราะฟุตพอดไม่ส่งข้อมูล เพซและความเร็วไม่นับช่วงนี้',
     match: {
         action: 'ปรับให้ตรงกับลู่วิ่ง',
@@ -23,7 +29,6 @@ export const summary: typeof english = {
     },
     form: {
         title: 'ท่าวิ่ง',
-        about: '{{metric}}คืออะไร',
         explain: {
             groundContact:
                 'เวลาที่เท้าข้างหนึ่งอยู่บนสายพานในแต่ละก้าว ยิ่งวิ่งเร็วยิ่งสั้นลง จึงควรเทียบที่เพซเดียวกันเท่านั้น',
@@ -54,12 +59,13 @@ export const summary: typeof english = {
         cannot: 'เทียบช่วงต้นกับช่วงท้ายไม่ได้ เพราะต้องวิ่งที่เพซเดียวกันอย่างน้อยช่วงละ 2 นาที',
     },
     splits: {
+        showAll: 'ดูทั้งหมด {{total}} สปลิต',
         title: 'สปลิต',
         unmeasured: '* สปลิตนี้มีช่วงที่วัดไม่ได้ เพซไม่นับช่วงนั้น',
     },
     charts: {
         title: 'ตลอดการวิ่ง',
-        at: 'ที่ {{time}}',
+        at: '{{value}} ที่ {{time}}',
         hint: 'แตะกราฟเพื่ออ่านค่า',
         describe: '{{metric}}ตลอด {{time}} ตั้งแต่ {{min}} ถึง {{max}} เฉลี่ย {{average}}',
     },

@@ -16,8 +16,9 @@ export const workout: typeof english = {
         other: 'บันทึกไม่สำเร็จ ข้อมูลยังอยู่ กำลังลองใหม่',
     },
     average: 'เฉลี่ย {{value}}',
+    averageShort: 'เฉลี่ย {{value}}',
+    recording: 'กำลังบันทึกการวิ่ง',
     stride: 'ช่วงก้าว {{value}}',
-    usual: 'ปกติของคุณ {{min}}–{{max}}',
     form: {
         oldFirmware: 'ต้องใช้ เฟิร์มแวร์ 1.3.0',
         none: 'ฟุตพอดนี้ ไม่ส่งข้อมูล ท่าวิ่ง',

@@ -10,8 +10,14 @@ export type Correctable = Pick<
 
 /** The console's distance may be this share of the pod's. */
 const MATCH_SHARE: Range = { min: 0.5, max: 2 };
+/** Less shows as no distance, and there is nothing to scale. */
+const SHORTEST_MATCH_M = 10;
 /** The console's rounding weighs too much in a shorter run. */
 const SHORTEST_CALIBRATION_M = 1000;
+
+export function canMatch({ podDistanceM }: Correctable): boolean {
+    return podDistanceM >= SHORTEST_MATCH_M;
+}
 
 export function matchableDistanceM({ podDistanceM }: Correctable): Range {
     return { min: podDistanceM * MATCH_SHARE.min, max: podDistanceM * MATCH_SHARE.max };

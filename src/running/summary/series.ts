@@ -33,7 +33,6 @@ export interface Series {
 /** Every series has the same steps, so one index reads one moment off all of them. */
 export interface RunSeries {
     stepMs: number;
-    pointCount: number;
     series: Partial<Record<SeriesKey, Series>>;
 }
 
@@ -47,6 +46,11 @@ const VISIBLE_GAP_SECONDS = 10;
 const OUTER_SHARE = 0.02;
 const NEAR_SPANS = 1;
 
+/** The active time that a point stands for: the middle of its step. */
+export function momentOf(index: number, stepMs: number): number {
+    return index * stepMs + (stepMs + SECOND_MS) / 2;
+}
+
 export function seriesOf(samples: readonly Sample[]): RunSeries {
     const step = Math.max(1, Math.ceil(samples.length / MOST_POINTS));
     const series: RunSeries['series'] = {};
@@ -59,7 +63,7 @@ export function seriesOf(samples: readonly Sample[]): RunSeries {
         const extent = { min: quantile(sorted, 0), max: quantile(sorted, 1) };
         series[key] = { points, extent, scale: scaleOf(sorted, extent, smallestSpan) };
     }
-    return { stepMs: step * SECOND_MS, pointCount: Math.ceil(samples.length / step), series };
+    return { stepMs: step * SECOND_MS, series };
 }
 
 /** A running median: it removes spikes and leaves the edges of an interval where they are. */

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { usualText } from '@/metrics/form-text';
+import { clampTo, type Range } from '@/running/limits';
+
+/** The track reaches this far beyond the usual range on each side, or its width if that is more. */
+const MARGIN_MS = 15;
+
+interface UsualBandProps {
+    usual: Range;
+    value: number | null;
+    height: number;
+}
+
+/** The runner's usual range on a track, with a dot for now. It has no good end and no bad one. */
+export function UsualBand({ usual, value, height }: UsualBandProps) {
+    const { t } = useTranslation();
+    const margin = Math.max(MARGIN_MS, usual.max - usual.min);
+    const track = { min: usual.min - margin, max: usual.max + margin };
+    const percent = (ms: number) =>
+        (100 * (clampTo(ms, track) - track.min)) / (track.max - track.min);
+    const bar = { top: height * 0.2, bottom: height * 0.2 };
+    const dot = { width: height, height, marginLeft: -height / 2 };
+    return (
+        <View
+            testID="usual-band"
+            role="img"
+            aria-label={usualText(usual, t)}
+            style={{ height, marginHorizontal: height / 2 }}
+        >
+            <View style={[styles.track, bar]} />
+            <View
+                style={[
+                    styles.band,
+                    bar,
+                    { left: `${percent(usual.min) - 1}%`, right: `${99 - percent(usual.max)}%` },
+                ]}
+            />
+            {value !== null && <View style={[styles.dot, dot, { left: `${percent(value)}%` }]} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create(({ colors, corner }) => {
+    const part = { position: 'absolute', borderRadius: corner.pill } as const;
+    return {
+        track: { ...part, left: 0, right: 0, backgroundColor: colors.line },
+        band: { ...part, backgroundColor: colors.mark },
+        dot: { ...part, backgroundColor: colors.text },
+    };
+});

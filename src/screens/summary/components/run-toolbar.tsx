@@ -1,0 +1,47 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { DemoBadge } from '@/components/demo-badge';
+import { DeleteRunQuestion } from '@/components/overlays/delete-run-question';
+import { BackControl, goBack } from '@/components/page';
+import { RoundButton } from '@/components/primitives/pill-button';
+import type { Workout } from '@/running/types';
+import { RenameQuestion } from './rename-question';
+
+export function RunToolbar({ workout }: { workout: Workout }) {
+    const { t } = useTranslation();
+    const [asking, setAsking] = useState<'rename' | 'delete' | null>(null);
+    const close = () => setAsking(null);
+    return (
+        <View style={styles.bar}>
+            <BackControl look="tinted" />
+            <View style={styles.middle}>{workout.isDemo && <DemoBadge />}</View>
+            <RoundButton
+                testID="rename"
+                label={t('summary:rename')}
+                icon={Pencil}
+                look="tinted"
+                onPress={() => setAsking('rename')}
+            />
+            <RoundButton
+                testID="delete"
+                label={t('common:delete')}
+                icon={Trash2}
+                look="tinted"
+                onPress={() => setAsking('delete')}
+            />
+            {asking === 'rename' && <RenameQuestion workout={workout} onClose={close} />}
+            {asking === 'delete' && (
+                <DeleteRunQuestion run={workout} onCancel={close} onDeleted={goBack} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    bar: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
+    middle: { flex: 1, alignItems: 'flex-start' },
+}));
