@@ -24,6 +24,10 @@ export const ORIENTATIONS = ['portrait', 'landscape'] as const;
 export type Orientation = (typeof ORIENTATIONS)[number];
 export const TILE_COUNT: Range = { min: 1, max: 8 };
 
+export function orientationOf(screen: { width: number; height: number }): Orientation {
+    return screen.width > screen.height ? 'landscape' : 'portrait';
+}
+
 export function stylesFor(metric: MetricId): readonly TileStyle[] {
     return metric === 'hrZone' ? TILE_STYLES : ['number'];
 }

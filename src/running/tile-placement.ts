@@ -12,11 +12,11 @@ export interface Frame extends Size {
 }
 
 /** Tiles share the screen's area in these proportions. */
-const AREA: Record<TileSize, number> = { S: 1, M: 1.6, L: 4 };
+const AREA: Record<TileSize, number> = { S: 1, M: 1.6, L: 4.5 };
 /** A typical tile, for judging how large its digits could be. */
-const TYPICAL = { digitsWide: 2.5, sidePadding: 12, captions: 36 };
+const TYPICAL = { digitsWide: 2.5, sidePadding: 12, captions: 28, digitsShare: 0.8 };
 /** Unlike neighbours, and stacks, must earn their untidiness with larger digits. */
-const UNTIDY_COST = 0.25;
+const UNTIDY_COST = 0.7;
 const STACK_COST = 0.05;
 
 /** A row is a list of columns, and a column one tile or two stacked. Each tile is its area. */
@@ -44,7 +44,7 @@ export function placeTiles(tiles: readonly Pick<Tile, 'size'>[], area: Size, gap
         const options = plans.flatMap((plan, start) =>
             rowsOf(areas.slice(start, end)).map((row) => ({
                 rows: [...plan.rows, row],
-                score: plan.score + sum(framesOf(row, 0).map(legibility)) - untidiness(row),
+                score: plan.score + legibility(framesOf(row, 0), row.flat()) - untidiness(row),
             })),
         );
         plans.push(options.reduce((best, option) => (option.score > best.score ? option : best)));
@@ -79,9 +79,14 @@ function rowFrames(row: Row, top: number, rowWidth: number, rowHeight: number): 
 }
 
 /** Logarithmic, so that rescuing a cramped tile counts for more than enlarging a roomy one. */
-function legibility({ width, height }: Size): number {
-    const byWidth = (width - TYPICAL.sidePadding) / TYPICAL.digitsWide;
-    return Math.log(Math.max(1, Math.min(byWidth, height - TYPICAL.captions)));
+function legibility(frames: Frame[], areas: number[]): number {
+    const scores = frames.map(({ width, height }, index) => {
+        const byWidth = (width - TYPICAL.sidePadding) / TYPICAL.digitsWide;
+        const byHeight = (height - TYPICAL.captions) * TYPICAL.digitsShare;
+        // The runner made a tile large because it matters more.
+        return Math.log(Math.max(1, Math.min(byWidth, byHeight))) * (areas[index] ?? 1);
+    });
+    return sum(scores);
 }
 
 function untidiness(row: Row): number {

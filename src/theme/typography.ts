@@ -8,7 +8,7 @@ export const FONT_FAMILIES = {
 export type Script = keyof typeof FONT_FAMILIES;
 
 /** Line height over font size. Thai stacks marks above and below its letters. */
-export const LEADING: Record<Script, number> = { latin: 1.3, thai: 1.6 };
+export const LEADING: Record<Script, number> = { latin: 1.3, thai: 1.55 };
 
 /** `most` caps the phone's font scale, for text that is large already. */
 export const TEXT_STYLES = {

@@ -40,7 +40,7 @@ export const metrics: typeof english = {
         ft: 'ฟุต',
         ms: 'มิลลิวิ',
     },
-    zoneShort: 'โซน {{zone}}',
+    zoneShort: 'Z{{zone}}',
     zoneLong: 'โซน {{zone}}',
     strike: {
         heel: 'ส้น',

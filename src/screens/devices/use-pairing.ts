@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { deviceName } from '@/metrics/device-text';
 import type { DeviceKind, NearbyDevice } from '@/running/device';
 import { runtime } from '@/runtime';
 
@@ -18,7 +19,7 @@ export function usePairing() {
             const device = tapped ?? (kind && (await sensors.radio.choose?.(kind)));
             if (!device) return null;
             const result = await sensors.pair(device, kind);
-            const name = device.name ?? t(`devices:kind.${kind ?? 'unknown'}`);
+            const name = deviceName({ ...device, kind }, t);
             return result === 'paired' ? null : t(`devices:failed.${result}`, { name });
         },
     });

@@ -47,7 +47,11 @@ function Screens() {
                     <Stack.Screen name="onboarding" />
                 </Stack.Protected>
                 {/* A wet thumb near the edge must not swipe the run away. */}
-                <Stack.Screen name="workout" options={{ gestureEnabled: false }} />
+                <Stack.Screen
+                    name="workout"
+                    dangerouslySingular
+                    options={{ gestureEnabled: false }}
+                />
             </Stack>
             <PodConnectedCard />
             <NoticeBar />
@@ -57,5 +61,5 @@ function Screens() {
 }
 
 function returnToRun(): void {
-    if (runtime.stores.run.getState().phase !== 'idle') router.dismissTo('/workout');
+    if (runtime.stores.run.getState().phase !== 'idle') router.navigate('/workout');
 }

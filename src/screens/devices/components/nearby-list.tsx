@@ -11,6 +11,7 @@ import { Glyph } from '@/components/primitives/glyph';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useAppStatus, useDevices } from '@/hooks/use-stores';
+import { deviceName } from '@/metrics/device-text';
 import type { DeviceKind, NearbyDevice } from '@/running/device';
 import { runtime } from '@/runtime';
 import { scanNearby } from '@/services/devices/nearby-scan';
@@ -55,7 +56,7 @@ export function NearbyList({ pair, pending }: Pairing) {
             <ListRow
                 key={`${device.id} ${kind}`}
                 icon={KIND_ICONS[kind ?? 'unknown']}
-                title={device.name ?? type}
+                title={deviceName({ ...device, kind }, t)}
                 detail={
                     isPairing ? t('devices:pairing') : `${type} · ${t(`devices:signal.${signal}`)}`
                 }

@@ -1,0 +1,1 @@
+export { WorkoutPage as default } from '@/screens/workout/workout-page';

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { orientationOf } from '@/running/tile-layout';
+import type { TurnableScreenProps } from './turnable-screen';
+
+/** A page cannot turn the display, so it turns what is drawn on it. */
+export function TurnableScreen({ children }: TurnableScreenProps) {
+    const { width, height } = useWindowDimensions();
+    const [isTurned, setIsTurned] = useState(false);
+    const size = isTurned ? { width: height, height: width } : { width, height };
+    return (
+        <View
+            style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}
+        >
+            <View style={[size, isTurned && { transform: [{ rotate: '90deg' }] }]}>
+                {children(orientationOf(size), () => setIsTurned(!isTurned))}
+            </View>
+        </View>
+    );
+}

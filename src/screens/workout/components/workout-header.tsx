@@ -1,0 +1,165 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Heart from 'lucide-react-native/icons/heart';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { DemoBadge } from '@/components/demo-badge';
+import { goBack } from '@/components/page';
+import { FittedLine } from '@/components/primitives/fitted-line';
+import { Glyph, type Icon } from '@/components/primitives/glyph';
+import { Tappable } from '@/components/primitives/tappable';
+import { useDisplay } from '@/hooks/use-display';
+import { useDevices, useRunState } from '@/hooks/use-stores';
+import { batteryText } from '@/metrics/device-text';
+import { NO_VALUE } from '@/metrics/durations';
+import { METRICS, labelOf, unitOf } from '@/metrics/metric-table';
+import type { Orientation } from '@/running/tile-layout';
+import { ZONE_COLORS } from '@/theme/tokens';
+import { useLive, useLiveText } from '../use-live';
+
+interface WorkoutHeaderProps {
+    orientation: Orientation;
+    /** The status line: in the row when there is width for it, and otherwise below. */
+    status: ReactNode;
+    extraControl?: ReactNode;
+}
+
+/** Lime while running and amber while paused, with what must always be in sight. */
+export function WorkoutHeader({ orientation, status, extraControl }: WorkoutHeaderProps) {
+    const { t } = useTranslation();
+    const isPaused = useRunState(({ phase }) => phase === 'paused');
+    const isDemo = useRunState(({ header }) => header?.isDemo);
+    const isLandscape = orientation === 'landscape';
+    return (
+        <View style={[styles.header, isPaused && styles.paused]}>
+            <View style={styles.row}>
+                <HeaderButton label={t('workout:leave')} icon={ChevronLeft} onPress={goBack} />
+                {extraControl}
+                <View style={styles.pod}>
+                    <PodBattery />
+                    {isDemo && <DemoBadge />}
+                </View>
+                <View style={styles.middle}>{isLandscape && status}</View>
+                {isPaused && (
+                    <HeaderButton
+                        label={t('workout:editLayout')}
+                        icon={LayoutGrid}
+                        onPress={() => router.navigate(`/layout?orientation=${orientation}`)}
+                    />
+                )}
+                <HeartRate />
+                <ZoneChip />
+            </View>
+            {!isLandscape && <View style={styles.statusBelow}>{status}</View>}
+        </View>
+    );
+}
+
+export function HeaderButton(props: { label: string; icon: Icon; onPress: () => void }) {
+    return (
+        <Tappable aria-label={props.label} onPress={props.onPress} style={styles.target}>
+            <View style={styles.disc}>
+                <Glyph icon={props.icon} color="onFill" />
+            </View>
+        </Tappable>
+    );
+}
+
+function PodBattery() {
+    const { t } = useTranslation();
+    const battery = useDevices(({ paired }) => paired.pod?.battery ?? null);
+    return (
+        <View accessible role="img" aria-label={batteryText(battery, t)} style={styles.reading}>
+            <Glyph icon={Footprints} size={15} color="onFill" />
+            <FittedLine
+                testID="header-battery"
+                text={battery === null ? NO_VALUE : `${battery}%`}
+                fontSize={14}
+                color="onFill"
+            />
+        </View>
+    );
+}
+
+function HeartRate() {
+    const display = useDisplay();
+    const metric = METRICS.heartRate;
+    const text = useLiveText(metric);
+    const label = `${labelOf(metric, display.t)} ${text} ${unitOf(metric, display)}`;
+    return (
+        <View accessible role="img" aria-label={label} style={styles.reading}>
+            <Glyph icon={Heart} size={16} color="onFill" isFilled />
+            <FittedLine
+                testID="header-hr"
+                text={text}
+                fontSize={28}
+                weight="heavy"
+                color="onFill"
+            />
+        </View>
+    );
+}
+
+function ZoneChip() {
+    const { t } = useTranslation();
+    const zone = useLive((view) => view.zone);
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={t('metrics:zoneLong', { zone: zone ?? NO_VALUE })}
+            style={[styles.zone, zone !== null && { backgroundColor: ZONE_COLORS[zone - 1] }]}
+        >
+            <FittedLine
+                testID="header-zone"
+                text={zone ? t('metrics:zoneShort', { zone }) : NO_VALUE}
+                fontSize={16}
+                weight="heavy"
+                color="onFill"
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    header: {
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: theme.colors.accent,
+    },
+    paused: { backgroundColor: theme.colors.warning },
+    row: {
+        height: theme.touch.workout,
+        paddingRight: theme.gap(2),
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
+    target: {
+        width: theme.touch.workout,
+        height: theme.touch.workout,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    disc: {
+        padding: theme.gap(3),
+        borderRadius: theme.corner.pill,
+        backgroundColor: theme.colors.tint,
+    },
+    pod: { alignItems: 'flex-start', gap: theme.gap(0.5) },
+    middle: { flex: 1, alignSelf: 'stretch', paddingVertical: theme.gap(1.5) },
+    reading: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(0.5) },
+    zone: {
+        width: theme.gap(10),
+        marginLeft: theme.gap(1.5),
+        paddingVertical: theme.gap(0.5),
+        borderRadius: theme.corner.pill,
+        borderWidth: 2,
+        borderColor: theme.colors.onFill,
+    },
+    statusBelow: { height: theme.gap(9), paddingBottom: theme.gap(1.5) },
+}));

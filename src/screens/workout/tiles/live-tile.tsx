@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { FittedLine } from '@/components/primitives/fitted-line';
+import { useDisplay } from '@/hooks/use-display';
+import { useFontScale } from '@/hooks/use-font-scale';
+import { useFormSupport } from '@/hooks/use-tiles';
+import { METRICS, labelOf, unitOf } from '@/metrics/metric-table';
+import type { Tile } from '@/running/tile-layout';
+import type { Frame } from '@/running/tile-placement';
+import { fitParagraph, fitWording } from '@/theme/text-fit';
+import { scriptOf } from '@/theme/typography';
+import { TileFooter, hasMoreThanUnit } from './tile-footer';
+import { measureTile } from './tile-measures';
+import { TileValue } from './tile-value';
+import { ZoneDial } from './zone-gauges';
+
+/** A tile this much wider than tall is short of height, so its unit joins its label. */
+const WIDE_SHAPE = 1.7;
+
+/** The frame and label of a tile. Its parts follow the run themselves, so this renders rarely. */
+export function LiveTile({ tile, frame }: { tile: Tile; frame: Frame }) {
+    const display = useDisplay();
+    const { t } = display;
+    const fontScale = useFontScale();
+    const support = useFormSupport();
+    const metric = METRICS[tile.metric];
+    const message = metric.isForm && support !== 'yes' ? t(`workout:form.${support}`) : null;
+
+    const labels = [labelOf(metric, t), labelOf(metric, t, 'short')];
+    const unit = message ? '' : unitOf(metric, display);
+    const isWide = frame.width > frame.height * WIDE_SHAPE;
+    const hasFooter = !message && (hasMoreThanUnit(tile) || (unit !== '' && !isWide));
+    const script = scriptOf(labels.join(''));
+    const { padding, room, captionHeight, captionSize } = measureTile(
+        frame,
+        hasFooter,
+        script,
+        fontScale,
+    );
+    const wordings = unit && !hasFooter ? labels.map((label) => `${label} · ${unit}`) : labels;
+
+    return (
+        <View accessible testID={`tile-${metric.id}`} style={[styles.tile, frame, { padding }]}>
+            <View style={[styles.centred, { height: captionHeight }]}>
+                <FittedLine color="muted" {...fitWording(wordings, room.width, captionSize)} />
+            </View>
+            {message ? (
+                <FittedLine {...fitParagraph(message, room, captionSize * 1.2)} />
+            ) : tile.style === 'dial' ? (
+                <ZoneDial room={room} />
+            ) : (
+                <TileValue metric={metric} room={room} />
+            )}
+            {hasFooter && (
+                <View style={[styles.centred, { height: captionHeight }]}>
+                    <TileFooter tile={tile} width={room.width} largest={captionSize} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    tile: {
+        position: 'absolute',
+        justifyContent: 'center',
+        borderRadius: theme.gap(5),
+        backgroundColor: theme.colors.card,
+    },
+    centred: { justifyContent: 'center' },
+}));

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FittedLine } from '@/components/primitives/fitted-line';
+import { useRunState } from '@/hooks/use-stores';
+import type { Metric } from '@/metrics/metric-table';
+import type { Size } from '@/running/tile-placement';
+import { STRIKES } from '@/running/types';
+import { sizeToFit } from '@/theme/text-fit';
+import { scriptOf } from '@/theme/typography';
+import { useLiveText } from '../use-live';
+import { VALUE_LEADING } from './tile-measures';
+
+/** A metric's value, as large as its room allows. Its size holds still while the value moves. */
+export function TileValue({ metric, room }: { metric: Metric; room: Size }) {
+    const { t } = useTranslation();
+    const text = useLiveText(metric);
+    const isRunning = useRunState(({ phase }) => phase === 'running');
+    const usualTexts =
+        metric.id === 'footStrike'
+            ? STRIKES.map((strike) => t(`metrics:strike.${strike}`))
+            : [metric.widest];
+    const leading = VALUE_LEADING[scriptOf(usualTexts.join(''))];
+    const usualSize = Math.min(
+        room.height / leading,
+        ...usualTexts.map((usual) => sizeToFit(usual, room.width)),
+    );
+    return (
+        <View style={{ height: usualSize * leading, justifyContent: 'center' }}>
+            <FittedLine
+                testID="value"
+                text={text}
+                fontSize={Math.min(usualSize, sizeToFit(text, room.width))}
+                leading={leading}
+                weight="heavy"
+                color={isRunning ? 'text' : 'muted'}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,17 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { useAppStatus } from '@/hooks/use-stores';
+
+const TAG = 'workout';
+/** A browser may refuse, and the run goes on regardless. */
+const refused = () => undefined;
+
+/** Asks again on each return to the app, since a browser lets go when its tab is hidden. */
+export function useScreenAwake(): void {
+    const isInForeground = useAppStatus((status) => status.isInForeground);
+    useEffect(() => {
+        if (!isInForeground) return;
+        activateKeepAwakeAsync(TAG).catch(refused);
+        return () => void deactivateKeepAwake(TAG).catch(refused);
+    }, [isInForeground]);
+}

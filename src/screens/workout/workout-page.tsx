@@ -1,0 +1,85 @@
+import { router, useFocusEffect } from 'expo-router';
+
+import RotateCw from 'lucide-react-native/icons/rotate-cw-square';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { DarkStatusBar } from '@/components/dark-status-bar';
+import { RoundButton } from '@/components/primitives/pill-button';
+import { useRunState } from '@/hooks/use-stores';
+import type { Orientation } from '@/running/tile-layout';
+import { PauseControl } from './components/pause-control';
+import { StatusLine } from './components/status-line';
+import { STOP_SIZE, StopControl } from './components/stop-control';
+import { StopQuestions } from './components/stop-questions';
+import { TurnableScreen } from './components/turnable-screen';
+import { HeaderButton, WorkoutHeader } from './components/workout-header';
+import { TileGrid } from './tiles/tile-grid';
+import { useScreenAwake } from './use-screen-awake';
+import { useStopping } from './use-stopping';
+
+/** A view of the run and its controls. The run itself lives outside, so leaving never ends it. */
+export function WorkoutPage() {
+    const isOver = useRunState(({ phase }) => phase === 'idle');
+    const savedId = useRunState(({ isSaved, header }) => (isSaved ? header?.id : undefined));
+    useFocusEffect(
+        useCallback(() => {
+            if (!isOver) return;
+            if (savedId) router.replace(`/runs/${savedId}`);
+            else router.dismissTo('/');
+        }, [isOver, savedId]),
+    );
+    if (isOver) return null;
+    return (
+        <TurnableScreen>
+            {(orientation, turn) => <Dashboard orientation={orientation} onTurn={turn} />}
+        </TurnableScreen>
+    );
+}
+
+function Dashboard({ orientation, onTurn }: { orientation: Orientation; onTurn: () => void }) {
+    const { t } = useTranslation();
+    const stopping = useStopping();
+    useScreenAwake();
+    const isLandscape = orientation === 'landscape';
+    const turn = { label: t('workout:turn'), icon: RotateCw, onPress: onTurn };
+    return (
+        <View style={styles.screen}>
+            <DarkStatusBar />
+            <WorkoutHeader
+                orientation={orientation}
+                status={<StatusLine isHinting={stopping.step === 'hint'} />}
+                extraControl={isLandscape && <HeaderButton {...turn} />}
+            />
+            <View style={[styles.body, isLandscape && styles.sideBySide]}>
+                <TileGrid orientation={orientation} />
+                <View style={[styles.controls, !isLandscape && styles.sideBySide]}>
+                    {!isLandscape && <RoundButton {...turn} style={styles.turn} />}
+                    <PauseControl isUpright={isLandscape} />
+                    <StopControl
+                        onHeld={stopping.stop}
+                        onTapped={stopping.hint}
+                        onActivated={stopping.confirm}
+                    />
+                </View>
+            </View>
+            <StopQuestions {...stopping} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    screen: { flex: 1, backgroundColor: theme.colors.ground, userSelect: 'none' },
+    body: {
+        flex: 1,
+        gap: theme.gap(2),
+        paddingTop: theme.gap(2),
+        paddingLeft: Math.max(insets.left, theme.gap(2)),
+        paddingRight: Math.max(insets.right, theme.gap(2)),
+        paddingBottom: Math.max(insets.bottom, theme.gap(2)),
+    },
+    sideBySide: { flexDirection: 'row' },
+    controls: { gap: theme.gap(2), minWidth: STOP_SIZE },
+    turn: { width: theme.touch.workout, height: theme.touch.workout, alignSelf: 'center' },
+}));
