@@ -40,6 +40,7 @@ module.exports = {
             testMatch: ['**/*.test.ts'],
             testPathIgnorePatterns: ['\\.(android|ios|phone)\\.test\\.ts$'],
             setupFiles: ['<rootDir>/test/setup-logic.ts'],
+            sandboxInjectedGlobals: ['Math'], // Otherwise each use is a slow lookup.
         },
         phone('android'),
         phone('ios'),

@@ -36,7 +36,7 @@ const decimals = (value: number, places: number) =>
     (Math.round(value * 10 ** places + 1e-9) / 10 ** places).toFixed(places);
 
 const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
-    time: { valueIn: (view) => view.activeMs, format: formatDuration, widest: '00:00' },
+    time: { valueIn: (view) => view.activeMs, format: formatDuration, widest: '0:00' },
     speed: {
         valueIn: (view) => view.speedMps,
         format: (speedMps, { units }) => decimals((speedMps * 3600) / METRES_PER[units], 1),
@@ -84,7 +84,7 @@ const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
         // Its place from heel to toe.
         valueIn: (view) => view.strike && STRIKES.indexOf(view.strike),
         format: (place, { t }) => t(`metrics:strike.${STRIKES[place] ?? 'mid'}`),
-        widest: '0000',
+        widest: '000',
         isForm: true,
     },
     legSwing: {

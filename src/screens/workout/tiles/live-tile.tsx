@@ -16,6 +16,8 @@ import { ZoneDial } from './zone-gauges';
 
 /** A tile this much wider than tall is short of height, so its unit joins its label. */
 const WIDE_SHAPE = 1.7;
+/** No value of three or more characters is taller than this share of its width. */
+const TALLEST_VALUE = 0.6;
 
 /** The frame and label of a tile. Its parts follow the run themselves, so this renders rarely. */
 export function LiveTile({ tile, frame }: { tile: Tile; frame: Frame }) {
@@ -29,7 +31,7 @@ export function LiveTile({ tile, frame }: { tile: Tile; frame: Frame }) {
     const labels = [labelOf(metric, t), labelOf(metric, t, 'short')];
     const unit = message ? '' : unitOf(metric, display);
     const isWide = frame.width > frame.height * WIDE_SHAPE;
-    const hasFooter = !message && (hasMoreThanUnit(tile) || (unit !== '' && !isWide));
+    const hasFooter = !message && tile.style !== 'dial' && (hasMoreThanUnit(tile) || !isWide);
     const script = scriptOf(labels.join(''));
     const { padding, room, captionHeight, captionSize } = measureTile(
         frame,
@@ -37,6 +39,9 @@ export function LiveTile({ tile, frame }: { tile: Tile; frame: Frame }) {
         script,
         fontScale,
     );
+    // The same for tiles of one size, so that their captions line up.
+    const tallest = room.width * (metric.id === 'hrZone' ? 1 : TALLEST_VALUE);
+    const valueRoom = { width: room.width, height: Math.min(room.height, tallest) };
     const wordings = unit && !hasFooter ? labels.map((label) => `${label} · ${unit}`) : labels;
 
     return (
@@ -49,7 +54,9 @@ export function LiveTile({ tile, frame }: { tile: Tile; frame: Frame }) {
             ) : tile.style === 'dial' ? (
                 <ZoneDial room={room} />
             ) : (
-                <TileValue metric={metric} room={room} />
+                <View style={[styles.centred, { height: valueRoom.height }]}>
+                    <TileValue metric={metric} room={valueRoom} />
+                </View>
             )}
             {hasFooter && (
                 <View style={[styles.centred, { height: captionHeight }]}>

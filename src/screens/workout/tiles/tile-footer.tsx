@@ -55,6 +55,7 @@ function Caption({ tile, width, largest, notes }: FooterProps & { notes?: string
     const wordings = notes
         ? [...notes.map((note) => `${unit} · ${note}`), ...notes.slice(-1)]
         : [unit];
+    if (unit === '') return null;
     return <FittedLine testID="note" color="muted" {...fitWording(wordings, width, largest)} />;
 }
 

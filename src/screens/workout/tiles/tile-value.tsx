@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { useRunState } from '@/hooks/use-stores';
 import type { Metric } from '@/metrics/metric-table';
@@ -20,20 +19,15 @@ export function TileValue({ metric, room }: { metric: Metric; room: Size }) {
             ? STRIKES.map((strike) => t(`metrics:strike.${strike}`))
             : [metric.widest];
     const leading = VALUE_LEADING[scriptOf(usualTexts.join(''))];
-    const usualSize = Math.min(
-        room.height / leading,
-        ...usualTexts.map((usual) => sizeToFit(usual, room.width)),
-    );
+    const sizes = [text, ...usualTexts].map((each) => sizeToFit(each, room.width));
     return (
-        <View style={{ height: usualSize * leading, justifyContent: 'center' }}>
-            <FittedLine
-                testID="value"
-                text={text}
-                fontSize={Math.min(usualSize, sizeToFit(text, room.width))}
-                leading={leading}
-                weight="heavy"
-                color={isRunning ? 'text' : 'muted'}
-            />
-        </View>
+        <FittedLine
+            testID="value"
+            text={text}
+            fontSize={Math.min(room.height / leading, ...sizes)}
+            leading={leading}
+            weight="heavy"
+            color={isRunning ? 'text' : 'muted'}
+        />
     );
 }
