@@ -1,13 +1,11 @@
 import { Buffer } from 'node:buffer';
-import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import fc from 'fast-check';
+import { describeRecorded, hexBytes, recordedPackets } from '@test/recorded-packets';
 import { GATT } from '../protocol/identifiers';
 import { COMMANDS, stateSchema, uploadedSchema } from './smp-commands';
 import { FrameReader, encodeFrame, isSameCommand, nextSequence, replyTo } from './smp-frames';
 
 const hexOf = (bytes) => Buffer.from(bytes).toString('hex');
-const bytesOf = (hex) => Uint8Array.from(Buffer.from(hex, 'hex'));
 const withHex = (value) =>
     JSON.parse(JSON.stringify(value, (_, part) => (ArrayBuffer.isView(part) ? hexOf(part) : part)));
 
@@ -61,25 +59,20 @@ test('no bytes make the reader throw', () => {
 test('a body nested too deep to decode is skipped, and the next frame is read', () => {
     const next = { ...COMMANDS.reset, sequence: 1, body: {} };
     const reader = new FrameReader();
-    expect(reader.take(bytesOf(`0100ffff00010000${'81'.repeat(0xffff)}`))).toEqual([]);
+    expect(reader.take(hexBytes(`0100ffff00010000${'81'.repeat(0xffff)}`))).toEqual([]);
     expect(reader.take(encodeFrame(next))).toEqual([next]);
 });
 
-const RECORDINGS = path.join(__dirname, '../../../../shared/recordings/packets.json');
-
-(existsSync(RECORDINGS) ? describe : describe.skip)('frames recorded from real devices', () => {
-    const recorded = () =>
-        JSON.parse(readFileSync(RECORDINGS, 'utf8')).filter(
-            ({ characteristic }) => characteristic.toLowerCase() === GATT.update.uuid,
-        );
+describeRecorded('frames recorded from real devices', () => {
+    const recorded = () => recordedPackets([GATT.update.uuid.toUpperCase()]);
     const find = (command) => recorded().find(({ decoded }) => isSameCommand(decoded, command));
-    const bodyOf = ({ hex }) => new FrameReader().take(bytesOf(hex))[0].body;
+    const bodyOf = ({ hex }) => new FrameReader().take(hexBytes(hex))[0].body;
 
     test.each([1, 20, 244])('decode from pieces of %i bytes', (size) => {
         expect(recorded().length).toBeGreaterThan(0);
         for (const { hex, decoded } of recorded()) {
             const { op, group, command, seq: sequence, body } = decoded;
-            expect(withHex(readInPieces(bytesOf(hex), size))).toEqual([
+            expect(withHex(readInPieces(hexBytes(hex), size))).toEqual([
                 { op, group, command, sequence, body },
             ]);
         }

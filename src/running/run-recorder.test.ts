@@ -1,0 +1,214 @@
+import fc from 'fast-check';
+import { anyEvents, beat, command, eachSecond, form, motion, play } from '@test/run-events';
+import { forwardOnlyTime } from './clock';
+import { sum } from './statistics';
+
+const withTotal = (first, last, fromM = 500) =>
+    eachSecond(first, last, (tMs, second) => motion(tMs, 3, fromM + 3 * second));
+const withoutTotal = (first, last, speedMps = 3) =>
+    eachSecond(first, last, (tMs) => motion(tMs, speedMps));
+
+describe('for any order of events', () => {
+    const holds = (check) => fc.assert(fc.property(anyEvents, check), { numRuns: 300 });
+
+    test('distance and time never fall, and zone time never exceeds active time', () =>
+        holds((events) => {
+            let before = { activeMs: 0, podDistanceM: 0 };
+            play(events, (recorder) => {
+                const now = recorder.totals();
+                const isSound =
+                    now.activeMs >= before.activeMs &&
+                    now.podDistanceM >= before.podDistanceM &&
+                    sum(now.zoneMs) <= now.activeMs &&
+                    now.podUnmeasuredMs >= 0 &&
+                    now.podUnmeasuredMs <= now.activeMs;
+                if (!isSound) throw new Error(JSON.stringify({ before, now }));
+                before = now;
+            });
+        }));
+
+    test('the result is the same with every tick left out', () =>
+        holds((events) => {
+            expect(play(events.filter(({ kind }) => kind !== 'tick'))).toEqual(play(events));
+        }));
+
+    test('there is one sample a second, and the samples climb to the totals', () =>
+        holds((events) => {
+            const { samples, activeMs, podDistanceM, podUnmeasuredMs } = play(events);
+            expect(samples).toHaveLength(Math.floor(activeMs / 1000));
+            const end = { tMs: activeMs, distanceM: podDistanceM, unmeasuredMs: podUnmeasuredMs };
+            const wrong = samples.filter((sample, index) => {
+                const next = samples[index + 1] ?? end;
+                const lostMs = next.unmeasuredMs - sample.unmeasuredMs;
+                return (
+                    sample.tMs !== (index + 1) * 1000 ||
+                    !(next.distanceM >= sample.distanceM - 1e-9) ||
+                    !(lostMs >= 0 && lostMs <= next.tMs - sample.tMs)
+                );
+            });
+            expect(wrong).toEqual([]);
+        }));
+});
+
+describe('distance and unmeasured time', () => {
+    const pausedFor60 = [command('pause', 10_000), command('resume', 70_000)];
+    test.each([
+        ['the first total is a baseline', withTotal(0, 10), 30, 0],
+        ['a reset is credited from speed', [...withTotal(0, 10), ...withTotal(11, 20, -33)], 60, 0],
+        ['so is a leap', [...withTotal(0, 10), ...withTotal(11, 20, 9000)], 60, 0],
+        [
+            'a total that returns covers the dropout',
+            [...withTotal(0, 10), ...withTotal(70, 80)],
+            240,
+            0,
+        ],
+        [
+            'even when it catches up one packet late',
+            [...withTotal(0, 10), motion(70_000, 3, 530), ...withTotal(71, 80)],
+            240,
+            0,
+        ],
+        [
+            'a total that stood still through the dropout does not',
+            [...withTotal(0, 10), ...withTotal(70, 80, 320)],
+            60,
+            55_000,
+        ],
+        [
+            'a reset during a dropout earns five seconds of speed',
+            [...withTotal(0, 10), ...withTotal(70, 80, -210)],
+            75,
+            55_000,
+        ],
+        [
+            'a stuck total is credited from speed, and its next change is a baseline',
+            [...eachSecond(0, 30, (tMs) => motion(tMs, 3, 7)), ...withTotal(31, 40, 0)],
+            120,
+            0,
+        ],
+        [
+            'a total that moves in coarse steps is not stuck',
+            eachSecond(0, 48, (tMs, second) => motion(tMs, 3.2, 24 * Math.floor(second / 8))),
+            144,
+            0,
+        ],
+        [
+            'a total that comes only now and then is not counted twice',
+            eachSecond(0, 30, (tMs, second) => motion(tMs, 3, second % 5 ? null : 3.1 * second)),
+            93,
+            0,
+        ],
+        [
+            'totals while paused only move the baseline',
+            [
+                ...withTotal(0, 10),
+                pausedFor60[0],
+                ...withTotal(11, 70),
+                pausedFor60[1],
+                ...withTotal(71, 80),
+            ],
+            60,
+            0,
+        ],
+        [
+            'a pause inside a silence caps the credit at the last speed',
+            [...withTotal(0, 10), ...pausedFor60, ...withTotal(80, 90)],
+            90,
+            0,
+        ],
+        ['a gap of up to 10 s is credited whole', [motion(0), motion(10_000)], 30, 0],
+        ['a longer one earns 5 s', [motion(0), motion(10_001)], 15, 5001],
+        ['silence after standing is standing', [motion(0, 0), motion(60_000)], 0, 0],
+        ['silence counts from Start', withTotal(20, 30), 30, 15_000],
+        [
+            'an implausible speed leaves the last one in force',
+            [...withoutTotal(0, 4), motion(5000, null), ...withoutTotal(6, 10)],
+            30,
+            0,
+        ],
+        [
+            'another pod’s total is a baseline',
+            [...withTotal(0, 10), command('newPod', 30_000), ...withTotal(70, 80, 900)],
+            75,
+            55_000,
+        ],
+    ])('%s', (_, events, distanceM, unmeasuredMs) => {
+        const run = play(events);
+        expect(run.podDistanceM).toBeCloseTo(distanceM, 6);
+        expect(run.podUnmeasuredMs).toBe(unmeasuredMs);
+    });
+
+    test('a dropout’s credit is spread over its samples, whose readings stay missing', () => {
+        const { samples } = play([
+            ...withTotal(0, 10),
+            command('tick', 50_000),
+            ...withTotal(70, 71),
+        ]);
+        expect(samples[39]).toMatchObject({
+            tMs: 40_000,
+            unmeasuredMs: 0,
+            speedMps: null,
+            cadenceSpm: null,
+        });
+        expect(samples[39].distanceM).toBeCloseTo(120);
+    });
+
+    test('movement during a pause is noticed, whether the pod was heard or not', () => {
+        const moved = (...events) => play([...withTotal(0, 10), ...events]).movedWhilePaused;
+        expect(moved(pausedFor60[0], motion(11_000, 3, 533))).toBe(true);
+        expect(moved(...pausedFor60, ...withTotal(71, 72))).toBe(true);
+        expect(
+            moved(pausedFor60[0], motion(11_000, 0, 530), pausedFor60[1], motion(71_000, 3, 533)),
+        ).toBe(false);
+    });
+});
+
+describe('samples and zones', () => {
+    test('pod readings are fresh for under 5 s, and heart rate for under 3 s', () => {
+        const { samples, zoneMs } = play([motion(0), form(0), beat(0, 150), command('tick', 6000)]);
+        expect(samples.map((sample) => sample.speedMps)).toEqual([3, 3, 3, 3, null, null]);
+        expect(samples.map((sample) => sample.gctMs)).toEqual([250, 250, 250, 250, null, null]);
+        expect(samples.map((sample) => sample.hr)).toEqual([150, 150, null, null, null, null]);
+        expect(zoneMs).toEqual([0, 0, 3000, 0, 0]);
+    });
+
+    test('form counts only while running', () => {
+        const { samples } = play([
+            motion(1000, 1.5, null, 129),
+            form(1000),
+            motion(2000, 2, null, 130),
+        ]);
+        expect(samples.map((sample) => sample.gctMs)).toEqual([null, 250]);
+    });
+
+    test('a rate on a bound is in the higher zone, and a pause stops zone time', () => {
+        const events = [
+            beat(0, 113),
+            beat(1000, 114),
+            beat(2000, 171),
+            command('pause', 2500),
+            beat(3000, 171),
+        ];
+        expect(play([...events, command('tick', 9000)]).zoneMs).toEqual([1000, 1000, 0, 0, 500]);
+    });
+});
+
+describe('a clock that is set back', () => {
+    test('removes no time from a run', () => {
+        const events = [...withoutTotal(0, 60), ...withoutTotal(10, 70)];
+        expect(play(events)).toMatchObject({ activeMs: 120_000, podDistanceM: 360 });
+    });
+
+    test('is bridged by the uptime, while a sleep that the uptime missed still counts', () => {
+        let [wall, uptime] = [5_000_000, 0];
+        const now = forwardOnlyTime(
+            () => wall,
+            () => uptime,
+        );
+        const start = now();
+        [wall, uptime] = [wall - 3_600_000, 700];
+        expect(now() - start).toBe(700);
+        wall += 60_000;
+        expect(now() - start).toBe(60_700);
+    });
+});

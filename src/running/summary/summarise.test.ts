@@ -1,0 +1,221 @@
+import fc from 'fast-check';
+import { anyEvents, command, eachSecond, form, motion, play, summaryOf } from '@test/run-events';
+import { sum, wholePercentages } from '../statistics';
+import { suggestedPodFactor } from './correction';
+
+/** A run with form, from a function that gives each second's speed and contact. */
+const runOf = (seconds, at) =>
+    eachSecond(0, seconds, (tMs, second) => {
+        const { speedMps = 3, gctMs = 250, cadenceSpm = 170, isSilent } = at(second);
+        return isSilent ? [] : [motion(tMs, speedMps, null, cadenceSpm), form(tMs, gctMs)];
+    });
+const contactAt = (speedMps) => 376 - 37 * speedMps;
+
+describe('splits', () => {
+    test('add up to the run, in km and miles, corrected or not', () => {
+        const correction = fc.oneof(
+            fc.record({ podFactor: fc.constantFrom(1, 0.8, 1.25) }),
+            fc.record({ share: fc.double({ min: 0.5, max: 2, noNaN: true }) }),
+        );
+        fc.assert(
+            fc.property(anyEvents, correction, (events, { podFactor = 1, share }) => {
+                const { podDistanceM } = play(events);
+                fc.pre(podDistanceM > 10);
+                const treadmillDistanceM = share ? podDistanceM * share : null;
+                const { workout, analysis } = summaryOf(events, { podFactor, treadmillDistanceM });
+                for (const splits of Object.values(analysis.splits)) {
+                    expect(sum(splits.map((split) => split.distanceM))).toBeCloseTo(
+                        workout.distanceM,
+                        4,
+                    );
+                    expect(sum(splits.map((split) => split.activeMs))).toBe(workout.activeMs);
+                    expect(sum(splits.map((split) => split.unmeasuredMs))).toBe(
+                        workout.unmeasuredMs,
+                    );
+                }
+            }),
+            { numRuns: 150 },
+        );
+    });
+
+    test('end at each whole unit, interpolated, with the rest listed too', () => {
+        const { km, mi } = summaryOf(runOf(700, () => ({}))).analysis.splits;
+        expect(km.map((split) => split.activeMs)).toEqual([333_333, 333_334, 33_333]);
+        expect(mi.map((split) => split.isWhole)).toEqual([true, false]);
+        expect(mi[0]).toMatchObject({ activeMs: 536_448, cadenceSpm: 170, gctMs: 250, hr: null });
+    });
+
+    test('a run of exactly a km has one split', () => {
+        const events = runOf(400, () => ({ speedMps: 2.5 }));
+        expect(summaryOf(events).analysis.splits.km).toMatchObject([
+            { activeMs: 400_000, isWhole: true },
+        ]);
+    });
+
+    test('a split’s pace leaves out unmeasured time', () => {
+        const [first] = summaryOf(runOf(500, (s) => ({ isSilent: s > 100 && s < 160 }))).analysis
+            .splits.km;
+        expect(first.unmeasuredMs).toBe(55_000);
+        expect(first.speedMps).toBeCloseTo(3, 4);
+    });
+});
+
+describe('averages', () => {
+    test('cadence and stride leave out standing, and speed does not', () => {
+        const { workout } = summaryOf(
+            runOf(100, (s) => (s < 50 ? {} : { speedMps: 0, cadenceSpm: 0 })),
+        );
+        expect(workout).toMatchObject({
+            avgCadenceSpm: 170,
+            avgSpeedMps: 1.5,
+            avgHr: null,
+            maxHr: null,
+        });
+        expect(workout.avgStrideCm).toBeCloseTo(105.88);
+    });
+
+    test('a run with no packets has no figures, and no NaN', () => {
+        const { workout, analysis } = summaryOf([command('tick', 40_000)]);
+        expect(workout).toMatchObject({
+            distanceM: 0,
+            avgSpeedMps: 0,
+            avgCadenceSpm: null,
+            footStrike: null,
+        });
+        expect(analysis).toMatchObject({ splits: { km: [] }, drift: null });
+        expect(analysis.charts.series).toEqual({});
+    });
+
+    test('the foot-strike mix adds up to 100', () => {
+        const counts = fc.tuple(fc.nat(5000), fc.nat(5000), fc.integer({ min: 1, max: 5000 }));
+        fc.assert(
+            fc.property(counts, (all) => {
+                const shares = all.map((count) => count / sum(all));
+                const percents = wholePercentages(shares);
+                expect(sum(percents)).toBe(100);
+                percents.forEach((p, i) => expect(Math.abs(p - shares[i] * 100)).toBeLessThan(1));
+            }),
+        );
+    });
+});
+
+describe('matching the treadmill', () => {
+    test('scales distance, speed, stride, charts and pace bands, and keeps the pod’s own', () => {
+        const { workout, analysis } = summaryOf(
+            runOf(400, () => ({})),
+            { treadmillDistanceM: 1320, podFactor: 0.9 },
+        );
+        expect(workout).toMatchObject({
+            distanceM: 1320,
+            podDistanceM: 1200,
+            avgSpeedMps: 3.3,
+            avgCadenceSpm: 170,
+        });
+        expect(workout.avgStrideCm).toBeCloseTo(116.47);
+        expect(analysis.charts.series.speedMps.points[5]).toBe(3.3);
+        expect(analysis.paceBands.km).toMatchObject([{ fromPace: 300, seconds: 400 }]);
+    });
+
+    test('gives a gap its share first, so a pod that was right is not scaled', () => {
+        const events = runOf(600, (s) => ({ isSilent: s > 100 && s < 300 }));
+        const { workout, analysis } = summaryOf(events, { treadmillDistanceM: 1800 });
+        expect(workout).toMatchObject({
+            unmeasuredMs: 0,
+            podUnmeasuredMs: 195_000,
+            avgSpeedMps: 3,
+        });
+        expect(workout.avgStrideCm).toBeCloseTo(105.88);
+        expect(analysis.splits.km[0].activeMs).toBe(333_333);
+    });
+
+    const clean = {
+        podDistanceM: 2000,
+        treadmillDistanceM: 2100,
+        podUnmeasuredMs: 0,
+        movedWhilePaused: false,
+        podFactor: 1.2,
+    };
+    test.each([
+        ['a clean run, from the pod’s own distance', {}, 1.05],
+        ['a run under 1 km', { podDistanceM: 950, treadmillDistanceM: 990 }, null],
+        ['a run with unmeasured time', { podUnmeasuredMs: 1000 }, null],
+        ['a run with movement while paused', { movedWhilePaused: true }, null],
+        ['a factor above 1.25', { treadmillDistanceM: 2510 }, null],
+        ['a factor below 0.8', { treadmillDistanceM: 1590 }, null],
+        ['an undone match', { treadmillDistanceM: null }, null],
+    ])('the factor suggested by %s', (_, changes, factor) => {
+        expect(suggestedPodFactor({ ...clean, ...changes })).toBe(factor);
+    });
+});
+
+describe('form', () => {
+    const driftOf = (at, seconds = 1800) => summaryOf(runOf(seconds, at)).analysis.drift;
+
+    test('pace bands need a minute of running', () => {
+        const at = (s) =>
+            s <= 60 ? { speedMps: 4 } : s <= 119 ? {} : { speedMps: 1.5, cadenceSpm: 110 };
+        const { km, mi } = summaryOf(runOf(300, at)).analysis.paceBands;
+        expect(km).toMatchObject([
+            { fromPace: 240, seconds: 60, cadenceSpm: 170, gctMs: 250, legSwingMs: 456 },
+        ]);
+        expect(mi).toMatchObject([{ fromPace: 390 }]);
+    });
+
+    test('drift is what is left when speed’s effect is fitted out', () => {
+        const tiringBy = (ms) => (second) => {
+            const speedMps = second % 100 < (second > 1200 ? 75 : 25) ? 3.6 : 2.7;
+            return { speedMps, gctMs: contactAt(speedMps) + (second > 1200 ? ms : 0) };
+        };
+        expect(driftOf(tiringBy(0)).gctMs).toBeCloseTo(0);
+        expect(driftOf(tiringBy(8)).gctMs).toBeCloseTo(8);
+        expect(driftOf(tiringBy(8)).cadenceSpm).toBeCloseTo(0);
+    });
+
+    test('thirds cannot be compared on under two minutes each, or with no pace in common', () => {
+        expect(driftOf(() => ({}), 357)).toBeNull();
+        expect(driftOf(() => ({}), 360)).toEqual({ gctMs: 0, cadenceSpm: 0 });
+        expect(driftOf((second) => ({ speedMps: second > 900 ? 3.2 : 3 }))).toBeNull();
+    });
+
+    test('one second at the other third’s pace does not make them comparable', () => {
+        const isFast = (second) => second > 900 !== (second === 10 || second === 1790);
+        expect(
+            driftOf((second) => ({
+                speedMps: isFast(second) ? 3.6 : 2.7,
+                gctMs: second > 900 ? 243 : 276,
+            })),
+        ).toBeNull();
+    });
+});
+
+describe('chart series', () => {
+    const speedSeries = (seconds, at) =>
+        summaryOf(runOf(seconds, at)).analysis.charts.series.speedMps;
+
+    test('thinning three and a half hours keeps every 20 s interval', () => {
+        const { points, scale } = speedSeries(12_600, (s) => ({
+            speedMps: s % 300 >= 150 && s % 300 < 170 ? 5 : 3,
+        }));
+        expect(points.length).toBeLessThanOrEqual(300);
+        expect(
+            points.filter((point, index) => point === 5 && points[index - 1] !== 5),
+        ).toHaveLength(42);
+        expect(scale).toEqual({ min: 3, max: 5 });
+    });
+
+    test('dropouts and stops are gaps, never zeros, however short against the run', () => {
+        const { points } = speedSeries(12_600, (s) => ({
+            isSilent: s > 1000 && s < 1020,
+            speedMps: s > 5000 && s < 5015 ? 0 : 3,
+        }));
+        expect(points.filter((point) => point !== 3)).toEqual([null, null]);
+    });
+
+    test('one stray value does not flatten the scale', () => {
+        const { scale, points } = speedSeries(200, (second) => ({
+            speedMps: second === 90 ? 11 : 3,
+        }));
+        expect(Math.max(...points)).toBe(3);
+        expect(scale.max - scale.min).toBeCloseTo(0.6);
+    });
+});
