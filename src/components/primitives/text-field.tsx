@@ -21,7 +21,10 @@ interface TextFieldProps<Typed extends FieldValues, Parsed> extends Pick<
 /** A labelled field of a react-hook-form form, with its error beside it. */
 export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldProps<Typed, Parsed>) {
     const { control, name, label, onChangeText, onFinish, ...options } = props;
-    const { field, fieldState } = useController({ control, name });
+    const {
+        field: { ref, ...field },
+        fieldState,
+    } = useController({ control, name });
     const { theme } = useUnistyles();
     return (
         <View style={styles.field}>
@@ -30,6 +33,8 @@ export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldPro
             </AppText>
             <TextInput
                 {...options}
+                // Lets the form bring a refused field into view.
+                ref={ref}
                 mode="outlined"
                 aria-label={label}
                 value={field.value}

@@ -1,3 +1,24 @@
 import type { onboarding as english } from '../en/onboarding';
 
-export const onboarding: typeof english = {};
+export const onboarding: typeof english = {
+    fitting: {
+        title: 'ติดฟุตพอดที่เชือกรองเท้า',
+        body: 'ติดไว้ช่วงล่างของรองเท้าข้างหนึ่ง สอดใต้เชือกที่ไขว้กันสองช่วง ให้แน่นจนไม่ขยับ',
+    },
+    waking: {
+        title: 'เคาะหรือเขย่าเพื่อปลุก',
+        body: 'ฟุตพอดจะพักเครื่องเพื่อประหยัดแบตเตอรี่ แค่เคาะ เขย่า หรือเดินสองสามก้าวก็พร้อมใช้',
+    },
+    pairing: {
+        title: 'จับคู่เพียงครั้งเดียว',
+        body: 'เปิดบลูทูธ ไปที่อุปกรณ์ แล้วแตะฟุตพอด รวมถึงเครื่องวัดชีพจรถ้ามี หากยังไม่มีฟุตพอด ลองโหมดสาธิตได้ในตั้งค่า',
+    },
+    training: {
+        title: 'ใช้เพื่อการฝึกซ้อมเท่านั้น',
+        body: '$t(common:notMedical) $t(common:podMayDiffer)',
+    },
+    heartRate: 'ใส่อายุหรือชีพจรสูงสุดเพื่อคำนวณโซนหัวใจ หรือจะเว้นว่างไว้ก็ได้',
+    progress: 'หน้า {{page}} จาก {{total}}',
+    next: 'ถัดไป',
+    finish: 'เสร็จสิ้น',
+};

@@ -16,6 +16,8 @@ export function useSettingForm<Typed extends FieldValues, Parsed>(
         resolver: zodResolver(schema),
         values: saved,
         reValidateMode: 'onBlur',
+        // Leaving a field checks it, and must not pull the runner back in.
+        shouldFocusError: false,
     });
     const finish = () => {
         const isEdited = JSON.stringify(getValues()) !== JSON.stringify(saved);

@@ -1,0 +1,112 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { AppText } from '../primitives/app-text';
+import { RoundButton } from '../primitives/pill-button';
+
+interface SlideUpSheetProps {
+    title: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/**
+ * A bottom sheet, shown while it is mounted. It sits in the system's modal, which answers Back and
+ * Escape and keeps focus and screen readers inside.
+ */
+export function SlideUpSheet({ title, onClose, children }: SlideUpSheetProps) {
+    const { t } = useTranslation();
+    const { theme } = useUnistyles();
+    const { top } = useSafeAreaInsets();
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={title}
+            supportedOrientations={['portrait', 'landscape']}
+            onRequestClose={onClose}
+        >
+            {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+            <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+                <BottomSheet
+                    enablePanDownToClose
+                    topInset={top + theme.gap(4)}
+                    onClose={onClose}
+                    // The library's own parts are announced as sliders, in English only.
+                    accessible={false}
+                    accessibilityRole={null}
+                    accessibilityLabel={null}
+                    backgroundComponent={Surface}
+                    handleComponent={Grabber}
+                    backdropComponent={() => (
+                        <Pressable
+                            aria-hidden
+                            tabIndex={-1}
+                            style={styles.scrim}
+                            onPress={onClose}
+                        />
+                    )}
+                >
+                    <BottomSheetScrollView>
+                        <View style={styles.content}>
+                            <View style={styles.heading}>
+                                <AppText variant="heading" role="heading" style={styles.title}>
+                                    {title}
+                                </AppText>
+                                <RoundButton label={t('common:close')} icon={X} onPress={onClose} />
+                            </View>
+                            {children}
+                        </View>
+                    </BottomSheetScrollView>
+                </BottomSheet>
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}
+
+function Surface() {
+    return <View style={styles.surface} />;
+}
+
+function Grabber() {
+    return <View style={styles.grabber} />;
+}
+
+const COVER = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    scrim: { ...COVER, backgroundColor: theme.colors.scrim },
+    surface: {
+        ...COVER,
+        borderTopLeftRadius: theme.corner.sheet,
+        borderTopRightRadius: theme.corner.sheet,
+        borderWidth: 1,
+        borderColor: theme.colors.raised,
+        backgroundColor: theme.colors.ground,
+    },
+    grabber: {
+        alignSelf: 'center',
+        width: theme.gap(10),
+        height: theme.gap(1),
+        marginVertical: theme.gap(2.5),
+        borderRadius: theme.corner.pill,
+        backgroundColor: theme.colors.line,
+    },
+    content: {
+        width: '100%',
+        maxWidth: theme.pageWidth,
+        alignSelf: 'center',
+        paddingLeft: insets.left + theme.gap(4),
+        paddingRight: insets.right + theme.gap(4),
+        paddingBottom: insets.bottom + theme.gap(6),
+        gap: theme.gap(3),
+    },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(3) },
+    title: { flex: 1 },
+}));

@@ -1,0 +1,1 @@
+export { LayoutEditorPage as default } from '@/screens/layout-editor/layout-editor-page';

@@ -1,0 +1,1 @@
+export { PodCarePage as default } from '@/screens/pod-care/pod-care-page';

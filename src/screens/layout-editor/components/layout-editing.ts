@@ -1,0 +1,7 @@
+import type { Tile } from '@/running/tile-layout';
+
+/** What every part of the editor is given: the layout, and a way to save an edited one. */
+export interface LayoutEditing {
+    tiles: Tile[];
+    onEdit: (tiles: Tile[]) => void;
+}

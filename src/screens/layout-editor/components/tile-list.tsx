@@ -1,0 +1,96 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { StyleSheet } from 'react-native-unistyles';
+import { Glyph } from '@/components/primitives/glyph';
+import { ListRow } from '@/components/primitives/list-row';
+import { METRICS, labelOf } from '@/metrics/metric-table';
+import { moveTile } from '@/running/tile-editing';
+import { stylesFor, type MetricId, type Tile } from '@/running/tile-layout';
+import type { LayoutEditing } from './layout-editing';
+
+const HANDLE_WIDTH = 56;
+
+interface TileListProps extends LayoutEditing {
+    onOpen: (metric: MetricId) => void;
+    /** These scroll with the list, which a short screen needs. */
+    above: ReactNode;
+    below: ReactNode;
+}
+
+export function TileList({ tiles, onEdit, onOpen, above, below }: TileListProps) {
+    return (
+        <DraggableFlatList
+            data={tiles}
+            keyExtractor={({ metric }) => metric}
+            containerStyle={{ flex: 1 }}
+            showsVerticalScrollIndicator={false}
+            // Only the handles start a drag, so the rest is free to scroll and to swipe back.
+            dragHitSlop={{ right: 0, width: HANDLE_WIDTH }}
+            onDragEnd={({ from, to }) => onEdit(moveTile(tiles, from, to))}
+            ListHeaderComponent={<View style={styles.above}>{above}</View>}
+            ListFooterComponent={<View style={styles.below}>{below}</View>}
+            renderItem={({ item, drag, isActive }) => (
+                <TileRow tile={item} isLifted={isActive} onDrag={drag} onOpen={onOpen} />
+            )}
+        />
+    );
+}
+
+interface TileRowProps extends Pick<TileListProps, 'onOpen'> {
+    tile: Tile;
+    isLifted: boolean;
+    onDrag: () => void;
+}
+
+function TileRow({ tile: { metric, size, style }, isLifted, onDrag, onOpen }: TileRowProps) {
+    const { t } = useTranslation();
+    const details = [
+        t(`layout:size.${size}`),
+        ...(stylesFor(metric).length > 1 ? [t(`layout:style.${style}`)] : []),
+    ];
+    return (
+        <View style={[styles.row, isLifted && styles.lifted]}>
+            <View style={styles.words}>
+                <ListRow
+                    testID={`layout-row-${metric}`}
+                    title={labelOf(METRICS[metric], t)}
+                    detail={details.join(' · ')}
+                    trailing={null}
+                    onPress={() => onOpen(metric)}
+                />
+            </View>
+            {/* Screen readers and keyboards reorder from the tile's options instead. */}
+            <Pressable
+                testID={`layout-handle-${metric}`}
+                aria-hidden
+                tabIndex={-1}
+                style={styles.handle}
+                onPressIn={onDrag}
+            >
+                <Glyph icon={GripVertical} color="muted" />
+            </Pressable>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    above: { gap: theme.gap(3), paddingBottom: theme.gap(3) },
+    below: {
+        gap: theme.gap(2),
+        paddingTop: theme.gap(1),
+        paddingBottom: insets.bottom + theme.gap(6),
+    },
+    row: {
+        flexDirection: 'row',
+        marginBottom: theme.gap(2),
+        paddingLeft: theme.gap(5),
+        borderRadius: theme.corner.card,
+        backgroundColor: theme.colors.card,
+    },
+    lifted: { backgroundColor: theme.colors.raised },
+    words: { flex: 1 },
+    handle: { width: HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+}));

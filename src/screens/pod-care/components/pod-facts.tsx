@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Figure } from '@/components/figure';
+import { AppText } from '@/components/primitives/app-text';
+import { Panel } from '@/components/primitives/panel';
+import { useDevices } from '@/hooks/use-stores';
+import { deviceName } from '@/metrics/device-text';
+import { NO_VALUE } from '@/metrics/durations';
+import type { Device } from '@/running/device';
+
+export function PodFacts({ pod }: { pod: Device }) {
+    const { t } = useTranslation();
+    const isConnected = useDevices(({ connected }) => connected.pod);
+    return (
+        <Panel title={deviceName(pod, t)} testID="pod-facts">
+            <View style={styles.figures}>
+                <Figure
+                    style={styles.figure}
+                    value={pod.battery === null ? NO_VALUE : `${pod.battery}%`}
+                    caption={t('podCare:battery')}
+                />
+                <Figure
+                    style={styles.figure}
+                    value={pod.firmware ?? NO_VALUE}
+                    caption={t('podCare:firmware')}
+                />
+            </View>
+            <AppText variant="note" color="muted">
+                {t(isConnected ? 'devices:connected' : 'podCare:away')}
+            </AppText>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    figures: { flexDirection: 'row', gap: theme.gap(3) },
+    figure: { flex: 1 },
+}));

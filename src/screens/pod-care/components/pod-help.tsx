@@ -1,0 +1,57 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Illustration } from '@/components/illustration';
+import { SlideUpSheet } from '@/components/overlays/slide-up-sheet';
+import { AppText } from '@/components/primitives/app-text';
+import { ListRow, RowGroup } from '@/components/primitives/list-row';
+import { SectionTitle } from '@/components/primitives/panel';
+
+const TOPICS = [
+    { name: 'fitting', icon: Paperclip },
+    { name: 'waking', icon: Vibrate },
+] as const;
+const STEPS = ['first', 'second', 'third'] as const;
+const DRAWING_HEIGHT = 160;
+
+export function PodHelp() {
+    const { t } = useTranslation();
+    const [topic, setTopic] = useState<(typeof TOPICS)[number]['name'] | null>(null);
+    return (
+        <>
+            <SectionTitle title={t('podCare:help')} />
+            <RowGroup>
+                {TOPICS.map(({ name, icon }) => (
+                    <ListRow
+                        key={name}
+                        icon={icon}
+                        title={t(`podCare:${name}.title`)}
+                        onPress={() => setTopic(name)}
+                    />
+                ))}
+            </RowGroup>
+            {topic && (
+                <SlideUpSheet title={t(`podCare:${topic}.title`)} onClose={() => setTopic(null)}>
+                    <Illustration scene={topic} height={DRAWING_HEIGHT} />
+                    {STEPS.map((step, place) => (
+                        <View key={step} accessible style={styles.step}>
+                            <AppText variant="strong" color="highlight" style={styles.number}>
+                                {place + 1}
+                            </AppText>
+                            <AppText style={styles.words}>{t(`podCare:${topic}.${step}`)}</AppText>
+                        </View>
+                    ))}
+                </SlideUpSheet>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    step: { flexDirection: 'row', alignItems: 'baseline', gap: theme.gap(2) },
+    number: { minWidth: theme.gap(4) },
+    words: { flex: 1 },
+}));
