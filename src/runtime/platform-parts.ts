@@ -1,5 +1,4 @@
 import { getRandomBytes } from 'expo-crypto';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { customRandom, urlAlphabet } from 'nanoid';
 import { AppState } from 'react-native';
@@ -10,6 +9,7 @@ import { LANGUAGES, type Language } from '@/running/settings';
 import { createDeviceRadio } from '@/sensors/radio/device-radio';
 import { createPlatformNotifier } from '@/services/notifier/platform-notifier';
 import type { PlatformParts } from './create-runtime';
+import { vibrate } from './vibrate';
 
 /** Every sample carries its run's id, so it is as short as one phone's history safely allows. */
 const ID_LENGTH = 10;
@@ -44,7 +44,7 @@ export function createPlatformParts(): PlatformParts {
         phoneLanguage,
         watchForeground: (listener) =>
             AppState.addEventListener('change', (state) => listener(state !== 'background')),
-        vibrate: () => void notificationAsync(NotificationFeedbackType.Success),
+        vibrate,
         newId: customRandom(urlAlphabet, ID_LENGTH, getRandomBytes),
         random: Math.random,
     };
