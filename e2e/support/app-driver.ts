@@ -1,9 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import {
-    encodeForm,
-    encodeHeartRate,
-    encodeRunningSpeed,
-} from '../../src/sensors/protocol/encoders';
+import { packetsOf } from './runner-packets';
 import { scriptBluetooth } from './scripted-bluetooth';
 
 /** Wednesday 6 January 2027, 06:30 in Bangkok. */
@@ -12,7 +8,7 @@ const EASY = { speedMps: 3, cadenceSpm: 170, hr: 150, gctMs: 250, legSwingMs: 45
 
 /** Uses the app as a runner does. It knows only the screens, the browser's storage and its clock. */
 export class AppDriver {
-    private podTotalM = 100;
+    podTotalM = 100;
 
     constructor(readonly page: Page) {}
 
@@ -80,7 +76,7 @@ export class AppDriver {
     async start() {
         await this.holdClock();
         await this.byId('start').click();
-        await this.until(this.byId('stop'));
+        await this.until(this.byId('tiles').locator('> *').first());
     }
 
     async holdClock() {
@@ -96,17 +92,35 @@ export class AppDriver {
         }).toPass({ timeout: 15_000 });
     }
 
-    /** Sends pod and strap bytes now and after each second. A null value leaves that device out. */
+    /** Turns or resizes the screen, and lets the page lay itself out while its clock is held. */
+    async resize(width: number, height: number) {
+        await this.page.setViewportSize({ width, height });
+        await expect(async () => {
+            await this.page.clock.runFor(0);
+            const edges = await this.byId('tiles').evaluate((grid) => {
+                const [area, last] = [grid, grid.lastElementChild].map((e) =>
+                    e.getBoundingClientRect(),
+                );
+                return [
+                    innerWidth,
+                    Math.round(area.right - last.right),
+                    Math.round(area.bottom - last.bottom),
+                ];
+            });
+            expect(edges).toEqual([width, 0, 0]);
+            const { x, y, ...stop } = await this.byId('stop').boundingBox();
+            expect([width - x - stop.width, height - y - stop.height]).toEqual([8, 8]);
+        }).toPass({ timeout: 15_000, intervals: [50] });
+    }
+
+    /** Sends pod and strap bytes now and after each second. */
     async stride(seconds: number, changes = {}) {
         const now = { ...EASY, ...changes };
         const rows = [];
         for (let second = 0; second <= seconds; second += 1) {
-            const add = (key, bytes) => rows.push([second * 1000, key, [...bytes]]);
-            if (now.hr !== null) add('heartRate', encodeHeartRate(now.hr));
-            if (now.speedMps === null) continue;
             if (second > 0) this.podTotalM += now.speedMps;
-            add('runningSpeed', encodeRunningSpeed(now.speedMps, now.cadenceSpm, this.podTotalM));
-            add('form', encodeForm(now));
+            const packets = packetsOf({ ...now, totalM: this.podTotalM });
+            rows.push(...packets.map((packet) => [second * 1000, ...packet]));
         }
         await this.play(rows);
     }

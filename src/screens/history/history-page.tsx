@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ReadFailure } from '@/components/explanation';
 import { DeleteRunQuestion } from '@/components/overlays/delete-run-question';
 import { Page } from '@/components/page';
@@ -16,18 +17,20 @@ export function HistoryPage() {
     const closeQuestion = () => setDoomed(null);
     return (
         <Page kind="tab" title={t('common:tabs.history')} hasOwnScroll>
-            {error && <ReadFailure error={error} onRetry={refetch} />}
-            {runs?.length === 0 && <NoRunsYet />}
-            {!!runs?.length && (
-                <FlashList
-                    data={runs}
-                    keyExtractor={(run) => run.id}
-                    renderItem={({ item }) => <SwipeableRun run={item} onDelete={setDoomed} />}
-                    // A new run goes on top, where it must show and not push the list down.
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    onEndReached={() => fetchNextPage({ cancelRefetch: false })}
-                />
-            )}
+            <View testID="history" style={{ flex: 1 }}>
+                {error && <ReadFailure error={error} onRetry={refetch} />}
+                {runs?.length === 0 && <NoRunsYet />}
+                {!!runs?.length && (
+                    <FlashList
+                        data={runs}
+                        keyExtractor={(run) => run.id}
+                        renderItem={({ item }) => <SwipeableRun run={item} onDelete={setDoomed} />}
+                        // A new run goes on top, where it must show and not push the list down.
+                        maintainVisibleContentPosition={{ disabled: true }}
+                        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+                    />
+                )}
+            </View>
             {doomed && (
                 <DeleteRunQuestion
                     run={doomed}

@@ -45,7 +45,7 @@ function Dashboard({ orientation, onTurn }: { orientation: Orientation; onTurn: 
     const isLandscape = orientation === 'landscape';
     const turn = { label: t('workout:turn'), icon: RotateCw, onPress: onTurn };
     return (
-        <View style={styles.screen}>
+        <View testID="workout" style={styles.screen}>
             <DarkStatusBar />
             <WorkoutHeader
                 orientation={orientation}

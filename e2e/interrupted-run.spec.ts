@@ -1,0 +1,39 @@
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ app, page }) => {
+    await app.open();
+    await app.pair();
+    await app.start();
+    await app.stride(90);
+    // The page's clock ran far ahead of the real one, so the last write needs a moment.
+    await page.waitForTimeout(1500);
+    await page.clock.resume();
+    await page.reload();
+    await expect(page.getByRole('dialog')).toContainText('had reached 0.27 km in 1:30');
+});
+
+test('after a reload mid-run, Resume goes on from there', async ({ app, page }) => {
+    await app.holdClock();
+    await page.clock.fastForward(600_000);
+    await app.button('Resume').click();
+    await app.until(app.value('time'));
+    await app.stride(30);
+    await app.finish();
+    await expect(app.byId('summary-distance')).toHaveText('0.36');
+    await expect(app.byId('total-duration')).toContainText('2:00');
+});
+
+test('after a reload mid-run, Save keeps it, once', async ({ app }) => {
+    await app.button('Save').dblclick();
+    await expect(app.byId('summary-distance')).toHaveText('0.27');
+    await app.page.goto('/');
+    await expect(app.byId('run-card')).toHaveCount(1);
+});
+
+test('after a reload mid-run, Discard leaves nothing', async ({ app, page }) => {
+    await app.button('Discard').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.reload();
+    await expect(app.text('No runs yet — pair your pod and start one.')).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,0 +1,149 @@
+import * as haptics from 'expo-haptics';
+import * as keepAwake from 'expo-keep-awake';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import * as orientation from 'expo-screen-orientation';
+import { METRICS } from '@/metrics/metric-table';
+import { onPhone, openApp, phone } from '@test/open-app';
+
+jest.mock('expo-haptics', () => ({
+    ...jest.requireActual('expo-haptics'),
+    notificationAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: jest.fn(async () => undefined),
+    deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+jest.mock('expo-screen-orientation', () => ({
+    ...jest.requireActual('expo-screen-orientation'),
+    lockAsync: jest.fn(async () => undefined),
+    unlockAsync: jest.fn(async () => undefined),
+}));
+
+const value = (metric) =>
+    within(screen.getByTestId(`tile-${metric}`)).getByTestId('value').props.children;
+const press = (text) => onPhone(() => fireEvent.press(screen.getByText(text)));
+
+/** Jest lays nothing out, so this gives the parts that ask their size. */
+const layOut = () =>
+    onPhone(() => {
+        const sized = (width, height) => ({ nativeEvent: { layout: { width, height } } });
+        fireEvent(screen.getByTestId('tiles'), 'layout', sized(374, 600));
+        fireEvent(screen.getByTestId('status'), 'layout', sized(374, 30));
+    });
+
+async function startRun() {
+    await phone.pairBoth();
+    const app = await openApp();
+    await press('Start Workout');
+    await layOut();
+    await onPhone(() => phone.send());
+    return app;
+}
+
+afterEach(async () => {
+    await onPhone(() => phone.app.session.discard());
+    jest.restoreAllMocks();
+});
+
+test('check 5: for two minutes the tiles follow each second, and the notification shows the same', async () => {
+    await startRun();
+    for (let second = 1; second <= 120; second += 1) {
+        const [speedMps, cadenceSpm, pace] =
+            second % 40 < 20 ? [2.5, 156, '6:40'] : [4, 180, '4:10'];
+        const hr = 100 + Math.floor(second / 2);
+        await onPhone(() => phone.stride(1, { speedMps, cadenceSpm, hr }));
+        const time = `${Math.floor(second / 60)}:${String(second % 60).padStart(2, '0')}`;
+        expect([value('time'), value('pace'), value('cadence')]).toEqual([
+            time,
+            pace,
+            String(cadenceSpm),
+        ]);
+        expect(screen.getByTestId('header-hr')).toHaveTextContent(String(hr));
+        expect(phone.notifier.showing).toMatchObject({
+            title: `${time} · ${value('distance')} km`,
+            body: `${pace} /km · ${hr} bpm`,
+        });
+    }
+    expect(value('distance')).toBe('0.39');
+});
+
+test('check 6: with the phone locked, the notification’s Pause stops time and its Resume goes on', async () => {
+    const app = await startRun();
+    await onPhone(() => fireEvent.press(screen.getByLabelText('Back to Home; the run goes on')));
+    await onPhone(async () => {
+        phone.foreground.emit(false);
+        await phone.stride(10, { timers: 'stalled' });
+        phone.notifier.actions.emit('pause');
+        await phone.stride(30, { timers: 'stalled' });
+    });
+    expect(phone.notifier.showing).toMatchObject({
+        isPaused: true,
+        title: 'Paused · 0:10 · 0.03 km',
+    });
+    await onPhone(async () => {
+        phone.notifier.actions.emit('resume');
+        await phone.stride(5, { timers: 'stalled' });
+        phone.foreground.emit(true);
+        phone.notifier.opens.emit();
+    });
+    await layOut();
+    expect([app.getPathname(), value('time')]).toEqual(['/workout', '0:15']);
+});
+
+test('the screen stays awake and can be turned, until a held Stop vibrates and opens the summary', async () => {
+    const app = await startRun();
+    await onPhone(() => phone.stride(70));
+    expect(keepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
+    fireEvent.press(screen.getByLabelText('Turn the screen'));
+    expect(orientation.lockAsync).toHaveBeenCalledWith(orientation.OrientationLock.LANDSCAPE);
+    jest.clearAllMocks();
+
+    await onPhone(() => fireEvent(screen.getByTestId('stop'), 'pressIn', { nativeEvent: {} }));
+    await onPhone(() => phone.wait(999));
+    expect(phone.run.phase).toBe('running');
+    await onPhone(() => phone.wait(1));
+    await onPhone();
+    expect(app.getPathname()).toBe(`/runs/${phone.run.header.id}`);
+    expect(screen.getByTestId('summary-distance')).toHaveTextContent('0.21');
+    expect(screen.getByLabelText(/^Ground contact over 1:11/)).toBeOnTheScreen();
+    for (const call of [
+        haptics.notificationAsync,
+        keepAwake.deactivateKeepAwake,
+        orientation.unlockAsync,
+    ]) {
+        expect(call).toHaveBeenCalledTimes(1);
+    }
+});
+
+test('a screen reader stops through a question', async () => {
+    await startRun();
+    await onPhone(() => fireEvent(screen.getByTestId('stop'), 'accessibilityAction'));
+    await press('End run');
+    await press('Discard');
+    expect(phone.run).toMatchObject({ phase: 'idle', isSaved: false });
+});
+
+test('a failed write is shown until a retry succeeds', async () => {
+    await startRun();
+    phone.disk.setFull(true);
+    await onPhone(() => phone.stride(150));
+    expect(screen.getByTestId('status')).toHaveTextContent(/Storage is full/);
+    phone.disk.setFull(false);
+    await onPhone(() => phone.stride(4));
+    expect(screen.getByTestId('status')).toHaveTextContent('Recording');
+});
+
+test('an error in the screen does not end the run, which can still be saved', async () => {
+    await startRun();
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const broken = jest.spyOn(METRICS.cadence, 'format').mockImplementation(() => {
+        throw new Error('A fault in a tile');
+    });
+    await onPhone(() => phone.stride(40));
+    expect(screen.getByText('Your run is still being recorded.')).toBeOnTheScreen();
+    await onPhone(() => phone.stride(20));
+    broken.mockRestore();
+    await press('Stop and save the run');
+    await onPhone();
+    expect(screen.getByTestId('total-duration')).toHaveTextContent(/1:00/);
+});
