@@ -54,6 +54,8 @@ module.exports = {
                 ...shared.moduleNameMapper,
                 '^lucide-react-native/icons/(.*)$':
                     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+                // The worklets in its CommonJS build capture all of React Native.
+                '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
                 '^react-native-draggable-flatlist$':
                     '<rootDir>/node_modules/react-native-draggable-flatlist/src',
             },

@@ -4,7 +4,7 @@ export const onboarding = {
         body: 'Fix it low on one shoe, under two crossings of the laces, so that it can’t wobble.',
     },
     waking: {
-        title: 'Tap or shake to wake it',
+        title: 'Wake it with a tap or a shake',
         body: 'The pod sleeps to save its battery. A tap, a shake or a few steps wakes it.',
     },
     pairing: {

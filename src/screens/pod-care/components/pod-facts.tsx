@@ -34,6 +34,6 @@ export function PodFacts({ pod }: { pod: Device }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    figures: { flexDirection: 'row', gap: theme.gap(3) },
-    figure: { flex: 1 },
+    figures: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.gap(3) },
+    figure: { flexGrow: 1, maxWidth: '100%' },
 }));

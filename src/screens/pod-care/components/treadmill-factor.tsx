@@ -4,6 +4,7 @@ import { Question } from '@/components/overlays/question';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { PillButton } from '@/components/primitives/pill-button';
+import { factorText } from '@/metrics/device-text';
 import { runtime } from '@/runtime';
 
 const NO_CORRECTION = 1;
@@ -18,7 +19,7 @@ export function TreadmillFactor({ factor }: { factor: number }) {
     };
     return (
         <Panel title={t('podCare:factor.title')}>
-            <AppText variant="figure" testID="pod-factor">{`× ${factor.toFixed(3)}`}</AppText>
+            <AppText variant="figure" testID="pod-factor">{`× ${factorText(factor)}`}</AppText>
             <AppText variant="note" color="muted">
                 {t(isSet ? 'podCare:factor.set' : 'podCare:factor.unset')}
             </AppText>
