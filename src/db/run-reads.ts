@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import { USUAL_RUNS } from '@/running/summary/pace-bands';
 import type { SavedRun } from '@/running/summary/summarise';
 import type { Sample, Workout } from '@/running/types';
@@ -72,4 +72,17 @@ export async function readFormAtPace(db: Queries, query: UsualQuery) {
         )
         .orderBy(desc(band.startedAt))
         .limit(USUAL_RUNS.max);
+}
+
+/** The next slower pace band in which any run has form. */
+export async function readNextPace(db: Queries, units: Units, afterPace: number) {
+    const { fromPace } = paceBandTable;
+    const slower = and(eq(paceBandTable.units, units), gt(fromPace, afterPace));
+    const [next] = await db
+        .select({ fromPace })
+        .from(paceBandTable)
+        .where(slower)
+        .orderBy(fromPace)
+        .limit(1);
+    return next?.fromPace ?? null;
 }

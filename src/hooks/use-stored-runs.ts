@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { ListedRun } from '@/db/run-reads';
 import { runtime } from '@/runtime';
 import { useSetting } from './use-stores';
@@ -36,13 +36,19 @@ export function useSavedRun(id: string) {
     return useQuery({ queryKey: ['run', id], queryFn: () => library.open(id) });
 }
 
-/** The runner's usual form in one pace band, from the runs that started before a moment. */
-export function useUsualForm(fromPace: number | null, before: number) {
+/** Which runs make up "usual": those that started before a moment, in the units shown. */
+function useEarlierRuns(before: number) {
     const units = useSetting((settings) => settings.units);
     const withDemo = useSetting((settings) => settings.demoMode);
-    const query = fromPace === null ? null : { units, fromPace, before, withDemo };
-    return useQuery({
-        queryKey: ['usual', query],
-        queryFn: query ? () => library.usual(query) : skipToken,
-    });
+    return { units, before, withDemo };
+}
+
+export function useUsualForm(fromPace: number, before: number) {
+    const query = { ...useEarlierRuns(before), fromPace };
+    return useQuery({ queryKey: ['usual', query], queryFn: () => library.usual(query) });
+}
+
+export function useUsualFormByPace(before: number) {
+    const query = useEarlierRuns(before);
+    return useQuery({ queryKey: ['usual', query], queryFn: () => library.usualByPace(query) });
 }

@@ -1,6 +1,7 @@
 import type { RunDatabase } from '@/db/run-database';
 import {
     readFormAtPace,
+    readNextPace,
     readRunPage,
     readRunsStarted,
     readSamples,
@@ -11,7 +12,7 @@ import {
 } from '@/db/run-reads';
 import { eraseRun, writeName, writeProgress, writeSummary } from '@/db/run-writes';
 import { weekOf, weekSpan } from '@/running/calendar';
-import { usualForm } from '@/running/summary/pace-bands';
+import { usualForm, type UsualForm } from '@/running/summary/pace-bands';
 import { summarise, type RecordedRun } from '@/running/summary/summarise';
 import type { Sample } from '@/running/types';
 
@@ -41,6 +42,17 @@ export class RunLibrary {
 
     async usual(query: UsualQuery) {
         return usualForm(await this.database.read((db) => readFormAtPace(db, query)));
+    }
+
+    /** The same for every pace that has been run, so that a live run never waits for one. */
+    async usualByPace(query: Omit<UsualQuery, 'fromPace'>) {
+        const byPace = new Map<number | null, UsualForm>();
+        const after = (pace: number) =>
+            this.database.read((db) => readNextPace(db, query.units, pace));
+        for (let fromPace = await after(0); fromPace !== null; fromPace = await after(fromPace)) {
+            byPace.set(fromPace, await this.usual({ ...query, fromPace }));
+        }
+        return byPace;
     }
 
     record(run: RecordedRun, samples: readonly Sample[]): Promise<void> {

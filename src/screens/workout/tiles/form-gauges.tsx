@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { UsualBand } from '@/components/usual-band';
 import { useDisplay } from '@/hooks/use-display';
-import { useUsualForm } from '@/hooks/use-stored-runs';
+import { useUsualFormByPace } from '@/hooks/use-stored-runs';
 import { useRunState } from '@/hooks/use-stores';
 import { paceBandOf, type FormFigures } from '@/running/summary/pace-bands';
 import { STRIKES } from '@/running/types';
@@ -31,8 +31,10 @@ export function StrikeMarker({ height }: { height: number }) {
 export function UsualGauge({ figure, height }: { figure: keyof FormFigures; height: number }) {
     const { units } = useDisplay();
     const startedAt = useRunState(({ header }) => header?.startedAt ?? 0);
-    const fromPace = useLive((view) => (view[figure] ? paceBandOf(view.speedMps, units) : null));
-    const usual = useUsualForm(fromPace, startedAt).data?.[figure];
+    const byPace = useUsualFormByPace(startedAt).data;
+    const usual = useLive((view) =>
+        view[figure] ? (byPace?.get(paceBandOf(view.speedMps, units))?.[figure] ?? null) : null,
+    );
     const value = useLive((view) => (usual ? view[figure] : null));
     if (!usual) return null;
     return (
