@@ -11,10 +11,12 @@ export interface Clock {
 
 /** Less than this between the two clocks is rounding, not a clock that was set back. */
 const CLOCK_JITTER_MS = 50;
+/** A longer leap is a date being corrected, or a run long forgotten. Neither is running time. */
+const LONGEST_SLEEP_MS = 24 * 3_600_000;
 
 /**
  * A time that follows the wall clock, which keeps counting while the phone sleeps. Across the
- * moment when the wall clock is set back, it follows the uptime instead.
+ * moment when the wall clock is set back or leaps ahead, it follows the uptime instead.
  */
 export function forwardOnlyTime(wallTime: () => number, uptime: () => number): () => number {
     let lastWall = wallTime();
@@ -25,7 +27,8 @@ export function forwardOnlyTime(wallTime: () => number, uptime: () => number): (
         const up = uptime();
         const wallStep = wall - lastWall;
         const upStep = Math.round(up - lastUptime);
-        time += Math.max(0, wallStep < upStep - CLOCK_JITTER_MS ? upStep : wallStep);
+        const wasSet = wallStep < upStep - CLOCK_JITTER_MS || wallStep > upStep + LONGEST_SLEEP_MS;
+        time += Math.max(0, wasSet ? upStep : wallStep);
         lastWall = wall;
         lastUptime = up;
         return time;

@@ -210,5 +210,7 @@ describe('a clock that is set back', () => {
         expect(now() - start).toBe(700);
         wall += 60_000;
         expect(now() - start).toBe(60_700);
+        [wall, uptime] = [wall + 365 * 86_400_000, 1000];
+        expect(now() - start).toBe(61_000);
     });
 });

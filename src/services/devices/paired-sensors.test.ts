@@ -236,6 +236,7 @@ describe('Demo mode', () => {
         phone.app.starter.start();
         phone.app.preferences.change({ demoMode: false });
         await phone.wait(40_000, 1000);
+        expect(phone.notifier.showing.title).toMatch(/^Demo · 0:40/);
         const { workout } = await phone.finish();
         expect(workout.isDemo).toBe(true);
         expect(workout.distanceM).toBeGreaterThan(95);

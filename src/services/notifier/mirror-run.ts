@@ -1,17 +1,23 @@
 import type { TFunction } from 'i18next';
-import { readMetrics } from '@/metrics/metric-table';
+import { readMetrics, type Display } from '@/metrics/metric-table';
 import type { LiveView } from '@/running/live-run';
-import type { Units } from '@/running/units';
 import type { Stores } from '@/stores';
+import type { RunState } from '@/stores/run-store';
 import type { WorkoutSession } from '../workout/workout-session';
 import type { NotifierState, WorkoutNotifier } from './workout-notifier';
 
-function describe(view: LiveView, isPaused: boolean, units: Units, t: TFunction): NotifierState {
-    const progress = readMetrics(['time', 'distance'], view, { units, t });
+function describe(run: RunState, view: LiveView, display: Display): NotifierState {
+    const { t } = display;
+    const isPaused = run.phase !== 'running';
+    const title = [
+        run.header?.isDemo && t('common:demo'),
+        isPaused && t('workout:paused'),
+        readMetrics(['time', 'distance'], view, display),
+    ];
     return {
         isPaused,
-        title: isPaused ? `${t('workout:paused')} · ${progress}` : progress,
-        body: readMetrics(['pace', 'heartRate'], view, { units, t }),
+        title: title.filter(Boolean).join(' · '),
+        body: readMetrics(['pace', 'heartRate'], view, display),
         labels: {
             pause: t('workout:pause'),
             resume: t('workout:resume'),
@@ -31,14 +37,15 @@ export function mirrorRun(
 
     notifier.dismiss();
     notifier.onAction((action) => session[action]());
-    stores.run.subscribe(({ phase, view }) => {
+    stores.run.subscribe((run) => {
+        const { phase, view } = run;
         if (phase === 'idle' && shown) {
             shown = null;
             notifier.dismiss();
         }
         if (phase === 'idle' || !view) return;
 
-        const state = describe(view, phase !== 'running', stores.settings.getState().units, t);
+        const state = describe(run, view, { units: stores.settings.getState().units, t });
         if (state.title === shown?.title && state.body === shown.body) return;
         if (shown) notifier.update(state);
         else notifier.show(state);
