@@ -25,8 +25,9 @@ export function TilePreview({ tiles, orientation }: { tiles: Tile[]; orientation
             aria-hidden
             style={[styles.picture, { width: area.width * scale, height: area.height * scale }]}
         >
-            {frames.map(({ left, top, width, height }, index) => {
-                const metric = METRICS[tiles[index]?.metric ?? 'time'];
+            {tiles.map((tile, index) => {
+                const { left = 0, top = 0, width = 0, height = 0 } = frames[index] ?? {};
+                const metric = METRICS[tile.metric];
                 const wordings = [labelOf(metric, t), labelOf(metric, t, 'short')];
                 const place = {
                     left: left * scale,

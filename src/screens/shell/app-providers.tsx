@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -30,9 +29,7 @@ function Themed({ children }: { children: ReactNode }) {
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
             <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-            <ThemeProvider theme={paperThemeOf(theme, script)}>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            </ThemeProvider>
+            <ThemeProvider theme={paperThemeOf(theme, script)}>{children}</ThemeProvider>
         </GestureHandlerRootView>
     );
 }

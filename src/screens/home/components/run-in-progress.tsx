@@ -19,7 +19,11 @@ export function RunInProgress() {
         view ? readMetrics(['time', 'distance'], view, display) : '',
     );
     return (
-        <Tappable style={styles.card(isRunning)} onPress={() => router.navigate('/workout')}>
+        <Tappable
+            testID="run-in-progress"
+            style={styles.card(isRunning)}
+            onPress={() => router.navigate('/workout')}
+        >
             <View style={styles.words}>
                 <AppText variant="label" color="onFill">
                     {t(isRunning ? 'home:inProgress' : 'workout:paused')}

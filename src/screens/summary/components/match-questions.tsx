@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Question, type Answer } from '@/components/overlays/question';
 import { AppText } from '@/components/primitives/app-text';
@@ -16,30 +15,11 @@ import { matchableDistanceM, suggestedPodFactor } from '@/running/summary/correc
 import type { Workout } from '@/running/types';
 import { runtime } from '@/runtime';
 
-interface MatchProps {
-    workout: Workout;
-    onClose: () => void;
-}
-
 /** Asks for the console's distance, and then whether a clean run should calibrate its pod. */
-export function MatchQuestions({ workout, onClose }: MatchProps) {
+export function MatchQuestions({ workout, onClose }: { workout: Workout; onClose: () => void }) {
+    const { treadmillDistanceM: matchedM } = workout;
     const isSamePod = useDevices(({ paired }) => paired.pod?.id === workout.podId);
     const [factor, setFactor] = useState<number | null>(null);
-    const onMatched = (treadmillDistanceM: number | null) => {
-        const suggested = suggestedPodFactor({ ...workout, treadmillDistanceM });
-        if (isSamePod && suggested !== null) setFactor(suggested);
-        else onClose();
-    };
-    return factor === null ? (
-        <DistanceQuestion workout={workout} onMatched={onMatched} onClose={onClose} />
-    ) : (
-        <FactorOffer factor={factor} onClose={onClose} />
-    );
-}
-
-function DistanceQuestion(props: MatchProps & { onMatched: (distanceM: number | null) => void }) {
-    const { workout, onMatched, onClose } = props;
-    const { treadmillDistanceM: matchedM } = workout;
     const display = useDisplay();
     const { t } = display;
     const distance = treadmillDistanceSchema(matchableDistanceM(workout), display);
@@ -50,8 +30,31 @@ function DistanceQuestion(props: MatchProps & { onMatched: (distanceM: number | 
     const matching = useMutation({
         mutationFn: (distanceM: number | null) =>
             runtime.library.matchTreadmill(workout.id, distanceM),
-        onSuccess: (_, distanceM) => onMatched(distanceM),
+        onSuccess(_, treadmillDistanceM) {
+            const suggested = suggestedPodFactor({ ...workout, treadmillDistanceM });
+            if (isSamePod && suggested !== null) setFactor(suggested);
+            else onClose();
+        },
     });
+
+    // Both steps are one dialog, since iOS cannot open one while it closes another.
+    if (factor !== null) {
+        const accept = () => {
+            runtime.sensors.amend('pod', { factor });
+            onClose();
+        };
+        return (
+            <Question
+                title={t('summary:match.offerTitle')}
+                body={t('summary:match.offerBody', { factor: factorText(factor) })}
+                answers={[
+                    { label: t('summary:match.offerYes'), look: 'accent', onPress: accept },
+                    { label: t('summary:match.offerNo'), onPress: onClose },
+                ]}
+            />
+        );
+    }
+
     const submit = handleSubmit((typed) => matching.mutate(typed.distance));
     const apply: Answer = { label: t('summary:match.apply'), look: 'accent', onPress: submit };
     const undo: Answer = { label: t('summary:match.undo'), onPress: () => matching.mutate(null) };
@@ -77,23 +80,5 @@ function DistanceQuestion(props: MatchProps & { onMatched: (distanceM: number | 
                 {t('common:podMayDiffer')}
             </AppText>
         </Question>
-    );
-}
-
-function FactorOffer({ factor, onClose }: { factor: number; onClose: () => void }) {
-    const { t } = useTranslation();
-    const accept = () => {
-        runtime.sensors.amend('pod', { factor });
-        onClose();
-    };
-    return (
-        <Question
-            title={t('summary:match.offerTitle')}
-            body={t('summary:match.offerBody', { factor: factorText(factor) })}
-            answers={[
-                { label: t('summary:match.offerYes'), look: 'accent', onPress: accept },
-                { label: t('summary:match.offerNo'), onPress: onClose },
-            ]}
-        />
     );
 }
