@@ -95,7 +95,8 @@ export class DistanceMeter {
             this.creditedM += this.held.distanceM + fromSpeedM;
             this.advancedM =
                 change === null ? this.advancedM + this.held.distanceM + fromSpeedM : 0;
-        } else if (change.kind === 'grew' && !isPaused) {
+        } else if (change.kind === 'grew' && (!isPaused || gap.silentMs > 0)) {
+            // A pause only moves the baseline, unless this packet also ends a dropout before it.
             this.creditIncrease(change.byM, gapMs);
             // A total that catches up a packet late still covers the dropout before it.
             const coversHeld = !isPlausibleDistance(change.byM, gapMs);

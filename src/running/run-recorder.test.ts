@@ -116,6 +116,12 @@ describe('distance and unmeasured time', () => {
             90,
             0,
         ],
+        [
+            'so does a pod that is woken during the pause, whose dropout is not lost',
+            [...withTotal(0, 10), command('pause', 70_000), ...withTotal(75, 80)],
+            210,
+            0,
+        ],
         ['a gap of up to 10 s is credited whole', [motion(0), motion(10_000)], 30, 0],
         ['a longer one earns 5 s', [motion(0), motion(10_001)], 15, 5001],
         ['silence after standing is standing', [motion(0, 0), motion(60_000)], 0, 0],

@@ -1,6 +1,6 @@
 import { POD_FACTOR_RANGE } from '../device';
 import { isWithin, type Range } from '../limits';
-import type { Sample, Workout } from '../types';
+import type { MotionReading, Sample, Workout } from '../types';
 
 /** The pod's own values, and what the runner has said about them. */
 export type Correctable = Pick<
@@ -23,6 +23,19 @@ export function matchableDistanceM({ podDistanceM }: Correctable): Range {
     return { min: podDistanceM * MATCH_SHARE.min, max: podDistanceM * MATCH_SHARE.max };
 }
 
+type Motion = Pick<MotionReading, 'speedMps' | 'strideCm' | 'distanceM'>;
+
+/** Scales all that depends on how far a pod thinks that a step goes. */
+export function scaleMotion<Measured extends Motion>(motion: Measured, scale: number): Measured {
+    const { speedMps, strideCm, distanceM } = motion;
+    return {
+        ...motion,
+        speedMps: speedMps && speedMps * scale,
+        strideCm: strideCm && strideCm * scale,
+        distanceM: distanceM && distanceM * scale,
+    };
+}
+
 /**
  * Applies the treadmill's distance, or else the pod's factor. It always starts from the pod's own
  * values, so corrections never compound. The console counts through dropouts, so in a matched run
@@ -35,14 +48,11 @@ export function correct(run: Correctable, podSamples: readonly Sample[]) {
     const scale = isMatched
         ? (matchedM - gapMetresPerMs * podUnmeasuredMs) / podDistanceM
         : run.podFactor;
-    const scaled = (value: number | null) => (value === null ? null : value * scale);
     return {
         distanceM: matchedM ?? podDistanceM * scale,
         unmeasuredMs: isMatched ? 0 : podUnmeasuredMs,
         samples: podSamples.map((sample) => ({
-            ...sample,
-            speedMps: scaled(sample.speedMps),
-            strideCm: scaled(sample.strideCm),
+            ...scaleMotion(sample, scale),
             distanceM: sample.distanceM * scale + sample.unmeasuredMs * gapMetresPerMs,
             unmeasuredMs: isMatched ? 0 : sample.unmeasuredMs,
         })),

@@ -1,6 +1,7 @@
 import { readSamples } from '@/db/run-reads';
 import { RunDatabase } from '@/db/run-database';
-import { TestPhone, settle } from '@test/test-phone';
+import { GATT } from '@/sensors/protocol/identifiers';
+import { TestPhone, settle, virtualDevice } from '@test/test-phone';
 
 const samplesOf = (phone) =>
     new RunDatabase(phone.disk.connect).read((db) => readSamples(db, phone.run.header.id));
@@ -177,6 +178,21 @@ test('a sensor flooding at 200 packets a second costs no more writes, and change
     });
     expect(workout.distanceM).toBeCloseTo(180);
     expect(phone.disk.count('sample')).toBe(60);
+});
+
+test('a spare pod paired mid-run brings neither its total nor the first pod’s factor', async () => {
+    const phone = await TestPhone.paired();
+    phone.app.sensors.amend('pod', { factor: 1.25 });
+    phone.start();
+    await phone.stride(100);
+    phone.pod = virtualDevice('spare', 'Spare', GATT.runningSpeed);
+    phone.air.push(phone.pod);
+    await phone.app.sensors.pair(phone.pod.advert, 'pod');
+    phone.podTotalM += 9;
+    phone.send();
+    await phone.stride(100);
+    expect(phone.run.view.speedMps).toBeCloseTo(3);
+    expect((await phone.finish()).workout.distanceM).toBeCloseTo(375 + 300);
 });
 
 test('nothing starts without a pod', async () => {

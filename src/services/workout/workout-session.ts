@@ -2,7 +2,8 @@ import { faultOf } from '@/db/faults';
 import type { Cancel, Clock } from '@/running/clock';
 import { LiveRun } from '@/running/live-run';
 import type { StorageFault } from '@/running/storage-fault';
-import type { RunCommand, RunEvent, RunHeader, RunTotals } from '@/running/types';
+import { scaleMotion } from '@/running/summary/correction';
+import type { PodReading, RunCommand, RunEvent, RunHeader, RunTotals } from '@/running/types';
 import { SECOND_MS } from '@/running/units';
 import type { Stores } from '@/stores';
 import type { RunPhase } from '@/stores/run-store';
@@ -28,7 +29,7 @@ export class WorkoutSession {
         private readonly library: RunLibrary,
         sources: PairedSensors['sources'],
     ) {
-        sources.pod.readings.add((reading) => this.apply(reading));
+        sources.pod.readings.add((reading) => this.apply(this.onRunScale(reading)));
         sources.hr.readings.add((reading) => this.apply(reading));
         stores.devices.subscribe(({ paired }, before) => {
             if (paired.pod?.id !== before.paired.pod?.id) this.command('newPod');
@@ -70,6 +71,14 @@ export class WorkoutSession {
 
     private get phase(): RunPhase {
         return this.stores.run.getState().phase;
+    }
+
+    /** A run has one treadmill factor, so a spare pod paired mid-run is brought to the first one's. */
+    private onRunScale(reading: PodReading): PodReading {
+        const { pod } = this.stores.devices.getState().paired;
+        const header = this.run?.header;
+        if (!pod || !header || pod.id === header.podId || reading.kind !== 'motion') return reading;
+        return scaleMotion(reading, pod.factor / header.podFactor);
     }
 
     private command(kind: RunCommand['kind']): void {
