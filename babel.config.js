@@ -4,7 +4,8 @@ module.exports = (api) => {
         presets: ['babel-preset-expo'],
         plugins: [
             ['inline-import', { extensions: ['.sql'] }],
-            ['react-native-unistyles/plugin', { root: 'src' }],
+            // It also takes every file that imports Unistyles; the others keep the plain components.
+            ['react-native-unistyles/plugin', { root: 'src/routes' }],
         ],
         // Leaves Paper's unused components out of the bundle.
         env: { production: { plugins: ['react-native-paper/babel'] } },

@@ -71,6 +71,15 @@ module.exports = defineConfig([
         ignores: TESTS,
         plugins: { i18next },
         rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        'JSXOpeningElement[name.name="AppText"] MemberExpression[object.name="styles"]',
+                    message:
+                        'AppText takes plain styles; a browser drops those of a Unistyles sheet.',
+                },
+            ],
             'i18next/no-literal-string': [
                 'error',
                 {

@@ -37,7 +37,7 @@ export function Page({ title, kind = 'child', trailing, hasOwnScroll, children }
             <AppText
                 variant={kind === 'tab' ? 'title' : 'figure'}
                 role="heading"
-                style={styles.title}
+                style={{ flex: 1 }}
             >
                 {title}
             </AppText>
@@ -93,5 +93,4 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         alignItems: 'center',
         gap: theme.gap(3),
     },
-    title: { flex: 1 },
 }));

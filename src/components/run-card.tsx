@@ -30,7 +30,7 @@ export function RunCard({ run, ...rest }: { run: ListedRun } & Omit<TappableProp
             style={styles.card}
         >
             <View style={styles.top}>
-                <AppText variant="note" color="muted" style={styles.date}>
+                <AppText variant="note" color="muted" style={{ flex: 1 }}>
                     {dateText(localStart(run), 'long', display.t)}
                 </AppText>
                 {run.isDemo && <DemoBadge />}
@@ -57,5 +57,4 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.card,
     },
     top: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
-    date: { flex: 1 },
 }));

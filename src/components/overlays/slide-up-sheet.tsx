@@ -56,7 +56,7 @@ export function SlideUpSheet({ title, onClose, children }: SlideUpSheetProps) {
                     <BottomSheetScrollView>
                         <View style={styles.content}>
                             <View style={styles.heading}>
-                                <AppText variant="heading" role="heading" style={styles.title}>
+                                <AppText variant="heading" role="heading" style={{ flex: 1 }}>
                                     {title}
                                 </AppText>
                                 <RoundButton label={t('common:close')} icon={X} onPress={onClose} />
@@ -108,5 +108,4 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         gap: theme.gap(3),
     },
     heading: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(3) },
-    title: { flex: 1 },
 }));

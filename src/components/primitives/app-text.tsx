@@ -1,6 +1,6 @@
 import { Children } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
 import { useFontScale } from '@/hooks/use-font-scale';
 import type { ColorName } from '@/theme/tokens';
 import {
@@ -11,7 +11,9 @@ import {
     type TextVariant,
 } from '@/theme/typography';
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<TextProps, 'style'> {
+    /** A plain style, not one from a Unistyles sheet. */
+    style?: TextStyle;
     variant?: TextVariant;
     color?: ColorName;
     isCentred?: boolean;
@@ -28,7 +30,9 @@ export function AppText({
     const fontSize = size * Math.min(useFontScale(), most);
     const words = Children.toArray(rest.children).filter((child) => typeof child === 'string');
     const script = scriptOf(words.join(''));
-    const font = {
+    const font: TextStyle = {
+        color: useColors()[color],
+        textAlign: isCentred ? 'center' : undefined,
         fontSize,
         fontFamily: FONT_FAMILIES[script][weight],
         lineHeight: Math.ceil(fontSize * LEADING[script]),
@@ -38,12 +42,7 @@ export function AppText({
             {...rest}
             // The size above has the phone's scale in it already.
             allowFontScaling={false}
-            style={[styles.text(color), isCentred && styles.centred, font, style]}
+            style={[font, style]}
         />
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    text: (color: ColorName) => ({ color: theme.colors[color] }),
-    centred: { textAlign: 'center' },
-}));

@@ -1,5 +1,5 @@
-import { Text, type TextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
 import type { FittedText } from '@/theme/text-fit';
 import type { ColorName } from '@/theme/tokens';
 import { FONT_FAMILIES, LEADING, scriptOf, type Weight } from '@/theme/typography';
@@ -13,24 +13,21 @@ interface FittedLineProps extends FittedText, Pick<TextProps, 'testID' | 'role'>
 
 /** Centred text whose size has been worked out to fit, so the phone must not scale it again. */
 export function FittedLine(props: FittedLineProps) {
-    const { text, fontSize, weight = 'semibold', color = 'text', leading, ...rest } = props;
+    const { text, fontSize: wanted, weight = 'semibold', color = 'text', leading, ...rest } = props;
+    // A screen has next to no room for a moment as it turns, and Android throws on a size of 0.
+    const fontSize = wanted >= 1 ? wanted : 1;
     const script = scriptOf(text);
-    const font = {
+    const style: TextStyle = {
         fontSize,
         fontFamily: FONT_FAMILIES[script][weight],
+        fontVariant: ['tabular-nums'],
         lineHeight: fontSize * (leading ?? LEADING[script]),
+        textAlign: 'center',
+        color: useColors()[color],
     };
     return (
-        <Text {...rest} allowFontScaling={false} style={[styles.line(color), font]}>
+        <Text {...rest} allowFontScaling={false} style={style}>
             {text}
         </Text>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    line: (color: ColorName) => ({
-        color: theme.colors[color],
-        textAlign: 'center',
-        fontVariant: ['tabular-nums'],
-    }),
-}));

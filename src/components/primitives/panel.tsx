@@ -19,9 +19,11 @@ export function Panel({ title, style, children, ...rest }: ViewProps & { title?:
 /** Names the panels below it. */
 export function SectionTitle({ title }: { title: string }) {
     return (
-        <AppText variant="heading" role="heading" style={styles.section}>
-            {title}
-        </AppText>
+        <View style={styles.section}>
+            <AppText variant="heading" role="heading">
+                {title}
+            </AppText>
+        </View>
     );
 }
 

@@ -29,7 +29,7 @@ export function PillButton(props: PillButtonProps) {
     return (
         <Tappable {...rest} style={[styles.pill(fill), styles[size], style]}>
             {icon && <Glyph icon={icon} color={ink} size={size === 'small' ? 16 : 22} />}
-            <AppText variant={TEXT_FOR_SIZE[size]} color={ink} isCentred style={styles.label}>
+            <AppText variant={TEXT_FOR_SIZE[size]} color={ink} isCentred style={{ flexShrink: 1 }}>
                 {label}
             </AppText>
         </Tappable>
@@ -64,5 +64,4 @@ const styles = StyleSheet.create((theme) => ({
     small: { paddingHorizontal: theme.gap(4), maxWidth: '100%' },
     normal: { paddingHorizontal: theme.gap(5), paddingVertical: theme.gap(3.5) },
     large: { paddingHorizontal: theme.gap(5), minHeight: theme.touch.workout },
-    label: { flexShrink: 1 },
 }));

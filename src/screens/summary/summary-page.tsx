@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -34,6 +35,8 @@ export function SummaryPage({ id }: { id: string }) {
 
 /** Each part leaves itself out when the run has no data for it. */
 function RunSummary({ workout, analysis }: SavedRun) {
+    // What is below the first screenful follows a frame later, so that the totals show at once.
+    const isWhole = useDeferredValue(true, false);
     const { t } = useTranslation();
     return (
         <View style={styles.screen}>
@@ -53,12 +56,16 @@ function RunSummary({ workout, analysis }: SavedRun) {
                     <View style={styles.column}>
                         <RunTotalsPanel workout={workout} />
                         <FormSection workout={workout} analysis={analysis} />
-                        <SplitsPanel splits={analysis.splits} />
-                        <RunCharts workout={workout} charts={analysis.charts} />
-                        <ZonesPanel zoneMs={workout.zoneMs} />
-                        <AppText variant="note" color="muted" isCentred>
-                            {`${t('common:podMayDiffer')} ${t('common:notMedical')}`}
-                        </AppText>
+                        {isWhole && (
+                            <>
+                                <SplitsPanel splits={analysis.splits} />
+                                <RunCharts workout={workout} charts={analysis.charts} />
+                                <ZonesPanel zoneMs={workout.zoneMs} />
+                                <AppText variant="note" color="muted" isCentred>
+                                    {`${t('common:podMayDiffer')} ${t('common:notMedical')}`}
+                                </AppText>
+                            </>
+                        )}
                     </View>
                 </View>
             </ScrollView>

@@ -28,7 +28,7 @@ export function RunInProgress() {
                 <AppText variant="label" color="onFill">
                     {t(isRunning ? 'home:inProgress' : 'workout:paused')}
                 </AppText>
-                <AppText variant="figure" color="onFill" style={styles.digits}>
+                <AppText variant="figure" color="onFill" style={{ fontVariant: ['tabular-nums'] }}>
                     {progress}
                 </AppText>
                 <AppText variant="note" color="onFill">
@@ -49,5 +49,4 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: isRunning ? theme.colors.accent : theme.colors.warning,
     }),
     words: { flex: 1 },
-    digits: { fontVariant: ['tabular-nums'] },
 }));

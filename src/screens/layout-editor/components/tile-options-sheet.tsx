@@ -53,7 +53,7 @@ export function TileOptionsSheet({ tile, tiles, onEdit, onClose }: TileOptionsSh
                 </>
             )}
             <View style={styles.position}>
-                <AppText variant="strong" aria-live="polite" style={styles.place}>
+                <AppText variant="strong" aria-live="polite" style={{ flex: 1 }}>
                     {t('layout:position', { place: place + 1, total: tiles.length })}
                 </AppText>
                 <RoundButton
@@ -91,5 +91,4 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         gap: theme.gap(2),
     },
-    place: { flex: 1 },
 }));

@@ -16,13 +16,11 @@ export function GuidePage({ scene, children }: { scene: Scene; children?: ReactN
         <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
             <View style={styles.column}>
                 <Illustration scene={scene} height={height * share} />
-                <AppText
-                    variant={children ? 'figure' : 'title'}
-                    role="heading"
-                    style={styles.title}
-                >
-                    {t(`onboarding:${scene}.title`)}
-                </AppText>
+                <View style={styles.title}>
+                    <AppText variant={children ? 'figure' : 'title'} role="heading">
+                        {t(`onboarding:${scene}.title`)}
+                    </AppText>
+                </View>
                 <AppText color="muted">{t(`onboarding:${scene}.body`)}</AppText>
                 {children}
             </View>

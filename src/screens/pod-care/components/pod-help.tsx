@@ -38,10 +38,12 @@ export function PodHelp() {
                     <Illustration scene={topic} height={DRAWING_HEIGHT} />
                     {STEPS.map((step, place) => (
                         <View key={step} accessible style={styles.step}>
-                            <AppText variant="strong" color="highlight" style={styles.number}>
-                                {place + 1}
-                            </AppText>
-                            <AppText style={styles.words}>{t(`podCare:${topic}.${step}`)}</AppText>
+                            <View style={styles.number}>
+                                <AppText variant="strong" color="highlight">
+                                    {place + 1}
+                                </AppText>
+                            </View>
+                            <AppText style={{ flex: 1 }}>{t(`podCare:${topic}.${step}`)}</AppText>
                         </View>
                     ))}
                 </SlideUpSheet>
@@ -53,5 +55,4 @@ export function PodHelp() {
 const styles = StyleSheet.create((theme) => ({
     step: { flexDirection: 'row', alignItems: 'baseline', gap: theme.gap(2) },
     number: { minWidth: theme.gap(4) },
-    words: { flex: 1 },
 }));

@@ -58,7 +58,7 @@ function Explained(props: { id: FormMetric; value?: string; unit?: string; child
         >
             <View style={styles.line}>
                 <View style={styles.name}>
-                    <AppText variant="strong" style={styles.shrinks}>
+                    <AppText variant="strong" style={{ flexShrink: 1 }}>
                         {labelOf(METRICS[id], t)}
                     </AppText>
                     <Glyph icon={Info} size={16} color="muted" />
@@ -122,7 +122,6 @@ const styles = StyleSheet.create((theme) => ({
         columnGap: theme.gap(2),
     },
     name: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2), flexShrink: 1 },
-    shrinks: { flexShrink: 1 },
     value: { flexDirection: 'row', alignItems: 'baseline' },
     mix: { flexDirection: 'row', gap: theme.gap(1) },
     share: (shade: ColorName) => ({
