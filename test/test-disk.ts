@@ -24,6 +24,7 @@ export class TestDisk {
         };
         return {
             exec: (sql) => run(sql, () => void this.database.exec(sql)),
+            run: (sql, values) => run(sql, () => void this.query(sql, values)),
             rows: (sql, values) => run(sql, () => this.query(sql, values)),
             close: async () => undefined,
         };

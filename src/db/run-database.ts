@@ -44,9 +44,11 @@ export class RunDatabase {
             throw error;
         }
         // No query here uses Drizzle's `get`, so the answer is always a list of rows.
-        const queries = drizzle(async (sql, values) => ({
-            rows: await connection.rows(sql, values),
-        }));
+        const queries = drizzle(async (sql, values, method) => {
+            if (method !== 'run') return { rows: await connection.rows(sql, values) };
+            await connection.run(sql, values);
+            return { rows: [] };
+        });
         return { connection, queries };
     }
 }

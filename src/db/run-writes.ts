@@ -1,44 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
-import type { RecordedRun, SavedRun } from '@/running/summary/summarise';
-import type { Sample } from '@/running/types';
+import { eq } from 'drizzle-orm';
+import type { SavedRun } from '@/running/summary/summarise';
 import { UNIT_SYSTEMS } from '@/running/units';
 import type { Queries } from './run-database';
-import { analysisTable, paceBandTable, sampleTable, workoutTable } from './schema';
-
-/** Keeps a statement under the 999 values that every SQLite allows. */
-const ROWS_PER_INSERT = 80;
-
-/** Creates or updates a run's row, with its new and revised samples. Repeating it is harmless. */
-export async function writeProgress(db: Queries, run: RecordedRun, samples: readonly Sample[]) {
-    const { id, endedAt, activeMs, podDistanceM, podUnmeasuredMs, zoneMs, movedWhilePaused } = run;
-    await db.insert(workoutTable).values(run).onConflictDoUpdate({
-        target: workoutTable.id,
-        set: { endedAt, activeMs, podDistanceM, podUnmeasuredMs, zoneMs, movedWhilePaused },
-    });
-    for (let start = 0; start < samples.length; start += ROWS_PER_INSERT) {
-        const rows = samples.slice(start, start + ROWS_PER_INSERT);
-        await db
-            .insert(sampleTable)
-            .values(rows.map((sample) => ({ ...sample, workoutId: id })))
-            .onConflictDoUpdate({ target: [sampleTable.workoutId, sampleTable.tMs], set: REVISED });
-    }
-}
-
-const REVISED = Object.fromEntries(
-    (
-        [
-            'distanceM',
-            'unmeasuredMs',
-            'speedMps',
-            'cadenceSpm',
-            'hr',
-            'strideCm',
-            'gctMs',
-            'strike',
-            'legSwingMs',
-        ] satisfies (keyof Sample)[]
-    ).map((column) => [column, sql`excluded.${sql.identifier(column)}`]),
-);
+import { analysisTable, paceBandTable, workoutTable } from './schema';
 
 /** Marks a run as finished and stores what was worked out from it, replacing any earlier figures. */
 export async function writeSummary(db: Queries, { workout, analysis }: SavedRun) {

@@ -4,6 +4,8 @@ export type SqlValue = string | number | null;
 export interface SqlConnection {
     /** Runs one or more statements that take no values. */
     exec(sql: string): Promise<void>;
+    /** Runs a statement that gives no rows. */
+    run(sql: string, values: SqlValue[]): Promise<void>;
     rows(sql: string, values: SqlValue[]): Promise<SqlValue[][]>;
     close(): Promise<void>;
 }

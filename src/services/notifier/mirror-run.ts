@@ -1,10 +1,14 @@
 import type { TFunction } from 'i18next';
-import { readMetrics, type Display } from '@/metrics/metric-table';
+import { METRICS, readMetrics, textOf, type Display } from '@/metrics/metric-table';
 import type { LiveView } from '@/running/live-run';
+import type { MetricId } from '@/running/tile-layout';
 import type { Stores } from '@/stores';
 import type { RunState } from '@/stores/run-store';
 import type { WorkoutSession } from '../workout/workout-session';
 import type { NotifierState, WorkoutNotifier } from './workout-notifier';
+
+const TITLE: MetricId[] = ['time', 'distance'];
+const BODY: MetricId[] = ['pace', 'heartRate'];
 
 function describe(run: RunState, view: LiveView, display: Display): NotifierState {
     const { t } = display;
@@ -12,12 +16,12 @@ function describe(run: RunState, view: LiveView, display: Display): NotifierStat
     const title = [
         run.header?.isDemo && t('common:demo'),
         isPaused && t('workout:paused'),
-        readMetrics(['time', 'distance'], view, display),
+        readMetrics(TITLE, view, display),
     ];
     return {
         isPaused,
         title: title.filter(Boolean).join(' · '),
-        body: readMetrics(['pace', 'heartRate'], view, display),
+        body: readMetrics(BODY, view, display),
         labels: {
             pause: t('workout:pause'),
             resume: t('workout:resume'),
@@ -33,7 +37,8 @@ export function mirrorRun(
     stores: Stores,
     t: TFunction,
 ): void {
-    let shown: NotifierState | null = null;
+    /** What the notification was last made from. Most packets change none of it. */
+    let shown: string | null = null;
 
     notifier.dismiss();
     notifier.onAction((action) => session[action]());
@@ -45,10 +50,14 @@ export function mirrorRun(
         }
         if (phase === 'idle' || !view) return;
 
-        const state = describe(run, view, { units: stores.settings.getState().units, t });
-        if (state.title === shown?.title && state.body === shown.body) return;
-        if (shown) notifier.update(state);
-        else notifier.show(state);
-        shown = state;
+        const { units, language } = stores.settings.getState();
+        const display = { units, t };
+        const values = [...TITLE, ...BODY].map((id) =>
+            textOf(METRICS[id], METRICS[id].valueIn(view), display),
+        );
+        const wanted = [phase, units, language, ...values].join();
+        if (wanted === shown) return;
+        notifier[shown ? 'update' : 'show'](describe(run, view, display));
+        shown = wanted;
     });
 }

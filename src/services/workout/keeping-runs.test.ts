@@ -19,8 +19,8 @@ test('a kill at 200 random moments, saving included, loses a second at most and 
 
         phone.start();
         await phone.stride(1);
-        // Each second is four statements, and a save about a dozen more.
-        statementsLeft = 1 + Math.floor(random() * (seconds * 4 + 18));
+        // Each second is five statements, and a save about a dozen more.
+        statementsLeft = 1 + Math.floor(random() * (seconds * 5 + 18));
         for (let second = 0; second < seconds && !atKill; second += 1) await phone.stride(1);
         if (!atKill) await phone.wait(Math.floor(random() * 1000));
         if (!atKill) void app.session.save();

@@ -1,3 +1,4 @@
+import { writeProgress } from '@/db/progress-writes';
 import type { RunDatabase } from '@/db/run-database';
 import {
     readFormAtPace,
@@ -10,7 +11,7 @@ import {
     type ListedRun,
     type UsualQuery,
 } from '@/db/run-reads';
-import { eraseRun, writeName, writeProgress, writeSummary } from '@/db/run-writes';
+import { eraseRun, writeName, writeSummary } from '@/db/run-writes';
 import { weekOf, weekSpan } from '@/running/calendar';
 import { usualForm, type UsualForm } from '@/running/summary/pace-bands';
 import { summarise, type RecordedRun } from '@/running/summary/summarise';
