@@ -59,6 +59,8 @@ module.exports = {
         buildNumber,
         appStoreUrl: process.env.APP_STORE_URL || undefined,
         supportsTablet: true,
+        // An iPad app that can share the screen is not allowed to turn it.
+        requireFullScreen: true,
         config: { usesNonExemptEncryption: false },
     },
     plugins: [

@@ -1,10 +1,10 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's named themes would bring all of its components into the bundle.
+import { DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import type { Tokens } from './tokens';
 import { FONT_FAMILIES, LEADING, type Script } from './typography';
 
 /** Paper's stock controls, in the app's own colours and fonts. */
 export function paperThemeOf({ isDark, colors }: Tokens, script: Script): MD3Theme {
-    const base = isDark ? MD3DarkTheme : MD3LightTheme;
     const fonts = Object.entries(base.fonts).map(([name, font]) => [
         name,
         {
@@ -18,6 +18,7 @@ export function paperThemeOf({ isDark, colors }: Tokens, script: Script): MD3The
     ]);
     return {
         ...base,
+        dark: isDark,
         fonts: Object.fromEntries(fonts) as MD3Theme['fonts'],
         colors: {
             ...base.colors,
