@@ -6,7 +6,7 @@ const DATABASE_FILE = 'runs.db';
 /** The async API only: the synchronous one blocks the tiles, and corrupts results on the web. */
 export async function openExpoConnection(): Promise<SqlConnection> {
     const database = await openDatabaseAsync(DATABASE_FILE);
-    // The app has a few dozen statements in all, and runs two of them every second.
+    // The app has about a hundred statements at most, and runs two of them every second.
     const prepared = new Map<string, SQLiteStatement>();
 
     async function withStatement<Result>(

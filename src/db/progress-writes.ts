@@ -24,38 +24,56 @@ const TOTALS = [
 ] as const;
 const SAMPLE_COLUMNS = Object.keys(getTableColumns(sampleTable)) as (keyof Sample | 'workoutId')[];
 
-const placeholdersFor = <Column extends string>(columns: readonly Column[]) =>
-    Object.fromEntries(columns.map((column) => [column, sql.placeholder<string>(column)])) as Record<
-        Column,
-        Placeholder
-    >;
+/** Keeps a statement under the 999 values that every SQLite allows. */
+const MOST_ROWS = 80;
+
+/** A placeholder is named after its column and its row. */
+const placeholdersFor = <Column extends string>(columns: readonly Column[], row: number | '') =>
+    Object.fromEntries(
+        columns.map((column) => [column, sql.placeholder<string>(column + row)]),
+    ) as Record<Column, Placeholder>;
 
 const replacing = (columns: readonly string[]) =>
     Object.fromEntries(columns.map((column) => [column, sql`excluded.${sql.identifier(column)}`]));
 
-const prepare = (db: Queries) => ({
-    run: db
-        .insert(workoutTable)
-        .values(placeholdersFor([...FIXED_AT_START, ...TOTALS]))
-        .onConflictDoUpdate({ target: workoutTable.id, set: replacing(TOTALS) })
-        .prepare(),
-    sample: db
-        .insert(sampleTable)
-        .values(placeholdersFor(SAMPLE_COLUMNS))
-        .onConflictDoUpdate({
-            target: [sampleTable.workoutId, sampleTable.tMs],
-            set: replacing(SAMPLE_COLUMNS),
-        })
-        .prepare(),
-});
-
 /** These run every second, and building them costs more than running them. */
-const prepared = new WeakMap<Queries, ReturnType<typeof prepare>>();
+function prepareWrites(db: Queries) {
+    const upsertRun = db
+        .insert(workoutTable)
+        .values(placeholdersFor([...FIXED_AT_START, ...TOTALS], ''))
+        .onConflictDoUpdate({ target: workoutTable.id, set: replacing(TOTALS) })
+        .prepare();
+    const prepareSamples = (length: number) =>
+        db
+            .insert(sampleTable)
+            .values(Array.from({ length }, (_, row) => placeholdersFor(SAMPLE_COLUMNS, row)))
+            .onConflictDoUpdate({
+                target: [sampleTable.workoutId, sampleTable.tMs],
+                set: replacing(SAMPLE_COLUMNS),
+            })
+            .prepare();
+    const byRowCount: ReturnType<typeof prepareSamples>[] = [];
+    return {
+        upsertRun,
+        upsertSamples: (count: number) => (byRowCount[count] ??= prepareSamples(count)),
+    };
+}
+
+const prepared = new WeakMap<Queries, ReturnType<typeof prepareWrites>>();
 
 /** Creates or updates a run's row, with its new and revised samples. Repeating it is harmless. */
 export async function writeProgress(db: Queries, run: RecordedRun, samples: readonly Sample[]) {
-    const upsert = prepared.get(db) ?? prepare(db);
-    prepared.set(db, upsert);
-    await upsert.run.run({ ...run });
-    for (const sample of samples) await upsert.sample.run({ ...sample, workoutId: run.id });
+    const writes = prepared.get(db) ?? prepareWrites(db);
+    prepared.set(db, writes);
+    await writes.upsertRun.run({ ...run });
+    for (let start = 0; start < samples.length; start += MOST_ROWS) {
+        const rows = samples.slice(start, start + MOST_ROWS);
+        const values = rows.flatMap((sample, row) =>
+            Object.entries({ ...sample, workoutId: run.id }).map(([key, value]) => [
+                key + row,
+                value,
+            ]),
+        );
+        await writes.upsertSamples(rows.length).run(Object.fromEntries(values));
+    }
 }

@@ -5,6 +5,7 @@ import type { MetricId } from '@/running/tile-layout';
 import { STRIKES } from '@/running/types';
 import { METRES_PER, type Units } from '@/running/units';
 import { NO_PACE, NO_VALUE, formatDuration, formatMinutes } from './durations';
+import { fixedWord } from './fixed-words';
 
 /** How the runner wants numbers shown. */
 export interface Display {
@@ -83,7 +84,7 @@ const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
     footStrike: {
         // Its place from heel to toe.
         valueIn: (view) => view.strike && STRIKES.indexOf(view.strike),
-        format: (place, { t }) => t(`metrics:strike.${STRIKES[place] ?? 'mid'}`),
+        format: (place, { t }) => fixedWord(t, `metrics:strike.${STRIKES[place] ?? 'mid'}`),
         widest: '000',
         isForm: true,
     },
@@ -102,11 +103,11 @@ export const METRICS = Object.fromEntries(
 ) as Record<MetricId, Metric>;
 
 export function labelOf({ id }: Metric, t: TFunction, length: 'label' | 'short' = 'label'): string {
-    return t(`metrics:${length}.${id}`);
+    return fixedWord(t, `metrics:${length}.${id}`);
 }
 
 export function unitOf({ unit }: Metric, { units, t }: Display): string {
-    return unit ? t(`metrics:unit.${unit[units]}`) : '';
+    return unit ? fixedWord(t, `metrics:unit.${unit[units]}`) : '';
 }
 
 export function textOf(metric: Metric, value: number | null, display: Display): string {

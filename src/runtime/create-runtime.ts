@@ -75,7 +75,7 @@ export function createRuntime(platform: PlatformParts) {
 
     const session = new WorkoutSession(clock, stores, library, sensors.sources);
     const starter = new RunStarter({ clock, stores, library, session, t, newId: platform.newId });
-    mirrorRun(notifier, session, stores, t);
+    mirrorRun(notifier, session, stores, i18n);
     void starter.launch();
 
     return {

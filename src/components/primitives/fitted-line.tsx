@@ -4,7 +4,7 @@ import type { FittedText } from '@/theme/text-fit';
 import type { ColorName } from '@/theme/tokens';
 import { FONT_FAMILIES, LEADING, scriptOf, type Weight } from '@/theme/typography';
 
-interface FittedLineProps extends FittedText, Pick<TextProps, 'testID' | 'role'> {
+interface FittedLineProps extends FittedText, Pick<TextProps, 'testID' | 'role' | 'aria-label'> {
     weight?: Weight;
     color?: ColorName;
     /** Line height over font size, where the script's own is looser than needed. */

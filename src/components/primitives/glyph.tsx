@@ -1,6 +1,6 @@
 import type Heart from 'lucide-react-native/icons/heart';
 import { View } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
+import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/theme/tokens';
 
 export type Icon = typeof Heart;
@@ -14,7 +14,7 @@ interface GlyphProps {
 
 /** An icon in a theme colour. It is decoration: its control carries the label. */
 export function Glyph({ icon: Drawing, size = 20, color = 'text', isFilled }: GlyphProps) {
-    const ink = useUnistyles().theme.colors[color];
+    const ink = useColors()[color];
     return (
         <View aria-hidden>
             <Drawing size={size} color={ink} fill={isFilled ? ink : 'none'} />

@@ -6,6 +6,7 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
+import { ColorsContext } from '@/hooks/use-colors';
 import { runtime } from '@/runtime';
 import { paperThemeOf } from '@/theme/paper-theme';
 
@@ -29,7 +30,9 @@ function Themed({ children }: { children: ReactNode }) {
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
             <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-            <ThemeProvider theme={paperThemeOf(theme, script)}>{children}</ThemeProvider>
+            <ThemeProvider theme={paperThemeOf(theme, script)}>
+                <ColorsContext value={theme.colors}>{children}</ColorsContext>
+            </ThemeProvider>
         </GestureHandlerRootView>
     );
 }

@@ -1,5 +1,6 @@
-import type { TFunction } from 'i18next';
-import { METRICS, readMetrics, textOf, type Display } from '@/metrics/metric-table';
+import type { i18n } from 'i18next';
+import { fixedWord } from '@/metrics/fixed-words';
+import { readMetrics, type Display } from '@/metrics/metric-table';
 import type { LiveView } from '@/running/live-run';
 import type { MetricId } from '@/running/tile-layout';
 import type { Stores } from '@/stores';
@@ -14,8 +15,8 @@ function describe(run: RunState, view: LiveView, display: Display): NotifierStat
     const { t } = display;
     const isPaused = run.phase !== 'running';
     const title = [
-        run.header?.isDemo && t('common:demo'),
-        isPaused && t('workout:paused'),
+        run.header?.isDemo && fixedWord(t, 'common:demo'),
+        isPaused && fixedWord(t, 'workout:paused'),
         readMetrics(TITLE, view, display),
     ];
     return {
@@ -23,9 +24,9 @@ function describe(run: RunState, view: LiveView, display: Display): NotifierStat
         title: title.filter(Boolean).join(' · '),
         body: readMetrics(BODY, view, display),
         labels: {
-            pause: t('workout:pause'),
-            resume: t('workout:resume'),
-            channel: t('workout:notificationChannel'),
+            pause: fixedWord(t, 'workout:pause'),
+            resume: fixedWord(t, 'workout:resume'),
+            channel: fixedWord(t, 'workout:notificationChannel'),
         },
     };
 }
@@ -35,10 +36,11 @@ export function mirrorRun(
     notifier: WorkoutNotifier,
     session: Pick<WorkoutSession, 'pause' | 'resume'>,
     stores: Stores,
-    t: TFunction,
+    translator: i18n,
 ): void {
-    /** What the notification was last made from. Most packets change none of it. */
-    let shown: string | null = null;
+    let shown: NotifierState | null = null;
+    let t = translator.getFixedT(translator.language);
+    translator.on('languageChanged', (language) => (t = translator.getFixedT(language)));
 
     notifier.dismiss();
     notifier.onAction((action) => session[action]());
@@ -50,14 +52,9 @@ export function mirrorRun(
         }
         if (phase === 'idle' || !view) return;
 
-        const { units, language } = stores.settings.getState();
-        const display = { units, t };
-        const values = [...TITLE, ...BODY].map((id) =>
-            textOf(METRICS[id], METRICS[id].valueIn(view), display),
-        );
-        const wanted = [phase, units, language, ...values].join();
-        if (wanted === shown) return;
-        notifier[shown ? 'update' : 'show'](describe(run, view, display));
-        shown = wanted;
+        const state = describe(run, view, { units: stores.settings.getState().units, t });
+        if (state.title === shown?.title && state.body === shown.body) return;
+        notifier[shown ? 'update' : 'show'](state);
+        shown = state;
     });
 }

@@ -19,8 +19,8 @@ test('a kill at 200 random moments, saving included, loses a second at most and 
 
         phone.start();
         await phone.stride(1);
-        // Each second is five statements, and a save about a dozen more.
-        statementsLeft = 1 + Math.floor(random() * (seconds * 5 + 18));
+        // Each second is four statements, and a save about a dozen more.
+        statementsLeft = 1 + Math.floor(random() * (seconds * 4 + 18));
         for (let second = 0; second < seconds && !atKill; second += 1) await phone.stride(1);
         if (!atKill) await phone.wait(Math.floor(random() * 1000));
         if (!atKill) void app.session.save();
@@ -128,7 +128,8 @@ test('writes that fail at random, from the first one on, change nothing that is 
         phone.pod.setPresence('near');
         await phone.stride(60, { speedMps: 3.4 });
         await phone.app.session.save();
-        while (phone.run.phase !== 'idle') await phone.wait(1000);
+        await phone.wait(300_000, 1000);
+        expect(phone.run.phase).toBe('idle');
         return {
             faults,
             rows: phone.disk.query('SELECT * FROM sample'),

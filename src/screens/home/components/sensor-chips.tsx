@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useDisplay } from '@/hooks/use-display';
-import { useDevices } from '@/hooks/use-stores';
 import { METRICS, textWithUnit } from '@/metrics/metric-table';
 import { useWhileFocused } from '@/hooks/use-while-focused';
 import { runtime } from '@/runtime';
@@ -15,7 +14,7 @@ const openDevices = () => router.navigate('/devices');
 export function SensorChips() {
     const display = useDisplay();
     const { t } = display;
-    const podText = useDevices(({ paired: { pod }, connected }) => {
+    const podText = useWhileFocused(runtime.stores.devices, ({ paired: { pod }, connected }) => {
         if (!pod || !connected.pod) return t(pod ? 'home:pod.away' : 'home:pod.none');
         return t('home:pod.connected') + (pod.battery === null ? '' : ` · ${pod.battery}%`);
     });

@@ -51,7 +51,10 @@ export function WorkoutHeader({ orientation, status, extraControl }: WorkoutHead
                         onPress={() => router.navigate(`/layout?orientation=${orientation}`)}
                     />
                 )}
-                <HeartRate />
+                <View style={styles.reading}>
+                    <Glyph icon={Heart} size={16} color="onFill" isFilled />
+                    <HeartRate />
+                </View>
                 <ZoneChip />
             </View>
             {!isLandscape && <View style={styles.statusBelow}>{status}</View>}
@@ -85,22 +88,22 @@ function PodBattery() {
     );
 }
 
+/** Only the text renders with each beat. */
 function HeartRate() {
     const display = useDisplay();
     const metric = METRICS.heartRate;
+    const [name, unit] = [labelOf(metric, display.t), unitOf(metric, display)];
     const text = useLiveText(metric);
-    const label = `${labelOf(metric, display.t)} ${text} ${unitOf(metric, display)}`;
     return (
-        <View accessible role="img" aria-label={label} style={styles.reading}>
-            <Glyph icon={Heart} size={16} color="onFill" isFilled />
-            <FittedLine
-                testID="header-hr"
-                text={text}
-                fontSize={28}
-                weight="heavy"
-                color="onFill"
-            />
-        </View>
+        <FittedLine
+            testID="header-hr"
+            role="img"
+            aria-label={`${name} ${text} ${unit}`}
+            text={text}
+            fontSize={28}
+            weight="heavy"
+            color="onFill"
+        />
     );
 }
 

@@ -73,6 +73,8 @@ const styles = StyleSheet.create((theme) => ({
         justifyContent: 'center',
         borderRadius: theme.gap(5),
         backgroundColor: theme.colors.card,
+        // A browser then lays out and paints only the tile that changed.
+        _web: { contain: 'strict' },
     },
     centred: { justifyContent: 'center' },
 }));
