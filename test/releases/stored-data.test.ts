@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+import { TestDisk } from '@test/test-disk';
+import { TestPhone } from '@test/test-phone';
+
+/** Launches today's app on the files that an earlier release left on a phone. */
+async function launchOn(release) {
+    const file = (name) => readFileSync(`${__dirname}/${release}/${name}`);
+    const phone = new TestPhone(new TestDisk(file('runs.db')));
+    phone.keyValues = new Map(Object.entries(JSON.parse(file('key-values.json').toString())));
+    await phone.launch();
+    return phone;
+}
+
+describe('what 1.0.0 stored', () => {
+    test('settings, layouts and devices open whole', async () => {
+        const { stores } = (await launchOn('1.0.0')).app;
+        expect(stores.app.getState()).toMatchObject({ database: 'open', notice: null });
+        expect(stores.settings.getState()).toMatchObject({
+            units: 'mi',
+            language: 'th',
+            theme: 'dark',
+            age: 41,
+            maxHr: 179,
+            zoneBounds: [55, 68, 80, 92],
+            onboardingDone: true,
+        });
+        expect(stores.layouts.getState().landscape).toEqual([
+            { metric: 'hrZone', style: 'dial', size: 'L' },
+            { metric: 'pace', style: 'number', size: 'M' },
+        ]);
+        expect(stores.devices.getState().paired).toMatchObject({
+            pod: {
+                id: 'pod-1',
+                name: 'Stride Pod',
+                factor: 1.05,
+                feetDetected: 'both',
+                feetChosen: 'both',
+            },
+            hr: { id: 'strap-1' },
+        });
+    });
+
+    test('saved runs open whole, and their samples still give the same figures', async () => {
+        const { library } = (await launchOn('1.0.0')).app;
+        expect(await library.page(9, null)).toMatchObject([
+            { isDemo: true, activeMs: 35_000 },
+            { name: 'วิ่งเช้า 🏃', activeMs: 125_000, distanceM: 420 },
+        ]);
+        const { workout, analysis } = await library.open('run-1');
+        expect(workout).toMatchObject({
+            treadmillDistanceM: 420,
+            maxHr: 170,
+            avgGctMs: 250,
+            zoneMs: [0, 0, 0, 73_000, 29_000],
+        });
+        expect(analysis.splits.mi).toMatchObject([{ distanceM: 420, activeMs: 125_000 }]);
+        expect(analysis.paceBands.km).toMatchObject([{ seconds: 74, gctMs: 250 }]);
+        expect(analysis.charts.series.hr.points).toHaveLength(125);
+
+        await library.matchTreadmill('run-1', null);
+        expect((await library.open('run-1')).workout).toMatchObject({
+            distanceM: 341,
+            unmeasuredMs: 21_000,
+        });
+        await library.matchTreadmill('run-1', 420);
+        expect((await library.open('run-1')).workout).toEqual(workout);
+    });
+
+    test('an interrupted run can be resumed', async () => {
+        const phone = await launchOn('1.0.0');
+        phone.app.starter.resumeInterrupted();
+        phone.send();
+        await phone.stride(8);
+        expect((await phone.finish()).workout).toMatchObject({ activeMs: 20_000, distanceM: 63 });
+    });
+});
