@@ -1,8 +1,6 @@
 import Papa from 'papaparse';
 
-export const PACKET_SOURCES = ['pod', 'form', 'hr'] as const;
-const COMMANDS = ['pause', 'resume', 'stop'] as const;
-const SOURCES = [...PACKET_SOURCES, ...COMMANDS];
+const SOURCES = ['pod', 'form', 'hr', 'pause', 'resume', 'stop'] as const;
 const COLUMNS = ['t_ms', 'source', 'hex'];
 /** Far longer than any run; it stops a slipped digit from filling the memory with samples. */
 const LONGEST_LOG_HOURS = 100;
@@ -27,18 +25,20 @@ export class LogError extends Error {
 export function parsePacketLog(text: string): LogRow[] {
     const header = /^.*t_ms.*$/im.exec(text)?.[0] ?? '';
     const { delimiter } = Papa.parse(header).meta;
-    const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+    const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
     if (errors[0]) throw new LogError((errors[0].row ?? 0) + 1, errors[0].message);
 
-    const rows: LogRow[] = [];
-    let columns: number[] | null = null;
-    data.forEach((cells, index) => {
-        if (cells.join('').trim() === '') return;
-        if (columns) rows.push(parseRow(cells, columns, index + 1));
-        else columns = findColumns(cells, index + 1);
+    const [names, ...rows] = data
+        .map((cells, index) => ({ cells, line: index + 1 }))
+        .filter(({ cells }) => cells.join('').trim() !== '');
+    if (!names) throw new LogError(1, `the file is empty; expected the header ${COLUMNS.join()}`);
+    const columns = findColumns(names.cells, names.line);
+    if (rows.length === 0) throw new LogError(names.line, 'there are no rows after the header');
+    return rows.map(({ cells, line }) => {
+        if (cells.slice(names.cells.length).join('').trim() === '')
+            return parseRow(cells, columns, line);
+        throw new LogError(line, 'this row has more values than the header has columns');
     });
-    if (!columns) throw new LogError(1, `the file is empty; expected the header ${COLUMNS.join()}`);
-    return rows;
 }
 
 function findColumns(cells: string[], line: number): number[] {

@@ -34,6 +34,7 @@ test('a log gives its workout, and the speed shown after each pod row', () => {
 
 test.each([
     ['Windows line ends and a byte order mark', `\ufeff${LOG.join('\r\n')}\r\n`],
+    ['mixed line ends', `${LOG[0]}\r\n${LOG.slice(1).join('\n')}`],
     ['semicolons', LOG.join('\n').replaceAll(',', ';')],
     ['spaces and capitals', LOG.join('\n').replaceAll(',', ' , ').toUpperCase()],
     ['empty rows', `\n${LOG.join('\n\n,,\n')}`],
@@ -47,6 +48,7 @@ test.each([
     ['1.5,pod,00', /t_ms must be whole milliseconds, not "1.5"/],
     ['5,watch,00', /source must be .* not "watch"/],
     ['5,pod,0g', /hex must be pairs/],
+    ['5,pod,00,80', /more values than the header/],
     ['5,pod,008', /hex must be pairs/],
     ['9999999999,stop,', /past the limit of 100 hours/],
 ])('the row "%s" is refused with its line', (row, message) => {
