@@ -1,14 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium';
 
-// Both can be set, so that several builds can be tested side by side.
+// WEB_BUILD tests an exported build that has been moved elsewhere.
 const folder = process.env.WEB_BUILD ?? 'dist/web';
-const port = Number(process.env.WEB_PORT ?? 8317);
+const port = 8317;
 
 export default defineConfig({
     testDir: 'e2e',
-    outputDir: `test-results/${port}`,
     fullyParallel: true,
+    workers: '100%',
     forbidOnly: true,
     timeout: 120_000,
     expect: { timeout: 10_000 },

@@ -15,7 +15,7 @@ import { seededRandom } from './seeded-random';
 import { TestDisk } from './test-disk';
 
 /** Wednesday 6 January 2027, noon UTC. */
-export const NOON = Date.UTC(2027, 0, 6, 12);
+const NOON = Date.UTC(2027, 0, 6, 12);
 export const EASY = {
     speedMps: 3,
     cadenceSpm: 170,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './primitives/app-text';
 import { RoundButton, type ButtonLook } from './primitives/pill-button';
@@ -16,6 +16,11 @@ export function goBack(): void {
 export function BackControl({ look }: { look?: ButtonLook }) {
     const { t } = useTranslation();
     return <RoundButton label={t('common:back')} icon={ChevronLeft} look={look} onPress={goBack} />;
+}
+
+/** The centred column that a screen's content sits in. */
+export function PageColumn({ style, ...rest }: ViewProps) {
+    return <View {...rest} style={[styles.column, style]} />;
 }
 
 interface PageProps {
@@ -48,16 +53,16 @@ export function Page({ title, kind = 'child', trailing, hasOwnScroll, children }
         <View style={styles.page}>
             <KeyboardAvoidingView behavior="padding" style={FILL}>
                 {hasOwnScroll ? (
-                    <View style={[styles.column, FILL]}>
+                    <PageColumn style={FILL}>
                         {heading}
                         {children}
-                    </View>
+                    </PageColumn>
                 ) : (
                     <ScrollView keyboardShouldPersistTaps="handled">
-                        <View style={[styles.column, styles.end(kind)]}>
+                        <PageColumn style={styles.end(kind)}>
                             {heading}
                             {children}
-                        </View>
+                        </PageColumn>
                     </ScrollView>
                 )}
             </KeyboardAvoidingView>

@@ -20,23 +20,24 @@ export function UsualBand({ usual, value, height }: UsualBandProps) {
     const track = { min: usual.min - margin, max: usual.max + margin };
     const percent = (ms: number) =>
         (100 * (clampTo(ms, track) - track.min)) / (track.max - track.min);
-    const bar = { top: height * 0.2, bottom: height * 0.2 };
-    const dot = { width: height, height, marginLeft: -height / 2 };
+    const dotSize = height * 0.7;
+    const dot = { width: dotSize, height: dotSize, marginLeft: -dotSize / 2 };
+    // Its round ends lie outside the range, so a dot on either limit is still inside.
+    const band = {
+        height,
+        left: `${percent(usual.min)}%`,
+        right: `${100 - percent(usual.max)}%`,
+        marginHorizontal: -height / 2,
+    } as const;
     return (
         <View
             testID="usual-band"
             role="img"
             aria-label={usualText(usual, t)}
-            style={{ height, marginHorizontal: height / 2 }}
+            style={{ height, marginHorizontal: height / 2, justifyContent: 'center' }}
         >
-            <View style={[styles.track, bar]} />
-            <View
-                style={[
-                    styles.band,
-                    bar,
-                    { left: `${percent(usual.min) - 1}%`, right: `${99 - percent(usual.max)}%` },
-                ]}
-            />
+            <View style={[styles.track, { height: height / 3 }]} />
+            <View style={[styles.band, band]} />
             {value !== null && <View style={[styles.dot, dot, { left: `${percent(value)}%` }]} />}
         </View>
     );

@@ -38,7 +38,7 @@ export interface NumberRule {
 }
 
 /** Accepts a decimal comma, Thai digits, spaces around, and a trailing unit. */
-export function parseTypedNumber(
+function parseTypedNumber(
     typed: string,
     { range, units, isWhole, showLimit = String }: NumberRule,
     t: TFunction,

@@ -2,7 +2,7 @@ import type { Readings } from './types';
 import { METRES_PER, SECOND_MS, type Units } from './units';
 
 /** Slower than this is standing. */
-export const MOVING_SPEED_MPS = 0.3;
+const MOVING_SPEED_MPS = 0.3;
 /** Fewer steps a minute than this is walking. */
 export const RUNNING_CADENCE_SPM = 130;
 

@@ -47,7 +47,6 @@ const editedTiles = z
 
 /** Null until the runner edits that orientation. */
 export const layoutsSchema = z.object({ portrait: editedTiles, landscape: editedTiles });
-export type Layouts = z.infer<typeof layoutsSchema>;
 
 const numberTile = (metric: MetricId, size: TileSize): Tile => ({ metric, size, style: 'number' });
 

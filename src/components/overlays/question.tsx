@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { faultOf } from '@/db/faults';
 import { AppText } from '../primitives/app-text';
 import { PillButton, type ButtonLook } from '../primitives/pill-button';
+import { SystemModal } from './system-modal';
 
 export interface Answer {
     label: string;
@@ -24,10 +25,7 @@ interface QuestionProps {
     children?: ReactNode;
 }
 
-/**
- * A dialog, shown while it is mounted. The system's modal keeps focus and screen readers inside
- * it, and a tap outside does nothing, so that typed text is not lost by accident.
- */
+/** A dialog, shown while it is mounted. A tap outside does nothing, so typed text is not lost. */
 export function Question(props: QuestionProps) {
     const { title, body, answers, onCancel, cancelLabel, write, children } = props;
     const { t } = useTranslation();
@@ -35,14 +33,7 @@ export function Question(props: QuestionProps) {
         ? [{ label: cancelLabel ?? t('common:cancel'), onPress: onCancel }]
         : [];
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            supportedOrientations={['portrait', 'landscape']}
-            onRequestClose={() => onCancel?.()}
-        >
+        <SystemModal title={title} onClose={onCancel}>
             <KeyboardAvoidingView behavior="padding" style={FILL}>
                 <View style={styles.scrim}>
                     <View style={styles.dialog}>
@@ -67,7 +58,7 @@ export function Question(props: QuestionProps) {
                     </View>
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </SystemModal>
     );
 }
 

@@ -2,12 +2,13 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { AppText } from '../primitives/app-text';
 import { RoundButton } from '../primitives/pill-button';
+import { SystemModal } from './system-modal';
 
 interface SlideUpSheetProps {
     title: string;
@@ -15,23 +16,13 @@ interface SlideUpSheetProps {
     children: ReactNode;
 }
 
-/**
- * A bottom sheet, shown while it is mounted. It sits in the system's modal, which answers Back and
- * Escape and keeps focus and screen readers inside.
- */
+/** A bottom sheet, shown while it is mounted. */
 export function SlideUpSheet({ title, onClose, children }: SlideUpSheetProps) {
     const { t } = useTranslation();
     const { theme } = useUnistyles();
     const { top } = useSafeAreaInsets();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            supportedOrientations={['portrait', 'landscape']}
-            onRequestClose={onClose}
-        >
+        <SystemModal title={title} onClose={onClose}>
             {/* On Android a modal is a window of its own, outside the app's gesture root. */}
             <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
                 <BottomSheet
@@ -66,7 +57,7 @@ export function SlideUpSheet({ title, onClose, children }: SlideUpSheetProps) {
                     </BottomSheetScrollView>
                 </BottomSheet>
             </GestureHandlerRootView>
-        </Modal>
+        </SystemModal>
     );
 }
 

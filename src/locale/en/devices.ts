@@ -1,5 +1,4 @@
 export const devices = {
-    yours: 'Your devices',
     nearby: 'Nearby',
     kind: {
         pod: 'Foot pod',

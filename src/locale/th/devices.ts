@@ -1,7 +1,6 @@
 import type { devices as english } from '../en/devices';
 
 export const devices: typeof english = {
-    yours: 'อุปกรณ์ของคุณ',
     nearby: 'ใกล้เคียง',
     kind: {
         pod: 'ฟุตพอด',

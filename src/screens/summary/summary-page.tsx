@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DarkStatusBar } from '@/components/dark-status-bar';
 import { Explanation, ReadFailure } from '@/components/explanation';
-import { Page } from '@/components/page';
+import { Page, PageColumn } from '@/components/page';
 import { AppText } from '@/components/primitives/app-text';
 import { useSavedRun } from '@/hooks/use-stored-runs';
 import type { SavedRun } from '@/running/summary/summarise';
@@ -42,18 +42,18 @@ function RunSummary({ workout, analysis }: SavedRun) {
         <View style={styles.screen}>
             <DarkStatusBar />
             <View style={[styles.sides, styles.toolbar]}>
-                <View style={styles.column}>
+                <PageColumn>
                     <RunToolbar workout={workout} />
-                </View>
+                </PageColumn>
             </View>
             <ScrollView testID="summary" keyboardShouldPersistTaps="handled">
                 <View style={[styles.sides, styles.headline]}>
-                    <View style={styles.column}>
+                    <PageColumn>
                         <RunHeadline workout={workout} />
-                    </View>
+                    </PageColumn>
                 </View>
                 <View style={[styles.sides, styles.details]}>
-                    <View style={styles.column}>
+                    <PageColumn>
                         <RunTotalsPanel workout={workout} />
                         <FormSection workout={workout} analysis={analysis} />
                         {isWhole && (
@@ -66,7 +66,7 @@ function RunSummary({ workout, analysis }: SavedRun) {
                                 </AppText>
                             </>
                         )}
-                    </View>
+                    </PageColumn>
                 </View>
             </ScrollView>
         </View>
@@ -76,13 +76,6 @@ function RunSummary({ workout, analysis }: SavedRun) {
 const styles = StyleSheet.create((theme, { insets }) => ({
     screen: { flex: 1, backgroundColor: theme.colors.ground },
     sides: { paddingLeft: insets.left, paddingRight: insets.right },
-    column: {
-        width: '100%',
-        maxWidth: theme.pageWidth,
-        alignSelf: 'center',
-        paddingHorizontal: theme.gap(4),
-        gap: theme.gap(3),
-    },
     toolbar: {
         paddingTop: insets.top + theme.gap(2),
         paddingBottom: theme.gap(2),

@@ -13,7 +13,7 @@ import { uploadImage } from '@/sensors/update/upload-image';
 import { isMadeFor, type BundledImage } from './bundled-images';
 
 /** The bootloader swaps both slots before the pod can be heard again. */
-export const RESTART_TIMEOUT_MS = 120_000;
+const RESTART_TIMEOUT_MS = 120_000;
 
 /** One try at putting an image on a pod. It goes on from wherever an earlier try left the pod. */
 export class UpdateAttempt {

@@ -9,8 +9,8 @@ import type { RunAnalysis } from '@/running/summary/summarise';
 import { SECOND_MS } from '@/running/units';
 import { FigureTable, metricColumn } from './figure-table';
 
-/** More wait behind a button, so that a marathon opens as fast as a short run. */
-const FIRST_SPLITS = 12;
+/** Past the limit, all but the first wait behind a button, so that any run opens as fast. */
+const SPLITS = { first: 12, limit: 16 };
 const UNMEASURED_MARK = '*';
 
 const isMarked = (split: Split) => split.unmeasuredMs >= SECOND_MS;
@@ -24,7 +24,7 @@ export function SplitsPanel({ splits: byUnits }: Pick<RunAnalysis, 'splits'>) {
     const all = byUnits[units].filter((split) => Number(lengthOf(split)) > 0);
     if (all.length === 0) return null;
 
-    const splits = showsAll ? all : all.slice(0, FIRST_SPLITS);
+    const splits = showsAll || all.length <= SPLITS.limit ? all : all.slice(0, SPLITS.first);
     const fastest = Math.max(...all.map((split) => split.speedMps));
     const names = splits.map(
         (split, index) =>
