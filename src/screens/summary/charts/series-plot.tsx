@@ -1,7 +1,8 @@
-import Svg, { G, Line } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
-// By its own path, since the package's root brings every other kind of chart along.
+// By their own paths, since the package's root brings every other kind of chart along.
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { clampTo } from '@/running/limits';
 import { momentOf, type Series, type SeriesKey } from '@/running/summary/series';
 
@@ -26,7 +27,6 @@ export function SeriesPlot({ seriesKey, series, width, activeMs, stepMs }: Serie
         // Victory breaks the line at a null.
         y: value === null ? null : clampTo(value, scale),
     }));
-    const stroke = { stroke: theme.series[seriesKey], strokeWidth: 2, strokeLinecap: 'round' };
     return (
         <Svg width={width} height={PLOT.height} pointerEvents="none">
             {GRID_LINES.map((y) => (
@@ -40,8 +40,22 @@ export function SeriesPlot({ seriesKey, series, width, activeMs, stepMs }: Serie
                 height={PLOT.height}
                 padding={{ top: PLOT.inset, bottom: PLOT.inset }}
                 domain={{ x: [0, activeMs], y: [scale.min, scale.max] }}
-                style={{ data: { ...stroke, strokeLinejoin: 'round' } }}
+                dataComponent={<Curve pathComponent={<Trace ink={theme.series[seriesKey]} />} />}
             />
         </Svg>
+    );
+}
+
+/** Takes only the shape from Victory, whose own path passes on props that a browser rejects. */
+function Trace({ d, ink }: { d?: string; ink: string }) {
+    return (
+        <Path
+            d={d}
+            stroke={ink}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            fill="none"
+        />
     );
 }
