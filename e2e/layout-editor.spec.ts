@@ -16,6 +16,9 @@ async function dragOnto(app, metric, target) {
     // The row lifts once the press has been taken.
     await expect(app.byId(`layout-row-${metric}`)).toHaveCSS('pointer-events', 'none');
     await mouse.move(to.x + to.width / 2, to.y + to.height / 2, { steps: 20 });
+    // The list works out where the row is on its next frame.
+    const handleY = async () => (await app.byId(`layout-handle-${metric}`).boundingBox()).y;
+    await expect.poll(async () => Math.abs((await handleY()) - to.y)).toBeLessThan(to.height / 2);
     await mouse.up();
 }
 
