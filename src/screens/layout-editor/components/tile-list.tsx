@@ -29,6 +29,8 @@ export function TileList({ tiles, onEdit, onOpen, above, below }: TileListProps)
             showsVerticalScrollIndicator={false}
             // Only the handles start a drag, so the rest is free to scroll and to swipe back.
             dragHitSlop={{ right: 0, width: HANDLE_WIDTH }}
+            // Sooner than the list's own scrolling, which otherwise may claim the touch first.
+            activationDistance={2}
             onDragEnd={({ from, to }) => onEdit(moveTile(tiles, from, to))}
             ListHeaderComponent={<View style={styles.above}>{above}</View>}
             ListFooterComponent={<View style={styles.below}>{below}</View>}
