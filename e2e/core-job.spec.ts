@@ -81,7 +81,7 @@ test('check 3: pairing a pod raises the card with battery and firmware, and Home
     await app.button('Go to Devices').click();
     await app.holdClock();
     await app.byId('choose-pod').click();
-    await app.until(app.byId('pod-card'));
+    await expect(app.byId('pod-card')).toBeVisible();
     await expect(app.byId('pod-card')).toHaveText(
         'Stride Pod connectedBattery 76% · Firmware 1.3.0',
     );

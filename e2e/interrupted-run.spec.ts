@@ -16,7 +16,7 @@ test('after a reload mid-run, Resume goes on from there', async ({ app, page }) 
     await app.holdClock();
     await page.clock.fastForward(600_000);
     await app.button('Resume').click();
-    await app.until(app.value('time'));
+    await expect(app.value('time')).toBeVisible();
     await app.stride(30);
     await app.finish();
     await expect(app.byId('summary-distance')).toHaveText('0.36');

@@ -151,7 +151,7 @@ test('from the fourth run at a pace, the usual range shows live and in the summa
     await app.start();
     await app.stride(61, { gctMs: 260 });
     const band = app.byId('tile-groundContact').getByTestId('usual-band');
-    await app.until(band);
+    await expect(band).toBeVisible();
     await expect(band).toHaveAccessibleName('usually 244–256');
     await app.stride(3, { speedMps: 4 });
     await expect(band).toBeHidden();

@@ -114,6 +114,9 @@ function findMisfits() {
                     part.role === 'button' && Math.min(box(part).width, box(part).height) < 64,
             )
             .map((part) => `small: ${label(part)}`),
+        ...parts
+            .filter((part) => part.role !== 'button' && part.textContent === '')
+            .map((part) => `empty: ${label(part)}`),
         ...(texts.length < 7 ? ['too little text was found'] : []),
     ];
 }

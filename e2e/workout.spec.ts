@@ -172,7 +172,7 @@ test('check 8: a dial set for landscape shows only in landscape, and turning los
     await app.resize(390, 844);
     await expect(app.byId('zone-dial')).toBeHidden();
     await app.button('Turn the screen').click();
-    await app.until(app.byId('zone-dial'));
+    await expect(app.byId('zone-dial')).toBeVisible();
     await expect(app.value('distance')).toHaveText('0.06');
 });
 
@@ -180,10 +180,10 @@ test('Back never ends a run: Home shows it, and leads back', async ({ app, page 
     await startRun(app);
     await app.stride(10);
     await page.goBack();
-    await app.until(app.text('Run in progress'));
+    await expect(app.text('Run in progress')).toBeVisible();
     await app.stride(10);
     await app.text('0:20 · 0.06 km').click();
-    await app.until(app.value('time'));
+    await expect(app.value('time')).toBeVisible();
     await expect(app.value('time')).toHaveText('0:20');
 });
 

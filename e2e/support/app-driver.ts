@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { installClock } from './page-clock';
 import { packetsOf } from './runner-packets';
 import { scriptBluetooth } from './scripted-bluetooth';
 
@@ -22,7 +23,7 @@ export class AppDriver {
         fontScale,
     } = {}) {
         const { page } = this;
-        if (time) await page.clock.install({ time });
+        if (time) await installClock(page, time);
         if (bluetooth) await scriptBluetooth(page, bluetooth);
         const stored = { settings: settings && { onboardingDone: true, ...settings }, layouts };
         await page.addInitScript((values) => {
@@ -76,7 +77,7 @@ export class AppDriver {
     async start() {
         await this.holdClock();
         await this.byId('start').click();
-        await this.until(this.byId('tiles').locator('> *').first());
+        await expect(this.byId('tiles').locator('> *').first()).toBeVisible();
     }
 
     async holdClock() {
@@ -84,19 +85,10 @@ export class AppDriver {
         await this.page.clock.pauseAt(Math.ceil(now / 1000) * 1000 + 2000);
     }
 
-    /** Waits for something that needs the page's timers, without moving its clock. */
-    async until(locator) {
-        await expect(async () => {
-            await this.page.clock.runFor(0);
-            await expect(locator).toBeVisible({ timeout: 200 });
-        }).toPass({ timeout: 15_000 });
-    }
-
-    /** Turns or resizes the screen, and lets the page lay itself out while its clock is held. */
+    /** Turns or resizes the screen, and waits for the workout to be laid out again. */
     async resize(width: number, height: number) {
         await this.page.setViewportSize({ width, height });
         await expect(async () => {
-            await this.page.clock.runFor(0);
             const edges = await this.byId('tiles').evaluate((grid) => {
                 const [area, last] = [grid, grid.lastElementChild].map((e) =>
                     e.getBoundingClientRect(),
