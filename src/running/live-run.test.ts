@@ -1,4 +1,4 @@
-import { command, eachSecond, form, motion } from '@test/run-events';
+import { beat, command, eachSecond, form, motion, summaryOf } from '@test/run-events';
 import { seededRandom } from '@test/seeded-random';
 import { LiveRun } from './live-run';
 import { DEFAULT_ZONE_SETUP } from './settings';
@@ -64,5 +64,36 @@ test('the pod’s factor scales speed, distance and stride, and not cadence', ()
         avgSpeedMps: 3.75,
         strideCm: 125,
         cadenceSpm: 180,
+    });
+});
+
+describe('the run’s average', () => {
+    const averages = (events) => watch(events).map((view) => view.avgSpeedMps);
+    const steadily = (last) =>
+        eachSecond(0, last, (tMs, second) => motion(tMs, 3, 100 + 3 * second));
+
+    test.each([
+        ['every second', (second) => 3 * second],
+        ['every third second', (second) => 9 * Math.floor(second / 3)],
+        ['never', () => null],
+    ])('holds still between packets, from a pod that adds to its total %s', (_, totalAt) => {
+        const events = eachSecond(0, 60, (tMs, second) => [
+            motion(tMs, 3, totalAt(second)),
+            form(tMs + 200),
+            beat(tMs + 500, 150),
+            command('tick', tMs + 900),
+        ]);
+        for (const average of averages(events).slice(12)) expect(average).toBeCloseTo(3, 9);
+    });
+
+    test('falls while the runner stands, and does not leap back as they set off', () => {
+        const standing = eachSecond(11, 20, (tMs) => motion(tMs, 0, 130, 0));
+        const shown = averages([...steadily(10), ...standing, motion(30_000, 3, 130)]);
+        expect(shown.slice(-2)).toEqual([1.5, 1]);
+    });
+
+    test('is the one that would be saved, once paused', () => {
+        const events = [...steadily(10), command('pause', 12_000)];
+        expect(averages(events).at(-1)).toBe(summaryOf(events).workout.avgSpeedMps);
     });
 });

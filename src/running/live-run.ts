@@ -1,8 +1,8 @@
-import { averageSpeed, isMoving, isRunning } from './gait';
+import { averageSpeed, hasSpeed, isMoving, isRunning } from './gait';
 import { RunRecorder } from './run-recorder';
 import { SteadyValue } from './steady-value';
 import { StrikeVote } from './strike-vote';
-import type { Readings, RunEvent, RunHeader, RunTotals, Zone } from './types';
+import type { MotionReading, Readings, RunEvent, RunHeader, RunTotals, Zone } from './types';
 import { zoneOf, zonePosition } from './zones';
 
 /** What the tiles and the notification show: steadied, and with the pod's factor applied. */
@@ -30,6 +30,8 @@ export class LiveRun {
         gctMs: new SteadyValue(),
         legSwingMs: new SteadyValue(),
     };
+    /** The totals as of the last packet that brought distance up to date. */
+    private measured: RunTotals;
 
     constructor(
         startMs: number,
@@ -37,15 +39,11 @@ export class LiveRun {
         earlier?: RunTotals,
     ) {
         this.recorder = new RunRecorder(startMs, setup.zoneSetup, earlier);
+        this.measured = this.recorder.totals();
     }
 
     apply(event: RunEvent): void {
-        if (event.kind === 'motion') {
-            this.forgetStale(event.tMs);
-            this.steady.speedMps.add(event.speedMps);
-            this.steady.cadenceSpm.add(event.cadenceSpm);
-            this.steady.strideCm.add(event.strideCm);
-        }
+        if (event.kind === 'motion') return this.takeMotion(event);
         this.recorder.apply(event);
         if (event.kind === 'form') {
             this.steady.gctMs.add(event.gctMs);
@@ -58,13 +56,19 @@ export class LiveRun {
     view(): LiveView {
         const { zoneSetup, podFactor } = this.setup;
         const readings = this.recorder.readings();
-        const { activeMs, podDistanceM, podUnmeasuredMs } = this.recorder.totals();
+        const totals = this.recorder.totals();
+        const { podDistanceM, activeMs, podUnmeasuredMs } = this.isAwaitingDistance(
+            readings,
+            totals,
+        )
+            ? this.measured
+            : totals;
         const { hr } = readings;
         const shown = (key: (typeof STEADIED)[number], factor = 1) =>
             readings[key] === null ? null : (this.steady[key].value ?? readings[key]) * factor;
         const distanceM = podDistanceM * podFactor;
         return {
-            activeMs,
+            activeMs: totals.activeMs,
             distanceM,
             avgSpeedMps: averageSpeed(distanceM, activeMs, podUnmeasuredMs),
             speedMps: shown('speedMps', podFactor),
@@ -81,9 +85,21 @@ export class LiveRun {
         };
     }
 
-    private forgetStale(tMs: number): void {
-        this.recorder.apply({ kind: 'tick', tMs });
-        const readings = this.recorder.readings();
-        for (const key of STEADIED) if (readings[key] === null) this.steady[key].forget();
+    private takeMotion(reading: MotionReading): void {
+        this.recorder.apply({ kind: 'tick', tMs: reading.tMs });
+        const before = this.recorder.readings();
+        for (const key of STEADIED) if (before[key] === null) this.steady[key].forget();
+        this.steady.speedMps.add(reading.speedMps);
+        this.steady.cadenceSpm.add(reading.cadenceSpm);
+        this.steady.strideCm.add(reading.strideCm);
+        this.recorder.apply(reading);
+        const totals = this.recorder.totals();
+        if (!this.isAwaitingDistance(before, totals)) this.measured = totals;
+    }
+
+    /** Time runs on between a pod's totals, so an average taken then would sag and spring back. */
+    private isAwaitingDistance({ speedMps }: Readings, { podDistanceM }: RunTotals): boolean {
+        const isUnderWay = hasSpeed(speedMps) && !this.recorder.isPaused;
+        return isUnderWay && podDistanceM === this.measured.podDistanceM;
     }
 }
