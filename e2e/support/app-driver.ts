@@ -11,7 +11,10 @@ const EASY = { speedMps: 3, cadenceSpm: 170, hr: 150, gctMs: 250, legSwingMs: 45
 export class AppDriver {
     podTotalM = 100;
 
-    constructor(readonly page: Page) {}
+    constructor(
+        readonly page: Page,
+        readonly gesture: 'click' | 'tap' = 'click',
+    ) {}
 
     /** `settings: null` is a fresh install. Stored values are set once, so a reload keeps changes. */
     async open({
@@ -55,7 +58,7 @@ export class AppDriver {
     /** By position, so that it works in either language. */
     goTo(tab: 'home' | 'history' | 'devices' | 'settings') {
         const index = ['home', 'history', 'devices', 'settings'].indexOf(tab);
-        return this.page.getByRole('tablist').last().getByRole('tab').nth(index).click();
+        return this.page.getByRole('tablist').last().getByRole('tab').nth(index)[this.gesture]();
     }
 
     /** The digits on a tile. */
@@ -67,7 +70,7 @@ export class AppDriver {
     async pair(kinds = ['pod', 'hr']) {
         await this.goTo('devices');
         for (const kind of kinds) {
-            await this.byId(`choose-${kind}`).click();
+            await this.byId(`choose-${kind}`)[this.gesture]();
             await expect(this.byId(`paired-${kind}`)).toBeVisible();
         }
         await this.goTo('home');
