@@ -21,6 +21,11 @@ export function Tappable({ style, role = 'button', ...rest }: TappableProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    target: { minHeight: theme.touch.normal, minWidth: theme.touch.normal },
+    target: {
+        minHeight: theme.touch.normal,
+        minWidth: theme.touch.normal,
+        // Or a tap leaves a caret in the label, which a browser then looks for on every frame.
+        _web: { userSelect: 'none' },
+    },
     dimmed: { opacity: 0.55 },
 }));
