@@ -1,14 +1,18 @@
+import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import type { FittedText } from '@/theme/text-fit';
 import type { ColorName } from '@/theme/tokens';
 import { FONT_FAMILIES, LEADING, scriptOf, type Weight } from '@/theme/typography';
 
-interface FittedLineProps extends FittedText, Pick<TextProps, 'testID' | 'role' | 'aria-label'> {
+export interface FittedLineProps
+    extends FittedText, Pick<TextProps, 'testID' | 'role' | 'aria-label'> {
     weight?: Weight;
     color?: ColorName;
     /** Line height over font size, where the script's own is looser than needed. */
     leading?: number;
+    /** Shown in place of the text, which then only chooses the font. */
+    children?: ReactNode;
 }
 
 /** Centred text whose size has been worked out to fit, so the phone must not scale it again. */
@@ -27,7 +31,7 @@ export function FittedLine(props: FittedLineProps) {
     };
     return (
         <Text {...rest} allowFontScaling={false} style={style}>
-            {text}
+            {props.children ?? text}
         </Text>
     );
 }

@@ -8,8 +8,15 @@ export function useLive<Value>(select: (view: LiveView) => Value): Value | null 
     return useRunState(({ view }) => (view ? select(view) : null));
 }
 
-/** A metric as text: its live value, or another value in the same units. */
-export function useLiveText(metric: Metric, valueIn = metric.valueIn): string {
+export function useLiveText(metric: Metric): string {
     const display = useDisplay();
-    return useRunState(({ view }) => textOf(metric, view && valueIn(view), display));
+    return useRunState(({ view }) => textOf(metric, view && metric.valueIn(view), display));
+}
+
+/** That text with zeros for digits. Digits are all one width, so it is as wide, and seldom changes. */
+export function useLiveShape(metric: Metric): string {
+    const display = useDisplay();
+    return useRunState(({ view }) =>
+        textOf(metric, view && metric.valueIn(view), display).replace(/\d/g, '0'),
+    );
 }

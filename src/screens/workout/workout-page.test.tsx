@@ -19,8 +19,8 @@ jest.mock('expo-screen-orientation', () => ({
     unlockAsync: jest.fn(async () => undefined),
 }));
 
-const value = (metric) =>
-    within(screen.getByTestId(`tile-${metric}`)).getByTestId('value').props.children;
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
+const value = (metric) => textIn(within(screen.getByTestId(`tile-${metric}`)).getByTestId('value'));
 const press = (text) => onPhone(() => fireEvent.press(screen.getByText(text)));
 
 /** Jest lays nothing out, so this gives the parts that ask their size. */

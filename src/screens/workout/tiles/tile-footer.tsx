@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { useDisplay } from '@/hooks/use-display';
-import { METRICS, unitOf } from '@/metrics/metric-table';
+import { METRICS, unitOf, type Metric } from '@/metrics/metric-table';
 import type { Tile } from '@/running/tile-layout';
 import { fitWording } from '@/theme/text-fit';
-import { useLive, useLiveText } from '../use-live';
+import { useLive, useLiveShape } from '../use-live';
 import { StrikeMarker, UsualGauge } from './form-gauges';
+import { LiveLine } from './live-line';
 import { ZoneBar } from './zone-gauges';
 
 interface FooterProps {
@@ -17,6 +18,7 @@ interface FooterProps {
 }
 
 const GAUGE_SHARE = 0.75;
+const AVERAGE_PACE: Metric = { ...METRICS.pace, valueIn: (view) => view.avgSpeedMps };
 
 export function hasMoreThanUnit({ metric, style }: Tile): boolean {
     return metric === 'pace' || metric === 'cadence' || style === 'bar' || !!METRICS[metric].isForm;
@@ -28,7 +30,7 @@ export function TileFooter(props: FooterProps) {
     if (metric === 'pace') return <AveragePace {...props} />;
     if (metric === 'cadence') return <Stride {...props} />;
     if (METRICS[metric].isForm) return <FormFooter {...props} />;
-    if (style !== 'bar') return <Caption {...props} />;
+    if (style !== 'bar') return <Unit {...props} />;
     return (
         <View style={styles.gauge}>
             <ZoneBar height={props.largest * GAUGE_SHARE} />
@@ -38,25 +40,39 @@ export function TileFooter(props: FooterProps) {
 
 function AveragePace(props: FooterProps) {
     const { t } = useDisplay();
-    const value = useLiveText(METRICS.pace, (view) => view.avgSpeedMps);
+    const value = useLiveShape(AVERAGE_PACE);
     const notes = [t('workout:average', { value }), t('workout:averageShort', { value })];
-    return <Caption {...props} notes={notes} />;
+    return <Note {...props} metric={AVERAGE_PACE} shape={value} notes={notes} />;
 }
 
 function Stride(props: FooterProps) {
     const display = useDisplay();
-    const value = `${useLiveText(METRICS.stride)} ${unitOf(METRICS.stride, display)}`;
-    return <Caption {...props} notes={[display.t('workout:stride', { value }), value]} />;
+    const shape = useLiveShape(METRICS.stride);
+    const value = `${shape} ${unitOf(METRICS.stride, display)}`;
+    const notes = [display.t('workout:stride', { value }), value];
+    return <Note {...props} metric={METRICS.stride} shape={shape} notes={notes} />;
+}
+
+interface NoteProps extends FooterProps {
+    metric: Metric;
+    shape: string;
+    /** Ways to word it, the fullest first. */
+    notes: string[];
 }
 
 /** The unit, then the fullest note that fits. Short of room, the unit is the last to go. */
-function Caption({ tile, width, largest, notes }: FooterProps & { notes?: string[] }) {
+function Note({ tile, width, largest, notes, ...live }: NoteProps) {
     const unit = unitOf(METRICS[tile.metric], useDisplay());
-    const wordings = notes
-        ? [...notes.map((note) => `${unit} · ${note}`), ...notes.slice(-1)]
-        : [unit];
+    const wordings = [...notes.map((note) => `${unit} · ${note}`), ...notes.slice(-1)];
+    return (
+        <LiveLine testID="note" color="muted" {...live} {...fitWording(wordings, width, largest)} />
+    );
+}
+
+function Unit({ tile, width, largest }: FooterProps) {
+    const unit = unitOf(METRICS[tile.metric], useDisplay());
     if (unit === '') return null;
-    return <FittedLine testID="note" color="muted" {...fitWording(wordings, width, largest)} />;
+    return <FittedLine testID="note" color="muted" {...fitWording([unit], width, largest)} />;
 }
 
 function FormFooter(props: FooterProps) {
@@ -78,7 +94,7 @@ function FormFooter(props: FooterProps) {
                         figure={tile.metric === 'legSwing' ? 'legSwingMs' : 'gctMs'}
                         height={height}
                     />
-                    <Caption {...props} width={width / 2} />
+                    <Unit {...props} width={width / 2} />
                 </>
             )}
         </View>

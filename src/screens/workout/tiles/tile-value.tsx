@@ -1,29 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { FittedLine } from '@/components/primitives/fitted-line';
 import { useRunState } from '@/hooks/use-stores';
 import type { Metric } from '@/metrics/metric-table';
 import type { Size } from '@/running/tile-placement';
 import { STRIKES } from '@/running/types';
 import { sizeToFit } from '@/theme/text-fit';
 import { scriptOf } from '@/theme/typography';
-import { useLiveText } from '../use-live';
+import { useLiveShape } from '../use-live';
+import { LiveLine } from './live-line';
 import { VALUE_LEADING } from './tile-measures';
 
 /** A metric's value, as large as its room allows. Its size holds still while the value moves. */
 export function TileValue({ metric, room }: { metric: Metric; room: Size }) {
     const { t } = useTranslation();
-    const text = useLiveText(metric);
+    const shape = useLiveShape(metric);
     const isRunning = useRunState(({ phase }) => phase === 'running');
     const usualTexts =
         metric.id === 'footStrike'
             ? STRIKES.map((strike) => t(`metrics:strike.${strike}`))
             : [metric.widest];
     const leading = VALUE_LEADING[scriptOf(usualTexts.join(''))];
-    const sizes = [text, ...usualTexts].map((each) => sizeToFit(each, room.width));
+    const sizes = [shape, ...usualTexts].map((each) => sizeToFit(each, room.width));
     return (
-        <FittedLine
+        <LiveLine
             testID="value"
-            text={text}
+            metric={metric}
+            shape={shape}
+            text={shape}
             fontSize={Math.min(room.height / leading, ...sizes)}
             leading={leading}
             weight="heavy"
