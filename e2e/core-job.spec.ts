@@ -105,3 +105,15 @@ for (const [title, bluetooth] of [
         await expect(app.byId('demo-switch')).toBeVisible();
     });
 }
+
+test('Start needs no scrolling on a small phone, upright or on its side', async ({ app, page }) => {
+    await app.open();
+    for (const [width, height] of [
+        [320, 568],
+        [568, 320],
+        [844, 390],
+    ]) {
+        await page.setViewportSize({ width, height });
+        await expect(app.byId('start')).toBeInViewport({ ratio: 1 });
+    }
+});

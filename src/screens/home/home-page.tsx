@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DemoBadge } from '@/components/demo-badge';
 import { ReadFailure } from '@/components/explanation';
 import { Page } from '@/components/page';
@@ -11,6 +12,9 @@ import { SensorChips } from './components/sensor-chips';
 import { StartControl } from './components/start-control';
 import { WeekOverview } from './components/week-overview';
 
+/** Under this height, as on a phone lying on a console, the week would push Start out of sight. */
+const SHORT_SCREEN = 560;
+
 export function HomePage() {
     const { t } = useTranslation();
     const isDemo = useSetting((settings) => settings.demoMode);
@@ -18,13 +22,16 @@ export function HomePage() {
     const week = useWeek();
     const recent = useRecentRuns();
     const error = week.error ?? recent.error;
+    const isShort = useWindowDimensions().height < SHORT_SCREEN;
+    const overview = week.data && <WeekOverview week={week.data} />;
     return (
         <Page kind="tab" title={t('common:tabs.index')} trailing={isDemo && <DemoBadge />}>
             {!week.isPending && (
                 <>
-                    {week.data && <WeekOverview week={week.data} />}
+                    {!isShort && overview}
                     <SensorChips />
                     {isIdle ? <StartControl /> : <RunInProgress />}
+                    {isShort && overview}
                     <SectionTitle title={t('home:recent')} />
                 </>
             )}
