@@ -73,6 +73,19 @@ test('a resumed run goes on from where it was, without the time that the app was
     expect([phone.disk.count('workout'), phone.disk.count('sample')]).toEqual([1, 60]);
 });
 
+test('a dropout that is made good during a pause survives a kill in that pause', async () => {
+    const phone = await TestPhone.paired();
+    phone.start();
+    await phone.stride(60);
+    await phone.wait(120_000);
+    phone.app.session.pause();
+    await settle();
+    phone.podTotalM += 360;
+    await phone.stride(30, { speedMps: 0, cadenceSpm: 0 });
+    await phone.relaunch();
+    expect(phone.run.interrupted).toMatchObject({ podDistanceM: 540, podUnmeasuredMs: 0 });
+});
+
 test('an interrupted Demo run cannot be resumed, and Discard leaves nothing', async () => {
     const phone = await TestPhone.paired();
     phone.app.preferences.change({ demoMode: true });

@@ -89,6 +89,7 @@ export class WorkoutSession {
     private apply(event: RunEvent): void {
         const { run } = this;
         if (!run) return;
+        const shownM = this.stores.run.getState().view?.distanceM;
         run.live.apply(event);
         const view = run.live.view();
         this.stores.run.setState({
@@ -97,7 +98,9 @@ export class WorkoutSession {
         });
 
         const second = Math.floor(view.activeMs / SECOND_MS);
-        if (second === run.committedSecond) return run.journal.proceed();
+        // A pod that is woken in a pause brings back its dropout, and no next second is coming.
+        const grewInPause = run.live.recorder.isPaused && view.distanceM !== shownM;
+        if (second === run.committedSecond && !grewInPause) return run.journal.proceed();
         run.committedSecond = second;
         run.journal.commit();
     }
