@@ -1,5 +1,5 @@
 import { POD_FACTOR_RANGE } from '../device';
-import { isWithin, type Range } from '../limits';
+import { clampTo, isWithin, type Range } from '../limits';
 import type { MotionReading, Sample, Workout } from '../types';
 
 /** The pod's own values, and what the runner has said about them. */
@@ -37,6 +37,16 @@ export function scaleMotion<Measured extends Motion>(motion: Measured, scale: nu
 }
 
 /**
+ * A pod that is silent from Start may be asleep on a foot that has not moved yet. The wait counts
+ * as running only as far as the console's distance exceeds what the rest of the run accounts for.
+ */
+function waitBeforeRunningMs(run: Correctable, matchedM: number, samples: readonly Sample[]) {
+    const silentMs = samples.find((sample) => sample.speedMps !== null)?.unmeasuredMs ?? 0;
+    const msPerMetre = (run.activeMs - run.podUnmeasuredMs) / (run.podDistanceM * run.podFactor);
+    return clampTo(run.activeMs - matchedM * msPerMetre, { min: 0, max: silentMs });
+}
+
+/**
  * Applies the treadmill's distance, or else the pod's factor. It always starts from the pod's own
  * values, so corrections never compound. The console counts through dropouts, so in a matched run
  * unmeasured time first takes its share of the distance, and then the rest is scaled.
@@ -44,16 +54,18 @@ export function scaleMotion<Measured extends Motion>(motion: Measured, scale: nu
 export function correct(run: Correctable, podSamples: readonly Sample[]) {
     const { treadmillDistanceM: matchedM, podDistanceM, podUnmeasuredMs } = run;
     const isMatched = matchedM !== null;
-    const gapMetresPerMs = isMatched ? matchedM / run.activeMs : 0;
+    const waitMs = isMatched ? waitBeforeRunningMs(run, matchedM, podSamples) : 0;
+    const gapMetresPerMs = isMatched ? matchedM / (run.activeMs - waitMs) : 0;
+    const gapShareM = (unmeasuredMs: number) => Math.max(0, unmeasuredMs - waitMs) * gapMetresPerMs;
     const scale = isMatched
-        ? (matchedM - gapMetresPerMs * podUnmeasuredMs) / podDistanceM
+        ? (matchedM - gapShareM(podUnmeasuredMs)) / podDistanceM
         : run.podFactor;
     return {
         distanceM: matchedM ?? podDistanceM * scale,
         unmeasuredMs: isMatched ? 0 : podUnmeasuredMs,
         samples: podSamples.map((sample) => ({
             ...scaleMotion(sample, scale),
-            distanceM: sample.distanceM * scale + sample.unmeasuredMs * gapMetresPerMs,
+            distanceM: sample.distanceM * scale + gapShareM(sample.unmeasuredMs),
             unmeasuredMs: isMatched ? 0 : sample.unmeasuredMs,
         })),
     };

@@ -1,4 +1,5 @@
 import { averageSpeed } from '../gait';
+import { meanOf } from '../statistics';
 import type { Progress, Sample } from '../types';
 import { averagesOf, type Averages } from './averages';
 
@@ -14,6 +15,8 @@ export interface Split extends Averages {
 
 /** Floating point must neither miss a whole km nor leave a sliver after it. */
 const ROUNDING_M = 1e-6;
+/** Distance stops at the last packet and time at Stop, which would skew the pace of less than this. */
+const SHORTEST_TIMED_M = 200;
 
 /** Cuts a run at each whole `lengthM`. The splits add up to `end` in distance and time. */
 export function splitsOf(samples: readonly Sample[], end: Progress, lengthM: number): Split[] {
@@ -26,8 +29,12 @@ export function splitsOf(samples: readonly Sample[], end: Progress, lengthM: num
         const distanceM = at.distanceM - start.distanceM;
         const activeMs = at.tMs - start.tMs;
         const unmeasuredMs = at.unmeasuredMs - start.unmeasuredMs;
-        const speedMps = averageSpeed(distanceM, activeMs, unmeasuredMs);
-        const averages = averagesOf(samples.slice(firstSample, nextSample));
+        const own = samples.slice(firstSample, nextSample);
+        const isShortTail = splits.length > 0 && distanceM < SHORTEST_TIMED_M;
+        const speedMps =
+            (isShortTail ? meanOf(own, (sample) => sample.speedMps) : null) ??
+            averageSpeed(distanceM, activeMs, unmeasuredMs);
+        const averages = averagesOf(own);
         splits.push({ distanceM, activeMs, unmeasuredMs, speedMps, isWhole, ...averages });
         start = at;
         firstSample = nextSample;

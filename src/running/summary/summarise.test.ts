@@ -52,6 +52,13 @@ describe('splits', () => {
         ]);
     });
 
+    test.each([1, 3])('the last few metres keep their pace, with a packet every %i s', (everyS) => {
+        const packets = eachSecond(0, 339, (tMs, s) => (s % everyS ? [] : motion(tMs, 3, 3 * s)));
+        const stop = command('pause', 339_000 + everyS * 900);
+        const [, last] = summaryOf([...packets, stop]).analysis.splits.km;
+        expect(last).toMatchObject({ distanceM: 17, speedMps: 3 });
+    });
+
     test('a split’s pace leaves out unmeasured time', () => {
         const [first] = summaryOf(runOf(500, (s) => ({ isSilent: s > 100 && s < 160 }))).analysis
             .splits.km;
@@ -126,6 +133,17 @@ describe('matching the treadmill', () => {
         });
         expect(workout.avgStrideCm).toBeCloseTo(105.88);
         expect(analysis.splits.km[0].activeMs).toBe(333_333);
+    });
+
+    test.each([
+        ['had not set off', 1800],
+        ['was running', 2160],
+    ])('a pod heard two minutes late is not scaled, if the runner %s', (_, treadmillDistanceM) => {
+        const events = runOf(720, (s) => ({ isSilent: s < 120 }));
+        const { workout, analysis } = summaryOf(events, { treadmillDistanceM });
+        expect(workout).toMatchObject({ distanceM: treadmillDistanceM, unmeasuredMs: 0 });
+        expect(workout.avgStrideCm).toBeCloseTo(106, -0.5);
+        expect(analysis.splits.km[1].speedMps).toBeCloseTo(3, 1);
     });
 
     const clean = {
