@@ -1,4 +1,5 @@
-import { averageSpeed, hasSpeed, isMoving, isRunning } from './gait';
+import { isMoving, isRunning } from './gait';
+import { LiveAverage, averageOf } from './live-average';
 import { RunRecorder } from './run-recorder';
 import { SteadyValue } from './steady-value';
 import { StrikeVote } from './strike-vote';
@@ -22,6 +23,7 @@ const STEADIED = ['speedMps', 'cadenceSpm', 'strideCm', 'gctMs', 'legSwingMs'] a
 /** A run being recorded, with the calm view of it that the runner watches. */
 export class LiveRun {
     readonly recorder: RunRecorder;
+    private readonly average: LiveAverage;
     private readonly strike = new StrikeVote();
     private readonly steady = {
         speedMps: new SteadyValue(),
@@ -30,8 +32,6 @@ export class LiveRun {
         gctMs: new SteadyValue(),
         legSwingMs: new SteadyValue(),
     };
-    /** The totals as of the last packet that brought distance up to date. */
-    private measured: RunTotals;
 
     constructor(
         startMs: number,
@@ -39,15 +39,15 @@ export class LiveRun {
         earlier?: RunTotals,
     ) {
         this.recorder = new RunRecorder(startMs, setup.zoneSetup, earlier);
-        this.measured = this.recorder.totals();
+        this.average = new LiveAverage(this.recorder.totals());
     }
 
     apply(event: RunEvent): void {
         if (event.kind === 'motion') return this.takeMotion(event);
         this.recorder.apply(event);
         if (event.kind === 'form') {
-            this.steady.gctMs.add(event.gctMs);
-            this.steady.legSwingMs.add(event.legSwingMs);
+            this.steady.gctMs.add(event.gctMs, event.tMs);
+            this.steady.legSwingMs.add(event.legSwingMs, event.tMs);
             const counts = isRunning(this.recorder.readings());
             this.strike.add(counts ? event.strike : null, this.recorder.elapsedMs);
         }
@@ -57,20 +57,15 @@ export class LiveRun {
         const { zoneSetup, podFactor } = this.setup;
         const readings = this.recorder.readings();
         const totals = this.recorder.totals();
-        const { podDistanceM, activeMs, podUnmeasuredMs } = this.isAwaitingDistance(
-            readings,
-            totals,
-        )
-            ? this.measured
-            : totals;
         const { hr } = readings;
         const shown = (key: (typeof STEADIED)[number], factor = 1) =>
             readings[key] === null ? null : (this.steady[key].value ?? readings[key]) * factor;
-        const distanceM = podDistanceM * podFactor;
+        // While paused it is the figure that would be saved.
+        const avgSpeedMps = this.recorder.isPaused ? averageOf(totals) : this.average.speedMps;
         return {
             activeMs: totals.activeMs,
-            distanceM,
-            avgSpeedMps: averageSpeed(distanceM, activeMs, podUnmeasuredMs),
+            distanceM: totals.podDistanceM * podFactor,
+            avgSpeedMps: avgSpeedMps * podFactor,
             speedMps: shown('speedMps', podFactor),
             cadenceSpm: shown('cadenceSpm'),
             strideCm: shown('strideCm', podFactor),
@@ -86,20 +81,14 @@ export class LiveRun {
     }
 
     private takeMotion(reading: MotionReading): void {
-        this.recorder.apply({ kind: 'tick', tMs: reading.tMs });
-        const before = this.recorder.readings();
-        for (const key of STEADIED) if (before[key] === null) this.steady[key].forget();
-        this.steady.speedMps.add(reading.speedMps);
-        this.steady.cadenceSpm.add(reading.cadenceSpm);
-        this.steady.strideCm.add(reading.strideCm);
+        const { tMs, speedMps } = reading;
+        this.recorder.apply({ kind: 'tick', tMs });
+        const readings = this.recorder.readings();
+        for (const key of STEADIED) if (readings[key] === null) this.steady[key].forget();
+        this.steady.speedMps.add(speedMps, tMs);
+        this.steady.cadenceSpm.add(reading.cadenceSpm, tMs);
+        this.steady.strideCm.add(reading.strideCm, tMs);
         this.recorder.apply(reading);
-        const totals = this.recorder.totals();
-        if (!this.isAwaitingDistance(before, totals)) this.measured = totals;
-    }
-
-    /** Time runs on between a pod's totals, so an average taken then would sag and spring back. */
-    private isAwaitingDistance({ speedMps }: Readings, { podDistanceM }: RunTotals): boolean {
-        const isUnderWay = hasSpeed(speedMps) && !this.recorder.isPaused;
-        return isUnderWay && podDistanceM === this.measured.podDistanceM;
+        if (speedMps !== null) this.average.take(speedMps, this.recorder.totals());
     }
 }
