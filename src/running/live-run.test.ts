@@ -71,3 +71,9 @@ test('the pod’s factor scales speed, distance and stride, and not cadence', ()
         cadenceSpm: 180,
     });
 });
+
+test('speed still follows a small change after the clock is set back', () => {
+    const before = eachSecond(3600, 3630, (tMs) => motion(tMs, 3));
+    const after = eachSecond(0, 9, (tMs) => motion(tMs, 3.14));
+    expect(watch([...before, ...after]).at(-1).speedMps).toBe(3.14);
+});

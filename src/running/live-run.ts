@@ -46,10 +46,11 @@ export class LiveRun {
         if (event.kind === 'motion') return this.takeMotion(event);
         this.recorder.apply(event);
         if (event.kind === 'form') {
-            this.steady.gctMs.add(event.gctMs, event.tMs);
-            this.steady.legSwingMs.add(event.legSwingMs, event.tMs);
+            const { elapsedMs } = this.recorder;
+            this.steady.gctMs.add(event.gctMs, elapsedMs);
+            this.steady.legSwingMs.add(event.legSwingMs, elapsedMs);
             const counts = isRunning(this.recorder.readings());
-            this.strike.add(counts ? event.strike : null, this.recorder.elapsedMs);
+            this.strike.add(counts ? event.strike : null, elapsedMs);
         }
     }
 
@@ -83,11 +84,12 @@ export class LiveRun {
     private takeMotion(reading: MotionReading): void {
         const { tMs, speedMps } = reading;
         this.recorder.apply({ kind: 'tick', tMs });
+        const { elapsedMs } = this.recorder;
         const readings = this.recorder.readings();
         for (const key of STEADIED) if (readings[key] === null) this.steady[key].forget();
-        this.steady.speedMps.add(speedMps, tMs);
-        this.steady.cadenceSpm.add(reading.cadenceSpm, tMs);
-        this.steady.strideCm.add(reading.strideCm, tMs);
+        this.steady.speedMps.add(speedMps, elapsedMs);
+        this.steady.cadenceSpm.add(reading.cadenceSpm, elapsedMs);
+        this.steady.strideCm.add(reading.strideCm, elapsedMs);
         this.recorder.apply(reading);
         if (speedMps !== null) this.average.take(speedMps, this.recorder.totals());
     }
