@@ -16,7 +16,7 @@ import { TestDisk } from './test-disk';
 
 /** Wednesday 6 January 2027, noon UTC. */
 const NOON = Date.UTC(2027, 0, 6, 12);
-export const EASY = {
+const EASY = {
     speedMps: 3,
     cadenceSpm: 170,
     hr: 150,

@@ -2,7 +2,7 @@
 // ForegroundService.java and NotifeeEventSubscriber.kt.
 import { BLUETOOTH_PERMISSIONS, cross, nativeMethod } from './phone';
 
-export const POST_NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
+const POST_NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
 const EVENT = 'app.notifee.notification-event';
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const [PRESS, ACTION_PRESS, DELIVERED] = [1, 2, 3];

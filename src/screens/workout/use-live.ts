@@ -8,15 +8,18 @@ export function useLive<Value>(select: (view: LiveView) => Value): Value | null 
     return useRunState(({ view }) => (view ? select(view) : null));
 }
 
-export function useLiveText(metric: Metric): string {
+const asItIs = (text: string) => text;
+
+export function useLiveText(metric: Metric, reshape = asItIs): string {
     const display = useDisplay();
-    return useRunState(({ view }) => textOf(metric, view && metric.valueIn(view), display));
+    return useRunState(({ view }) =>
+        reshape(textOf(metric, view && metric.valueIn(view), display)),
+    );
 }
+
+const withZeros = (text: string) => text.replace(/\d/g, '0');
 
 /** That text with zeros for digits. Digits are all one width, so it is as wide, and seldom changes. */
 export function useLiveShape(metric: Metric): string {
-    const display = useDisplay();
-    return useRunState(({ view }) =>
-        textOf(metric, view && metric.valueIn(view), display).replace(/\d/g, '0'),
-    );
+    return useLiveText(metric, withZeros);
 }
