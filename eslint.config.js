@@ -12,7 +12,8 @@ const LAYERS = [
     ['runtime'],
     ['services'],
     ['stores', 'db', 'storage', 'sensors'],
-    ['theme', 'locale', 'metrics'],
+    ['theme', 'locale', 'format', 'layout'],
+    ['model'],
     ['running'],
 ];
 const TESTS = ['**/*.test.*', 'test/**', 'e2e/**'];

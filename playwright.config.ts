@@ -1,9 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium';
 
-// WEB_BUILD tests an exported build that has been moved elsewhere.
+// WEB_BUILD tests an exported build that has been moved elsewhere; WEB_PORT serves it on another port.
 const folder = process.env.WEB_BUILD ?? 'dist/web';
-const port = 8317;
+const port = Number(process.env.WEB_PORT ?? 8317);
 
 export default defineConfig({
     testDir: 'e2e',

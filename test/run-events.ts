@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { NO_TOTALS, RunRecorder } from '@/running/run-recorder';
-import { DEFAULT_ZONE_SETUP } from '@/running/settings';
+import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 import { summarise } from '@/running/summary/summarise';
 
-export const motion = (tMs, speedMps = 3, distanceM = null, cadenceSpm = 170) => ({
+export const motion = (tMs, speedMps = 3, podTotalM = null, cadenceSpm = 170) => ({
     kind: 'motion',
     tMs,
-    speedMps,
+    podSpeedMps: speedMps,
     cadenceSpm,
-    distanceM,
-    strideCm: speedMps && cadenceSpm ? (speedMps * 6000) / cadenceSpm : null,
+    podTotalM,
+    podStrideCm: speedMps && cadenceSpm ? (speedMps * 6000) / cadenceSpm : null,
 });
 export const form = (tMs, gctMs = 250, strike = 'mid') => ({
     kind: 'form',

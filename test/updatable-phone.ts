@@ -1,4 +1,4 @@
-import { DEMO_POD } from '@/running/demo';
+import { DEMO_POD } from '@/model/demo';
 import { encodeText } from '@/sensors/protocol/encoders';
 import { GATT } from '@/sensors/protocol/identifiers';
 import { REPLY_DELAY_MS, VirtualFirmware } from '@/sensors/simulated/virtual-firmware';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { DEMO_POD } from '@/running/demo';
+import { DEMO_POD } from '@/model/demo';
 import { IMAGE_FORMAT } from '@/sensors/update/mcuboot-image';
 import { addToManifest } from './manifest-file';
 

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from '@/running/clock';
+import type { Cancel, Clock } from '@/model/clock';
 
 interface Timer {
     dueMs: number;

@@ -1,8 +1,8 @@
-import { FORM_FIRMWARE, deviceSchema } from '@/running/device';
+import { FORM_FIRMWARE, deviceSchema } from '@/model/device';
 import { LiveRun } from '@/running/live-run';
-import { DEFAULT_ZONE_SETUP } from '@/running/settings';
+import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 import { summarise } from '@/running/summary/summarise';
-import type { RunEvent, RunHeader, Sample } from '@/running/types';
+import type { RunEvent, RunHeader, PodSample } from '@/running/types';
 import { HrSource } from '@/sensors/hr-source';
 import { PodSource } from '@/sensors/pod-source';
 import { GATT } from '@/sensors/protocol/identifiers';
@@ -66,14 +66,15 @@ export function replayLog(name: string, rows: LogRow[], onClockSetBack?: (row: L
     }
     apply({ kind: 'tick', tMs: clock.now() });
 
-    const samples: Sample[] = run.recorder.drainSamples();
+    const samples: PodSample[] = run.recorder.drainSamples();
     const ending = { endedAt: clock.now(), treadmillDistanceM: null };
     const { workout, analysis } = summarise(
         { ...header, ...run.recorder.totals(), ...ending },
         samples,
     );
     return {
-        workout,
+        // The specification's name for the peak.
+        workout: { ...workout, maxHr: workout.peakHr },
         kmSplitsMs: analysis.splits.km.filter((split) => split.isWhole).map((s) => s.activeMs),
         shownSpeedMps,
         contactDriftMs: analysis.drift?.gctMs ?? null,

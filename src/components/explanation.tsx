@@ -5,12 +5,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native-unistyles';
 import { faultOf } from '@/db/faults';
 import { AppText } from './primitives/app-text';
-import { Glyph, type Icon } from './primitives/glyph';
+import { Icon, type IconDrawing } from './primitives/icon';
 import { Panel } from './primitives/panel';
 import { PillButton } from './primitives/pill-button';
 
 interface ExplanationProps {
-    icon: Icon;
+    icon: IconDrawing;
     title?: string;
     body: string;
     /** Buttons for what to do next. */
@@ -22,7 +22,7 @@ export function Explanation({ icon, title, body, children }: ExplanationProps) {
     return (
         <Panel style={styles.panel}>
             <View style={styles.icon}>
-                <Glyph icon={icon} size={28} />
+                <Icon icon={icon} size={28} />
             </View>
             {title && (
                 <AppText variant="heading" role="heading" isCentred>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './primitives/app-text';
-import { Glyph } from './primitives/glyph';
+import { Icon } from './primitives/icon';
 import { Tappable } from './primitives/tappable';
 
 const TABS = [
@@ -35,7 +35,7 @@ export function TabBar({ state, navigation }: TabBarProps) {
                         onPress={() => navigation.navigate(name)}
                     >
                         <View style={[styles.icon, isSelected && styles.selected]}>
-                            <Glyph icon={icon} color={isSelected ? 'onFill' : 'muted'} />
+                            <Icon icon={icon} color={isSelected ? 'onFill' : 'muted'} />
                         </View>
                         <AppText variant="small" color={isSelected ? 'text' : 'muted'}>
                             {t(`common:tabs.${name}`)}

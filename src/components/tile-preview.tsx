@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { METRICS, labelOf } from '@/metrics/metric-table';
-import type { Orientation, Tile } from '@/running/tile-layout';
-import { placeTiles } from '@/running/tile-placement';
-import { fitWording } from '@/theme/text-fit';
+import { METRICS, labelOf } from '@/format/metric-table';
+import type { Orientation, Tile } from '@/layout/tile-layout';
+import { placeTiles } from '@/layout/tile-placement';
+import { fitWording } from '@/layout/text-fit';
 import { FittedLine } from './primitives/fitted-line';
 
 /** The room for tiles on a common phone, and how much smaller the picture is. */

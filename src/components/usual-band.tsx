@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { usualText } from '@/metrics/form-text';
+import { usualText } from '@/format/form-text';
 import { clampTo, type Range } from '@/running/limits';
 
 /** The track reaches this far beyond the usual range on each side, or its width if that is more. */

@@ -1,4 +1,4 @@
-import type { StorageFault } from '@/running/storage-fault';
+import type { StorageFault } from '@/model/storage-fault';
 import { NewerDatabaseError } from './migrate';
 
 const SIGNS: [StorageFault, RegExp][] = [

@@ -1,6 +1,6 @@
 import { getTableColumns, sql, type Placeholder } from 'drizzle-orm';
 import type { RecordedRun } from '@/running/summary/summarise';
-import type { Sample } from '@/running/types';
+import type { PodSample } from '@/running/types';
 import type { Queries } from './run-database';
 import { sampleTable, workoutTable } from './schema';
 
@@ -22,7 +22,9 @@ const TOTALS = [
     'zoneMs',
     'movedWhilePaused',
 ] as const;
-const SAMPLE_COLUMNS = Object.keys(getTableColumns(sampleTable)) as (keyof Sample | 'workoutId')[];
+const SAMPLE_COLUMNS = Object.keys(getTableColumns(sampleTable)) as (
+    keyof PodSample | 'workoutId'
+)[];
 
 /** Keeps a statement under the 999 values that every SQLite allows. */
 const MOST_ROWS = 80;
@@ -33,15 +35,17 @@ const placeholdersFor = <Column extends string>(columns: readonly Column[], row:
         columns.map((column) => [column, sql.placeholder<string>(column + row)]),
     ) as Record<Column, Placeholder>;
 
-const replacing = (columns: readonly string[]) =>
-    Object.fromEntries(columns.map((column) => [column, sql`excluded.${sql.identifier(column)}`]));
+const replacing = <Key extends string>(
+    keys: readonly Key[],
+    table: Record<Key, { name: string }>,
+) => Object.fromEntries(keys.map((key) => [key, sql`excluded.${sql.identifier(table[key].name)}`]));
 
 /** These run every second, and building them costs more than running them. */
 function prepareWrites(db: Queries) {
     const upsertRun = db
         .insert(workoutTable)
         .values(placeholdersFor([...FIXED_AT_START, ...TOTALS], ''))
-        .onConflictDoUpdate({ target: workoutTable.id, set: replacing(TOTALS) })
+        .onConflictDoUpdate({ target: workoutTable.id, set: replacing(TOTALS, workoutTable) })
         .prepare();
     const prepareSamples = (length: number) =>
         db
@@ -49,7 +53,7 @@ function prepareWrites(db: Queries) {
             .values(Array.from({ length }, (_, row) => placeholdersFor(SAMPLE_COLUMNS, row)))
             .onConflictDoUpdate({
                 target: [sampleTable.workoutId, sampleTable.tMs],
-                set: replacing(SAMPLE_COLUMNS),
+                set: replacing(SAMPLE_COLUMNS, sampleTable),
             })
             .prepare();
     const byRowCount: ReturnType<typeof prepareSamples>[] = [];
@@ -62,7 +66,7 @@ function prepareWrites(db: Queries) {
 const prepared = new WeakMap<Queries, ReturnType<typeof prepareWrites>>();
 
 /** Creates or updates a run's row, with its new and revised samples. Repeating it is harmless. */
-export async function writeProgress(db: Queries, run: RecordedRun, samples: readonly Sample[]) {
+export async function writeProgress(db: Queries, run: RecordedRun, samples: readonly PodSample[]) {
     const writes = prepared.get(db) ?? prepareWrites(db);
     prepared.set(db, writes);
     await writes.upsertRun.run({ ...run });

@@ -1,7 +1,7 @@
 import { and, between, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import { USUAL_RUNS } from '@/running/summary/pace-bands';
 import type { SavedRun } from '@/running/summary/summarise';
-import type { Sample, Workout } from '@/running/types';
+import type { PodSample, Workout } from '@/running/types';
 import type { Units } from '@/running/units';
 import type { Queries } from './run-database';
 import { analysisTable, paceBandTable, sampleTable, workoutTable } from './schema';
@@ -29,7 +29,7 @@ export async function readSavedRun(db: Queries, runId: string): Promise<SavedRun
     return run ?? null;
 }
 
-export async function readSamples(db: Queries, runId: string): Promise<Sample[]> {
+export async function readSamples(db: Queries, runId: string): Promise<PodSample[]> {
     const rows = db.select(sampleColumns).from(sampleTable).where(eq(sampleOwner, runId));
     return rows.orderBy(sampleTable.tMs);
 }

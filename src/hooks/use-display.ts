@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Display } from '@/metrics/metric-table';
+import type { Display } from '@/format/metric-table';
 import { useSetting } from './use-stores';
 
 export function useDisplay(): Display {

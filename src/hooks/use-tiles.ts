@@ -1,5 +1,5 @@
-import { formSupport, type FormSupport } from '@/running/device';
-import { defaultTiles, type Orientation, type Tile } from '@/running/tile-layout';
+import { formSupport, type FormSupport } from '@/model/device';
+import { defaultTiles, type Orientation, type Tile } from '@/layout/tile-layout';
 import { useDevices, useLayouts } from './use-stores';
 
 export function useFormSupport(): FormSupport {

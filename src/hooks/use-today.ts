@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { localDay } from '@/running/calendar';
+import { localDay } from '@/model/calendar';
 import { runtime } from '@/runtime';
 
 const MINUTE_MS = 60_000;

@@ -1,6 +1,6 @@
 import 'intl-pluralrules'; // Hermes has none.
 import { createInstance, type i18n } from 'i18next';
-import type { Language } from '@/running/settings';
+import type { Language } from '@/model/settings';
 import { NAMESPACES, TRANSLATIONS } from './resources';
 
 /** Ready at once, since the translations are bundled. */

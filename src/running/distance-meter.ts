@@ -75,10 +75,10 @@ export class DistanceMeter {
      */
     take(reading: MotionReading, tMs: number, isPaused: boolean): boolean {
         const { gap } = this;
-        const { distanceM: totalM } = reading;
-        if (reading.speedMps === null && totalM === null) return false;
+        const { podTotalM: totalM } = reading;
+        if (reading.podSpeedMps === null && totalM === null) return false;
 
-        const speedMps = reading.speedMps ?? gap.speedMps;
+        const speedMps = reading.podSpeedMps ?? gap.speedMps;
         const mustTotalMove = (speedMps ?? 0) >= TOTAL_MUST_MOVE_MPS && !!reading.cadenceSpm;
         const gapMs = tMs - gap.fromMs;
         const isBridged = gapMs <= BRIDGED_GAP_MS && gap.speedMps !== null;

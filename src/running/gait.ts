@@ -1,4 +1,3 @@
-import type { Readings } from './types';
 import { METRES_PER, SECOND_MS, type Units } from './units';
 
 /** Slower than this is standing. */
@@ -6,7 +5,10 @@ const MOVING_SPEED_MPS = 0.3;
 /** Fewer steps a minute than this is walking. */
 export const RUNNING_CADENCE_SPM = 130;
 
-type Gait = Pick<Readings, 'speedMps' | 'cadenceSpm'>;
+export interface Gait {
+    speedMps: number | null;
+    cadenceSpm: number | null;
+}
 
 export function hasSpeed(speedMps: number | null): speedMps is number {
     return speedMps !== null && speedMps >= MOVING_SPEED_MPS;

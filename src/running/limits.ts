@@ -16,6 +16,9 @@ export const PLAUSIBLE = {
 export const POD_FRESH_MS = 5000;
 export const HR_FRESH_MS = 3000;
 
+/** A treadmill factor outside this range is more likely a typing slip than the pod's error. */
+export const POD_FACTOR_RANGE: Range = { min: 0.8, max: 1.25 };
+
 /** A shorter run may be a slip of the finger, so the runner is asked before it is saved. */
 export const SHORT_RUN_MS = 30_000;
 

@@ -1,7 +1,7 @@
 import { beat, command, eachSecond, form, motion, summaryOf } from '@test/run-events';
 import { paceSeconds } from './gait';
 import { LiveRun } from './live-run';
-import { DEFAULT_ZONE_SETUP } from './settings';
+import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 
 function averages(events) {
     const run = new LiveRun(0, { zoneSetup: DEFAULT_ZONE_SETUP, podFactor: 1 });

@@ -1,7 +1,7 @@
 import { command, eachSecond, form, motion } from '@test/run-events';
 import { seededRandom } from '@test/seeded-random';
 import { LiveRun } from './live-run';
-import { DEFAULT_ZONE_SETUP } from './settings';
+import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 
 function watch(events, podFactor = 1) {
     const run = new LiveRun(0, { zoneSetup: DEFAULT_ZONE_SETUP, podFactor });

@@ -1,9 +1,11 @@
+import { CHANNELS, CHANNEL_NAMES, perChannel } from './channels';
 import { isMoving, isRunning } from './gait';
 import { LiveAverage, averageOf } from './live-average';
 import { RunRecorder } from './run-recorder';
 import { SteadyValue } from './steady-value';
 import { StrikeVote } from './strike-vote';
-import type { MotionReading, Readings, RunEvent, RunHeader, RunTotals, Zone } from './types';
+import { applyFactor } from './treadmill-factor';
+import type { Readings, RunEvent, RunHeader, RunTotals, Sample, Zone } from './types';
 import { zoneOf, zonePosition } from './zones';
 
 /** What the tiles and the notification show: steadied, and with the pod's factor applied. */
@@ -18,20 +20,14 @@ export interface LiveView extends Readings {
     isPodLost: boolean;
 }
 
-const STEADIED = ['speedMps', 'cadenceSpm', 'strideCm', 'gctMs', 'legSwingMs'] as const;
+const STEADIED = CHANNEL_NAMES.filter((channel) => CHANNELS[channel].isSteadied);
 
 /** A run being recorded, with the calm view of it that the runner watches. */
 export class LiveRun {
     readonly recorder: RunRecorder;
     private readonly average: LiveAverage;
     private readonly strike = new StrikeVote();
-    private readonly steady = {
-        speedMps: new SteadyValue(),
-        cadenceSpm: new SteadyValue(),
-        strideCm: new SteadyValue(),
-        gctMs: new SteadyValue(),
-        legSwingMs: new SteadyValue(),
-    };
+    private readonly steady = perChannel(() => new SteadyValue());
 
     constructor(
         startMs: number,
@@ -43,54 +39,46 @@ export class LiveRun {
     }
 
     apply(event: RunEvent): void {
-        if (event.kind === 'motion') return this.takeMotion(event);
+        if (event.kind !== 'motion' && event.kind !== 'form') return this.recorder.apply(event);
+        this.recorder.apply({ kind: 'tick', tMs: event.tMs });
+        const before = this.now();
         this.recorder.apply(event);
-        if (event.kind === 'form') {
-            const { elapsedMs } = this.recorder;
-            this.steady.gctMs.add(event.gctMs, elapsedMs);
-            this.steady.legSwingMs.add(event.legSwingMs, elapsedMs);
-            const counts = isRunning(this.recorder.readings());
-            this.strike.add(counts ? event.strike : null, elapsedMs);
+        const now = this.now();
+        const { elapsedMs } = this.recorder;
+        for (const channel of STEADIED) {
+            if (before[channel] === null) this.steady[channel].forget();
+            if (CHANNELS[channel].from === event.kind)
+                this.steady[channel].add(now[channel], elapsedMs);
         }
+        if (event.kind === 'form') this.strike.add(now.strike, elapsedMs);
+        else if (event.podSpeedMps !== null)
+            this.average.take(event.podSpeedMps, this.recorder.totals());
     }
 
     view(): LiveView {
         const { zoneSetup, podFactor } = this.setup;
-        const readings = this.recorder.readings();
-        const totals = this.recorder.totals();
-        const { hr } = readings;
-        const shown = (key: (typeof STEADIED)[number], factor = 1) =>
-            readings[key] === null ? null : (this.steady[key].value ?? readings[key]) * factor;
+        const now = this.now();
+        const { hr } = now;
         // While paused it is the figure that would be saved.
-        const avgSpeedMps = this.recorder.isPaused ? averageOf(totals) : this.average.speedMps;
+        const avgSpeedMps = this.recorder.isPaused
+            ? averageOf(this.recorder.totals())
+            : this.average.speedMps;
         return {
-            activeMs: totals.activeMs,
-            distanceM: totals.podDistanceM * podFactor,
+            ...perChannel((channel) =>
+                now[channel] === null ? null : (this.steady[channel].value ?? now[channel]),
+            ),
+            activeMs: now.tMs,
+            distanceM: now.distanceM,
             avgSpeedMps: avgSpeedMps * podFactor,
-            speedMps: shown('speedMps', podFactor),
-            cadenceSpm: shown('cadenceSpm'),
-            strideCm: shown('strideCm', podFactor),
-            gctMs: shown('gctMs'),
-            legSwingMs: shown('legSwingMs'),
-            strike: readings.gctMs === null ? null : this.strike.value,
-            hr,
+            strike: now.gctMs === null ? null : this.strike.value,
             zone: hr === null ? null : zoneOf(hr, zoneSetup),
             zonePosition: hr === null ? null : zonePosition(hr, zoneSetup),
-            isWalking: isMoving(readings) && !isRunning(readings),
+            isWalking: isMoving(now) && !isRunning(now),
             isPodLost: this.recorder.isPodLost,
         };
     }
 
-    private takeMotion(reading: MotionReading): void {
-        const { tMs, speedMps } = reading;
-        this.recorder.apply({ kind: 'tick', tMs });
-        const { elapsedMs } = this.recorder;
-        const readings = this.recorder.readings();
-        for (const key of STEADIED) if (readings[key] === null) this.steady[key].forget();
-        this.steady.speedMps.add(speedMps, elapsedMs);
-        this.steady.cadenceSpm.add(reading.cadenceSpm, elapsedMs);
-        this.steady.strideCm.add(reading.strideCm, elapsedMs);
-        this.recorder.apply(reading);
-        if (speedMps !== null) this.average.take(speedMps, this.recorder.totals());
+    private now(): Sample {
+        return applyFactor(this.recorder.current(), this.setup.podFactor);
     }
 }

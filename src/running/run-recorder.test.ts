@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { anyEvents, beat, command, eachSecond, form, motion, play } from '@test/run-events';
-import { forwardOnlyTime } from './clock';
+import { forwardOnlyTime } from '@/model/clock';
 import { sum } from './statistics';
 
 const withTotal = (first, last, fromM = 500) =>
     eachSecond(first, last, (tMs, second) => motion(tMs, 3, fromM + 3 * second));
-const withoutTotal = (first, last, speedMps = 3) =>
-    eachSecond(first, last, (tMs) => motion(tMs, speedMps));
+const withoutTotal = (first, last, podSpeedMps = 3) =>
+    eachSecond(first, last, (tMs) => motion(tMs, podSpeedMps));
 
 describe('for any order of events', () => {
     const holds = (check) => fc.assert(fc.property(anyEvents, check), { numRuns: 300 });
@@ -36,13 +36,17 @@ describe('for any order of events', () => {
         holds((events) => {
             const { samples, activeMs, podDistanceM, podUnmeasuredMs } = play(events);
             expect(samples).toHaveLength(Math.floor(activeMs / 1000));
-            const end = { tMs: activeMs, distanceM: podDistanceM, unmeasuredMs: podUnmeasuredMs };
+            const end = {
+                tMs: activeMs,
+                podDistanceM: podDistanceM,
+                unmeasuredMs: podUnmeasuredMs,
+            };
             const wrong = samples.filter((sample, index) => {
                 const next = samples[index + 1] ?? end;
                 const lostMs = next.unmeasuredMs - sample.unmeasuredMs;
                 return (
                     sample.tMs !== (index + 1) * 1000 ||
-                    !(next.distanceM >= sample.distanceM - 1e-9) ||
+                    !(next.podDistanceM >= sample.podDistanceM - 1e-9) ||
                     !(lostMs >= 0 && lostMs <= next.tMs - sample.tMs)
                 );
             });
@@ -138,9 +142,9 @@ describe('distance and unmeasured time', () => {
             75,
             55_000,
         ],
-    ])('%s', (_, events, distanceM, unmeasuredMs) => {
+    ])('%s', (_, events, podDistanceM, unmeasuredMs) => {
         const run = play(events);
-        expect(run.podDistanceM).toBeCloseTo(distanceM, 6);
+        expect(run.podDistanceM).toBeCloseTo(podDistanceM, 6);
         expect(run.podUnmeasuredMs).toBe(unmeasuredMs);
     });
 
@@ -153,10 +157,10 @@ describe('distance and unmeasured time', () => {
         expect(samples[39]).toMatchObject({
             tMs: 40_000,
             unmeasuredMs: 0,
-            speedMps: null,
+            podSpeedMps: null,
             cadenceSpm: null,
         });
-        expect(samples[39].distanceM).toBeCloseTo(120);
+        expect(samples[39].podDistanceM).toBeCloseTo(120);
     });
 
     test('movement during a pause is noticed, whether the pod was heard or not', () => {
@@ -172,7 +176,7 @@ describe('distance and unmeasured time', () => {
 describe('samples and zones', () => {
     test('pod readings are fresh for under 5 s, and heart rate for under 3 s', () => {
         const { samples, zoneMs } = play([motion(0), form(0), beat(0, 150), command('tick', 6000)]);
-        expect(samples.map((sample) => sample.speedMps)).toEqual([3, 3, 3, 3, null, null]);
+        expect(samples.map((sample) => sample.podSpeedMps)).toEqual([3, 3, 3, 3, null, null]);
         expect(samples.map((sample) => sample.gctMs)).toEqual([250, 250, 250, 250, null, null]);
         expect(samples.map((sample) => sample.hr)).toEqual([150, 150, null, null, null, null]);
         expect(zoneMs).toEqual([0, 0, 3000, 0, 0]);

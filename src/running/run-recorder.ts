@@ -5,11 +5,11 @@ import { POD_FRESH_MS } from './limits';
 import { SampleLog } from './sample-log';
 import type {
     MotionReading,
-    Progress,
-    Readings,
+    PodProgress,
+    PodReadings,
     RunEvent,
     RunTotals,
-    Sample,
+    PodSample,
     ZoneSetup,
     ZoneTimes,
 } from './types';
@@ -69,7 +69,7 @@ export class RunRecorder {
 
     /** How long until the clock shows a new second or a sensor counts as lost. */
     get msUntilChange(): number {
-        const lossesMs = [this.lastPodPacketMs + POD_FRESH_MS, this.fresh.hr.staleAtMs]
+        const lossesMs = [this.lastPodPacketMs + POD_FRESH_MS, this.fresh.channels.hr.staleAtMs]
             .map((atMs) => atMs - this.nowMs)
             .filter((inMs) => inMs > 0);
         return Math.min(SECOND_MS - (this.paused ? 0 : this.activeMs % SECOND_MS), ...lossesMs);
@@ -100,8 +100,13 @@ export class RunRecorder {
         if (this.lastSampleMs === this.nowMs) this.takeSample();
     }
 
-    readings(): Readings {
+    readings(): PodReadings {
         return this.fresh.at(this.nowMs);
+    }
+
+    /** The sample that would be taken now. */
+    current(): PodSample {
+        return Object.assign(this.readings(), this.progress());
     }
 
     totals(): RunTotals {
@@ -115,7 +120,7 @@ export class RunRecorder {
     }
 
     /** The samples taken or revised since the last call. */
-    drainSamples(): Sample[] {
+    drainSamples(): PodSample[] {
         return this.log.drain();
     }
 
@@ -133,10 +138,10 @@ export class RunRecorder {
     }
 
     private countZoneTime(stepMs: number): void {
-        const hr = this.fresh.hr.at(this.nowMs);
+        const hr = this.fresh.channels.hr.at(this.nowMs);
         if (hr === null) return;
         const index = zoneOf(hr, this.zoneSetup) - 1;
-        const freshMs = Math.min(stepMs, this.fresh.hr.staleAtMs - this.nowMs);
+        const freshMs = Math.min(stepMs, this.fresh.channels.hr.staleAtMs - this.nowMs);
         this.zoneMs[index] = (this.zoneMs[index] ?? 0) + freshMs;
     }
 
@@ -145,16 +150,16 @@ export class RunRecorder {
         this.log.settle(this.progress(), isFinal);
         this.lastPodPacketMs = this.nowMs;
         this.movedWhilePaused ||=
-            (this.paused && hasSpeed(reading.speedMps)) || this.meter.hasCountedThroughPause;
+            (this.paused && hasSpeed(reading.podSpeedMps)) || this.meter.hasCountedThroughPause;
     }
 
     private takeSample(): void {
         this.lastSampleMs = this.nowMs;
-        this.log.put(Object.assign(this.readings(), this.progress()));
+        this.log.put(this.current());
     }
 
-    private progress(): Progress {
+    private progress(): PodProgress {
         const { distanceM, unmeasuredMs } = this.meter;
-        return { tMs: this.activeMs, distanceM, unmeasuredMs };
+        return { tMs: this.activeMs, podDistanceM: distanceM, unmeasuredMs };
     }
 }

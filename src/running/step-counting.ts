@@ -1,6 +1,9 @@
-import type { Feet } from './device';
 import { RUNNING_CADENCE_SPM, isMoving, stepLengthCm } from './gait';
 import { PLAUSIBLE, isWithin, orMissing } from './limits';
+
+/** Whose steps a pod's raw cadence counts. */
+export const FEET = ['one', 'both'] as const;
+export type Feet = (typeof FEET)[number];
 
 const PACKETS_TO_SETTLE = 5;
 /** Nobody runs this fast on so few steps, so the pod counts one foot. */

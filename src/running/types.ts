@@ -1,3 +1,5 @@
+import type { ChannelValues, PodChannel } from './channels';
+
 export const STRIKES = ['heel', 'mid', 'fore'] as const;
 export type Strike = (typeof STRIKES)[number];
 export type StrikeShares = Record<Strike, number>;
@@ -17,13 +19,13 @@ export interface ZoneSetup {
 export interface MotionReading {
     kind: 'motion';
     tMs: number;
-    speedMps: number | null;
+    podSpeedMps: number | null;
     /** Steps a minute, both feet. */
     cadenceSpm: number | null;
-    /** The pod's running total, which starts anywhere. */
-    distanceM: number | null;
+    /** The pod's own distance counter, which starts anywhere. */
+    podTotalM: number | null;
     /** One step. */
-    strideCm: number | null;
+    podStrideCm: number | null;
 }
 
 export interface FormReading {
@@ -51,15 +53,14 @@ export interface RunCommand {
 
 export type RunEvent = PodReading | HrReading | RunCommand;
 
-/** The latest fresh value of everything that the sensors measure. */
-export interface Readings {
-    speedMps: number | null;
-    cadenceSpm: number | null;
-    hr: number | null;
-    strideCm: number | null;
-    gctMs: number | null;
+/** The latest fresh value of everything that the sensors measure, as they sent it. */
+export interface PodReadings extends Record<PodChannel, number | null> {
     strike: Strike | null;
-    legSwingMs: number | null;
+}
+
+/** The same, corrected to the treadmill. */
+export interface Readings extends ChannelValues {
+    strike: Strike | null;
 }
 
 /** How far a run has come at one moment of active time. */
@@ -70,8 +71,33 @@ export interface Progress {
     unmeasuredMs: number;
 }
 
-/** One active second, with the pod's own values. */
+/** The same by the pod's own count. */
+export interface PodProgress extends Omit<Progress, 'distanceM'> {
+    podDistanceM: number;
+}
+
+/** One active second as it is stored, with the pod's own values. */
+export interface PodSample extends PodReadings, PodProgress {}
+
+/** One active second as it is shown, corrected to the treadmill. */
 export interface Sample extends Readings, Progress {}
+
+/** A pause, or the time for which the app was dead. */
+export interface Pause {
+    /** In active time. */
+    atMs: number;
+    /** In wall time. */
+    durationMs: number;
+}
+
+/** What a run's analysis starts from. */
+export interface CorrectedRun {
+    samples: readonly Sample[];
+    end: Progress;
+    pauses: readonly Pause[];
+    /** What the pod's speed and stride were multiplied by. */
+    factor: number;
+}
 
 /** What a run adds up as it goes: with its samples, all that is needed to save or resume it. */
 export interface RunTotals {
@@ -104,7 +130,7 @@ export interface RunFigures {
     avgSpeedMps: number;
     avgCadenceSpm: number | null;
     avgHr: number | null;
-    maxHr: number | null;
+    peakHr: number | null;
     avgStrideCm: number | null;
     avgGctMs: number | null;
     footStrike: StrikeShares | null;

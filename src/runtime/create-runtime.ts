@@ -2,11 +2,11 @@ import { QueryClient } from '@tanstack/react-query';
 import { RunDatabase } from '@/db/run-database';
 import type { SqlConnection } from '@/db/sql-connection';
 import { createTranslator } from '@/locale/translator';
-import type { Clock } from '@/running/clock';
-import type { Language } from '@/running/settings';
+import type { Clock } from '@/model/clock';
+import type { Language } from '@/model/settings';
 import type { Radio } from '@/sensors/radio/radio';
 import { DemoMode } from '@/services/devices/demo-mode';
-import { PairedSensors, type SensorWorld } from '@/services/devices/paired-sensors';
+import { PairedSensors, type RadioSetup } from '@/services/devices/paired-sensors';
 import { BUNDLED_IMAGES } from '@/services/firmware/bundled-images';
 import { FirmwareUpdater } from '@/services/firmware/firmware-updater';
 import { mirrorRun } from '@/services/notifier/mirror-run';
@@ -61,13 +61,13 @@ export function createRuntime(platform: PlatformParts) {
     const database = new RunDatabase(platform.connectDatabase);
     const library = new RunLibrary(database, () => void queries.invalidateQueries());
 
-    const realWorld = (): SensorWorld => ({
+    const realSetup = (): RadioSetup => ({
         radio: platform.radio,
         paired: preferences.pairedDevices,
         save: (paired) => preferences.setPairedDevices(paired),
     });
-    const sensors = new PairedSensors(clock, stores.devices, realWorld());
-    const demo = new DemoMode(clock, platform.random, stores, sensors, realWorld);
+    const sensors = new PairedSensors(clock, stores.devices, realSetup());
+    const demo = new DemoMode(clock, platform.random, stores, sensors, realSetup);
     sensors.sources.hr.connected.add((isConnected) => {
         if (isConnected) platform.vibrate();
     });

@@ -1,4 +1,4 @@
-import type { Cancel } from '@/running/clock';
+import type { Cancel } from '@/model/clock';
 
 export class Listeners<Value = void> {
     private readonly listeners = new Set<(value: Value) => void>();

@@ -1,5 +1,5 @@
-import type { Clock } from '@/running/clock';
-import { formSupport, type Device } from '@/running/device';
+import type { Clock } from '@/model/clock';
+import { formSupport, type Device } from '@/model/device';
 import { PLAUSIBLE, isWithin, orMissing } from '@/running/limits';
 import { FeetDetector, countSteps } from '@/running/step-counting';
 import type { PodReading } from '@/running/types';
@@ -35,12 +35,14 @@ export class PodSource extends SensorSource<PodReading> {
         const speedMps = orMissing(packet.speedMps, PLAUSIBLE.speedMps);
         const feetDetected = detector.observe(pod.feetDetected, speedMps, rawCadence);
         if (feetDetected !== pod.feetDetected) this.facts.emit({ feetDetected });
+        const steps = countSteps(pod.feetChosen ?? feetDetected, speedMps, rawCadence, rawLengthCm);
         this.readings.emit({
             kind: 'motion',
             tMs: this.clock.now(),
-            speedMps,
-            distanceM: packet.totalM,
-            ...countSteps(pod.feetChosen ?? feetDetected, speedMps, rawCadence, rawLengthCm),
+            podSpeedMps: speedMps,
+            podTotalM: packet.totalM,
+            cadenceSpm: steps.cadenceSpm,
+            podStrideCm: steps.strideCm,
         });
     }
 

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from '@/running/clock';
+import type { Cancel, Clock } from '@/model/clock';
 import type { Link, Radio } from './radio/radio';
 
 /** Waits between failed attempts. The last one repeats for as long as the device is paired. */

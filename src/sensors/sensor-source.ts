@@ -1,5 +1,5 @@
-import type { Cancel, Clock } from '@/running/clock';
-import type { Device } from '@/running/device';
+import type { Cancel, Clock } from '@/model/clock';
+import type { Device } from '@/model/device';
 import { Listeners } from './listeners';
 import { decodeBattery, decodeText } from './protocol/decoders';
 import { GATT } from './protocol/identifiers';

@@ -1,6 +1,6 @@
-import type { PairedDevices } from '@/running/device';
-import type { Settings } from '@/running/settings';
-import type { Orientation, Tile } from '@/running/tile-layout';
+import type { PairedDevices } from '@/model/device';
+import type { Settings } from '@/model/settings';
+import type { Orientation, Tile } from '@/layout/tile-layout';
 import type { SavedValue } from '@/storage/saved-value';
 import type { SavedValues } from '@/storage/saved-values';
 import type { Stores } from '@/stores';

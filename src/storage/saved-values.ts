@@ -1,6 +1,6 @@
-import { pairedDevicesSchema } from '@/running/device';
-import { settingsSchema } from '@/running/settings';
-import { layoutsSchema } from '@/running/tile-layout';
+import { pairedDevicesSchema } from '@/model/device';
+import { settingsSchema } from '@/model/settings';
+import { layoutsSchema } from '@/layout/tile-layout';
 import { SavedValue, type KeyValueStore } from './saved-value';
 
 /** Everything that is kept outside the database. */

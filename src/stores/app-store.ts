@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { StorageFault } from '@/running/storage-fault';
+import type { StorageFault } from '@/model/storage-fault';
 
 export type Notice = 'settingsDamaged' | 'settingsNotSaved';
 

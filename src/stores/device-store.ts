@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { DEMO_FIRMWARE, type DemoBehaviour } from '@/running/demo';
-import type { BluetoothState, DeviceKind, NearbyDevice, PairedDevices } from '@/running/device';
+import { DEMO_FIRMWARE, type DemoBehaviour } from '@/model/demo';
+import type { BluetoothState, DeviceKind, NearbyDevice, PairedDevices } from '@/model/device';
 
 export interface DeviceState {
     bluetooth: BluetoothState;

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { UpdateFailure, UpdateObstacle, UpdateProgress } from '@/running/firmware';
+import type { UpdateFailure, UpdateObstacle, UpdateProgress } from '@/model/firmware';
 
 export interface UpdateOffer {
     /** The bundled version that the paired pod can be updated to. */

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { settingsSchema } from '@/running/settings';
-import { layoutsSchema } from '@/running/tile-layout';
+import { settingsSchema } from '@/model/settings';
+import { layoutsSchema } from '@/layout/tile-layout';
 import { createAppStore } from './app-store';
 import { createDeviceStore } from './device-store';
 import { createFirmwareStore } from './firmware-store';

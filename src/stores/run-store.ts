@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { LiveView } from '@/running/live-run';
-import type { StorageFault } from '@/running/storage-fault';
+import type { StorageFault } from '@/model/storage-fault';
 import type { RunHeader, Workout } from '@/running/types';
 
 export type RunPhase = 'idle' | 'running' | 'paused' | 'saving';

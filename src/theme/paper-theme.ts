@@ -1,7 +1,8 @@
 // Paper's named themes would bring all of its components into the bundle.
 import { DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import type { Tokens } from './tokens';
-import { FONT_FAMILIES, LEADING, type Script } from './typography';
+import { LEADING, type Script } from '@/model/scripts';
+import { FONT_FAMILIES } from './typography';
 
 /** Paper's stock controls, in the app's own colours and fonts. */
 export function paperThemeOf({ isDark, colors }: Tokens, script: Script): MD3Theme {

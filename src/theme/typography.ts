@@ -5,11 +5,6 @@ export const FONT_FAMILIES = {
     thai: { regular: 'NotoSansThai-400', semibold: 'NotoSansThai-600', heavy: 'NotoSansThai-800' },
 } as const;
 
-export type Script = keyof typeof FONT_FAMILIES;
-
-/** Line height over font size. Thai stacks marks above and below its letters. */
-export const LEADING: Record<Script, number> = { latin: 1.3, thai: 1.55 };
-
 /** `most` caps the phone's font scale, for text that is large already. */
 export const TEXT_STYLES = {
     hero: { size: 64, weight: 'heavy', most: 1 },
@@ -24,8 +19,3 @@ export const TEXT_STYLES = {
 } satisfies Record<string, { size: number; weight: Weight; most: number }>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
-
-/** By content and not by language, so that a Thai name in the English app looks right too. */
-export function scriptOf(text: string): Script {
-    return /[\u0e00-\u0e7f]/.test(text) ? 'thai' : 'latin';
-}

@@ -49,7 +49,7 @@ describe('what 1.0.0 stored', () => {
         const { workout, analysis } = await library.open('run-1');
         expect(workout).toMatchObject({
             treadmillDistanceM: 420,
-            maxHr: 170,
+            peakHr: 170,
             avgGctMs: 250,
             zoneMs: [0, 0, 0, 73_000, 29_000],
         });

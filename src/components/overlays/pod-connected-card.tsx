@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevices, useRunState } from '@/hooks/use-stores';
-import { batteryText, deviceName, firmwareText } from '@/metrics/device-text';
-import type { Device } from '@/running/device';
+import { batteryText, deviceName, firmwareText } from '@/format/device-text';
+import type { Device } from '@/model/device';
 import { runtime } from '@/runtime';
 import { AppText } from '../primitives/app-text';
-import { Glyph } from '../primitives/glyph';
+import { Icon } from '../primitives/icon';
 
 const SHOWN_MS = 4000;
 const SLIDE = { distance: 200, duration: 250 };
@@ -38,7 +38,7 @@ function Announcement({ pod }: { pod: Device }) {
         <View style={styles.place}>
             <Animated.View style={slide}>
                 <View testID="pod-card" role="alert" style={styles.card}>
-                    <Glyph icon={Footprints} size={28} color="onFill" />
+                    <Icon icon={Footprints} size={28} color="onFill" />
                     <View style={styles.words}>
                         <AppText variant="strong" color="onFill">
                             {t('devices:podConnected', { name: deviceName(pod, t) })}

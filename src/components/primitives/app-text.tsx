@@ -3,13 +3,8 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import { useFontScale } from '@/hooks/use-font-scale';
 import type { ColorName } from '@/theme/tokens';
-import {
-    FONT_FAMILIES,
-    LEADING,
-    TEXT_STYLES,
-    scriptOf,
-    type TextVariant,
-} from '@/theme/typography';
+import { LEADING, scriptOf } from '@/model/scripts';
+import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 export interface AppTextProps extends Omit<TextProps, 'style'> {
     /** A plain style, not one from a Unistyles sheet. */

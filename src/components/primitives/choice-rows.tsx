@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Glyph } from './glyph';
+import { Icon } from './icon';
 import { ListRow, RowGroup } from './list-row';
 
 export interface Option<Value> {
@@ -31,7 +31,7 @@ export function ChoiceRows<Value>(props: ChooserProps<Value, RowOption<Value>>) 
                     aria-checked={value === chosen}
                     onPress={() => onChoose(value)}
                     trailing={
-                        <Glyph
+                        <Icon
                             icon={value === chosen ? CircleCheck : Circle}
                             color={value === chosen ? 'highlight' : 'mark'}
                             size={24}

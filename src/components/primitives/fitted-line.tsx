@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
-import type { FittedText } from '@/theme/text-fit';
+import type { FittedText } from '@/layout/text-fit';
 import type { ColorName } from '@/theme/tokens';
-import { FONT_FAMILIES, LEADING, scriptOf, type Weight } from '@/theme/typography';
+import { LEADING, scriptOf } from '@/model/scripts';
+import { FONT_FAMILIES, type Weight } from '@/theme/typography';
 
 export interface FittedLineProps
     extends FittedText, Pick<TextProps, 'testID' | 'role' | 'aria-label'> {

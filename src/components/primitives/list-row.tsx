@@ -3,7 +3,7 @@ import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './app-text';
-import { Glyph, type Icon } from './glyph';
+import { Icon, type IconDrawing } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 
 /** A rounded list with a line between its rows. */
@@ -20,7 +20,7 @@ export function RowGroup({ children, ...rest }: Omit<ViewProps, 'style'>) {
 export interface ListRowProps extends Omit<TappableProps, 'children' | 'style'> {
     title: string;
     detail?: string;
-    icon?: Icon;
+    icon?: IconDrawing;
     /** At the row's end. A row that can be pressed has a chevron there by default. */
     trailing?: ReactNode;
 }
@@ -30,7 +30,7 @@ export function ListRow({ title, detail, icon, trailing, ...pressing }: ListRowP
         <>
             {icon && (
                 <View style={styles.icon}>
-                    <Glyph icon={icon} size={18} />
+                    <Icon icon={icon} size={18} />
                 </View>
             )}
             <View style={styles.words}>
@@ -42,7 +42,7 @@ export function ListRow({ title, detail, icon, trailing, ...pressing }: ListRowP
                 )}
             </View>
             {trailing === undefined && pressing.onPress ? (
-                <Glyph icon={ChevronRight} color="muted" />
+                <Icon icon={ChevronRight} color="muted" />
             ) : (
                 trailing
             )}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native-unistyles';
 import type { ColorName } from '@/theme/tokens';
 import { AppText } from './app-text';
-import { Glyph, type Icon } from './glyph';
+import { Icon, type IconDrawing } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 
 const LOOKS = {
@@ -16,7 +16,7 @@ export type ButtonLook = keyof typeof LOOKS;
 
 interface PillButtonProps extends Omit<TappableProps, 'children'> {
     label: string;
-    icon?: Icon;
+    icon?: IconDrawing;
     look?: ButtonLook;
     size?: 'small' | 'normal' | 'large';
 }
@@ -28,7 +28,7 @@ export function PillButton(props: PillButtonProps) {
     const { fill, ink } = LOOKS[look];
     return (
         <Tappable {...rest} style={[styles.pill(fill), styles[size], style]}>
-            {icon && <Glyph icon={icon} color={ink} size={size === 'small' ? 16 : 22} />}
+            {icon && <Icon icon={icon} color={ink} size={size === 'small' ? 16 : 22} />}
             <AppText variant={TEXT_FOR_SIZE[size]} color={ink} isCentred style={{ flexShrink: 1 }}>
                 {label}
             </AppText>
@@ -39,7 +39,7 @@ export function PillButton(props: PillButtonProps) {
 interface RoundButtonProps extends Omit<TappableProps, 'children'> {
     /** For screen readers; only the icon shows. */
     label: string;
-    icon: Icon;
+    icon: IconDrawing;
     look?: ButtonLook;
 }
 
@@ -47,7 +47,7 @@ export function RoundButton({ label, icon, look = 'neutral', style, ...rest }: R
     const { fill, ink } = LOOKS[look];
     return (
         <Tappable {...rest} aria-label={label} style={[styles.pill(fill), style]}>
-            <Glyph icon={icon} color={ink} />
+            <Icon icon={icon} color={ink} />
         </Tappable>
     );
 }

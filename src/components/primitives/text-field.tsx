@@ -2,7 +2,8 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { FONT_FAMILIES, scriptOf } from '@/theme/typography';
+import { scriptOf } from '@/model/scripts';
+import { FONT_FAMILIES } from '@/theme/typography';
 import { AppText } from './app-text';
 
 type InputOptions = 'inputMode' | 'autoFocus' | 'onSubmitEditing' | 'onChangeText' | 'placeholder';

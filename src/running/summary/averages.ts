@@ -1,27 +1,18 @@
-import { isMoving } from '../gait';
+import { countedValue, perChannel, type ChannelValues } from '../channels';
 import { meanOf, sum } from '../statistics';
 import type { Sample, StrikeShares } from '../types';
 
-export interface Averages {
-    cadenceSpm: number | null;
-    strideCm: number | null;
-    hr: number | null;
-    gctMs: number | null;
-    legSwingMs: number | null;
-}
+/** Speed is not among them: it comes from distance and time. */
+export type Averages = Omit<ChannelValues, 'speedMps'>;
 
-/** Samples hold stride only while moving and form only while running, so those need no filter. */
 export function averagesOf(samples: readonly Sample[]): Averages {
-    return {
-        cadenceSpm: meanOf(samples, (sample) => (isMoving(sample) ? sample.cadenceSpm : null)),
-        strideCm: meanOf(samples, (sample) => sample.strideCm),
-        hr: meanOf(samples, (sample) => sample.hr),
-        gctMs: meanOf(samples, (sample) => sample.gctMs),
-        legSwingMs: meanOf(samples, (sample) => sample.legSwingMs),
-    };
+    const { speedMps, ...averages } = perChannel((channel) =>
+        meanOf(samples, (sample) => countedValue(sample, channel)),
+    );
+    return averages;
 }
 
-export function highestHr(samples: readonly Sample[]): number | null {
+export function peakHrOf(samples: readonly Sample[]): number | null {
     return samples.reduce((highest, { hr }) => Math.max(highest, hr ?? 0), 0) || null;
 }
 

@@ -1,6 +1,6 @@
-import { POD_FACTOR_RANGE } from '../device';
-import { clampTo, isWithin, type Range } from '../limits';
-import type { MotionReading, Sample, Workout } from '../types';
+import { POD_FACTOR_RANGE, clampTo, isWithin, type Range } from '../limits';
+import { applyFactor } from '../treadmill-factor';
+import type { MotionReading, PodSample, Workout } from '../types';
 
 /** The pod's own values, and what the runner has said about them. */
 export type Correctable = Pick<
@@ -23,16 +23,13 @@ export function matchableDistanceM({ podDistanceM }: Correctable): Range {
     return { min: podDistanceM * MATCH_SHARE.min, max: podDistanceM * MATCH_SHARE.max };
 }
 
-type Motion = Pick<MotionReading, 'speedMps' | 'strideCm' | 'distanceM'>;
-
-/** Scales all that depends on how far a pod thinks that a step goes. */
-export function scaleMotion<Measured extends Motion>(motion: Measured, scale: number): Measured {
-    const { speedMps, strideCm, distanceM } = motion;
+export function scaleMotion(motion: MotionReading, scale: number): MotionReading {
+    const { podSpeedMps, podStrideCm, podTotalM } = motion;
     return {
         ...motion,
-        speedMps: speedMps && speedMps * scale,
-        strideCm: strideCm && strideCm * scale,
-        distanceM: distanceM && distanceM * scale,
+        podSpeedMps: podSpeedMps && podSpeedMps * scale,
+        podStrideCm: podStrideCm && podStrideCm * scale,
+        podTotalM: podTotalM && podTotalM * scale,
     };
 }
 
@@ -40,8 +37,8 @@ export function scaleMotion<Measured extends Motion>(motion: Measured, scale: nu
  * A pod that is silent from Start may be asleep on a foot that has not moved yet. The wait counts
  * as running only as far as the console's distance exceeds what the rest of the run accounts for.
  */
-function waitBeforeRunningMs(run: Correctable, matchedM: number, samples: readonly Sample[]) {
-    const silentMs = samples.find((sample) => sample.speedMps !== null)?.unmeasuredMs ?? 0;
+function waitBeforeRunningMs(run: Correctable, matchedM: number, samples: readonly PodSample[]) {
+    const silentMs = samples.find((sample) => sample.podSpeedMps !== null)?.unmeasuredMs ?? 0;
     const msPerMetre = (run.activeMs - run.podUnmeasuredMs) / (run.podDistanceM * run.podFactor);
     return clampTo(run.activeMs - matchedM * msPerMetre, { min: 0, max: silentMs });
 }
@@ -51,7 +48,7 @@ function waitBeforeRunningMs(run: Correctable, matchedM: number, samples: readon
  * values, so corrections never compound. The console counts through dropouts, so in a matched run
  * unmeasured time first takes its share of the distance, and then the rest is scaled.
  */
-export function correct(run: Correctable, podSamples: readonly Sample[]) {
+export function correct(run: Correctable, podSamples: readonly PodSample[]) {
     const { treadmillDistanceM: matchedM, podDistanceM, podUnmeasuredMs } = run;
     const isMatched = matchedM !== null;
     const waitMs = isMatched ? waitBeforeRunningMs(run, matchedM, podSamples) : 0;
@@ -61,11 +58,12 @@ export function correct(run: Correctable, podSamples: readonly Sample[]) {
         ? (matchedM - gapShareM(podUnmeasuredMs)) / podDistanceM
         : run.podFactor;
     return {
+        factor: scale,
         distanceM: matchedM ?? podDistanceM * scale,
         unmeasuredMs: isMatched ? 0 : podUnmeasuredMs,
         samples: podSamples.map((sample) => ({
-            ...scaleMotion(sample, scale),
-            distanceM: sample.distanceM * scale + gapShareM(sample.unmeasuredMs),
+            ...applyFactor(sample, scale),
+            distanceM: sample.podDistanceM * scale + gapShareM(sample.unmeasuredMs),
             unmeasuredMs: isMatched ? 0 : sample.unmeasuredMs,
         })),
     };

@@ -76,7 +76,7 @@ describe('averages', () => {
             avgCadenceSpm: 170,
             avgSpeedMps: 1.5,
             avgHr: null,
-            maxHr: null,
+            peakHr: null,
         });
         expect(workout.avgStrideCm).toBeCloseTo(105.88);
     });

@@ -1,20 +1,12 @@
 import { averageSpeed } from '../gait';
-import type { RunFigures, RunHeader, RunTotals, Sample, Workout } from '../types';
-import { METRES_PER, perUnitSystem, type Units } from '../units';
-import { averagesOf, highestHr, strikeShares } from './averages';
+import { analyseForm, type FormAnalysis } from '../form/form-analysis';
+import type { PodSample, RunFigures, RunHeader, RunTotals, Workout } from '../types';
+import { averagesOf, peakHrOf, strikeShares } from './averages';
 import { correct } from './correction';
-import { formDriftOf, type FormDrift } from './form-drift';
-import { paceBandsOf, type PaceBand } from './pace-bands';
-import { seriesOf, type RunSeries } from './series';
-import { splitsOf, type Split } from './splits';
+import { analysePace, type PaceAnalysis } from './pace-analysis';
 
 /** All that a summary shows beyond the totals. It is stored, so opening a run reads no samples. */
-export interface RunAnalysis {
-    charts: RunSeries;
-    splits: Record<Units, Split[]>;
-    paceBands: Record<Units, PaceBand[]>;
-    drift: FormDrift | null;
-}
+export type RunAnalysis = PaceAnalysis & FormAnalysis;
 
 export interface SavedRun {
     workout: Workout;
@@ -24,8 +16,8 @@ export interface SavedRun {
 export type RecordedRun = RunHeader & RunTotals & Pick<Workout, 'endedAt' | 'treadmillDistanceM'>;
 
 /** Works out a run's figures from the pod's own totals and samples. */
-export function summarise(run: RecordedRun, podSamples: readonly Sample[]): SavedRun {
-    const { samples, distanceM, unmeasuredMs } = correct(run, podSamples);
+export function summarise(run: RecordedRun, podSamples: readonly PodSample[]): SavedRun {
+    const { samples, factor, distanceM, unmeasuredMs } = correct(run, podSamples);
     const averages = averagesOf(samples);
     const figures: RunFigures = {
         distanceM,
@@ -33,20 +25,16 @@ export function summarise(run: RecordedRun, podSamples: readonly Sample[]): Save
         avgSpeedMps: averageSpeed(distanceM, run.activeMs, unmeasuredMs),
         avgCadenceSpm: averages.cadenceSpm,
         avgHr: averages.hr,
-        maxHr: highestHr(samples),
+        peakHr: peakHrOf(samples),
         avgStrideCm: averages.strideCm,
         avgGctMs: averages.gctMs,
         footStrike: strikeShares(samples),
         avgLegSwingMs: averages.legSwingMs,
     };
     const end = { tMs: run.activeMs, distanceM, unmeasuredMs };
+    const corrected = { samples, end, pauses: [], factor };
     return {
         workout: { ...run, ...figures },
-        analysis: {
-            charts: seriesOf(samples),
-            splits: perUnitSystem((units) => splitsOf(samples, end, METRES_PER[units])),
-            paceBands: perUnitSystem((units) => paceBandsOf(samples, units)),
-            drift: formDriftOf(samples, run.activeMs),
-        },
+        analysis: { ...analysePace(corrected), ...analyseForm(corrected) },
     };
 }

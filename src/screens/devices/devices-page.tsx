@@ -6,7 +6,7 @@ import { Page } from '@/components/page';
 import { AppText } from '@/components/primitives/app-text';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { useDevices, useSetting } from '@/hooks/use-stores';
-import { DEVICE_KINDS } from '@/running/device';
+import { DEVICE_KINDS } from '@/model/device';
 import { runtime } from '@/runtime';
 import { BluetoothProblem } from './components/bluetooth-problem';
 import { DeviceFinder } from './components/device-finder';

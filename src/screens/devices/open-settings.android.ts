@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import type { BluetoothTrouble } from '@/running/device';
+import type { BluetoothTrouble } from '@/model/device';
 
 /** The switch is on the system's Bluetooth page, and the permission on the app's own. */
 export function openBluetoothSettings(trouble: BluetoothTrouble): void {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { deviceName } from '@/metrics/device-text';
-import type { DeviceKind, NearbyDevice } from '@/running/device';
+import { deviceName } from '@/format/device-text';
+import type { DeviceKind, NearbyDevice } from '@/model/device';
 import { runtime } from '@/runtime';
 
 export interface PairingRequest {

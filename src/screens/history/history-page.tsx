@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReadFailure } from '@/components/explanation';
-import { DeleteRunQuestion } from '@/components/overlays/delete-run-question';
+import { DeleteRunDialog } from '@/components/overlays/delete-run-dialog';
 import { Page } from '@/components/page';
 import { NoRunsYet } from '@/components/run-card';
 import type { ListedRun } from '@/db/run-reads';
@@ -13,8 +13,8 @@ import { SwipeableRun } from './swipeable-run';
 export function HistoryPage() {
     const { t } = useTranslation();
     const { data: runs, error, refetch, fetchNextPage } = useAllRuns();
-    const [doomed, setDoomed] = useState<ListedRun | null>(null);
-    const closeQuestion = () => setDoomed(null);
+    const [runToDelete, setRunToDelete] = useState<ListedRun | null>(null);
+    const closeDialog = () => setRunToDelete(null);
     return (
         <Page kind="tab" title={t('common:tabs.history')} hasOwnScroll>
             <View testID="history" style={{ flex: 1 }}>
@@ -24,19 +24,17 @@ export function HistoryPage() {
                     <FlashList
                         data={runs}
                         keyExtractor={(run) => run.id}
-                        renderItem={({ item }) => <SwipeableRun run={item} onDelete={setDoomed} />}
+                        renderItem={({ item }) => (
+                            <SwipeableRun run={item} onDelete={setRunToDelete} />
+                        )}
                         // A new run goes on top, where it must show and not push the list down.
                         maintainVisibleContentPosition={{ disabled: true }}
                         onEndReached={() => fetchNextPage({ cancelRefetch: false })}
                     />
                 )}
             </View>
-            {doomed && (
-                <DeleteRunQuestion
-                    run={doomed}
-                    onCancel={closeQuestion}
-                    onDeleted={closeQuestion}
-                />
+            {runToDelete && (
+                <DeleteRunDialog run={runToDelete} onCancel={closeDialog} onDeleted={closeDialog} />
             )}
         </Page>
     );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
-import { Glyph } from '@/components/primitives/glyph';
+import { Icon } from '@/components/primitives/icon';
 import { RunCard, openSummary } from '@/components/run-card';
 import type { ListedRun } from '@/db/run-reads';
 
@@ -26,7 +26,7 @@ export function SwipeableRun({ run, onDelete }: SwipeableRunProps) {
                 overshootRight={false}
                 renderRightActions={() => (
                     <View style={styles.bin}>
-                        <Glyph icon={Trash2} color="danger" size={24} />
+                        <Icon icon={Trash2} color="danger" size={24} />
                     </View>
                 )}
                 onSwipeableOpenStartDrag={() => (isSwiping.current = true)}

@@ -6,13 +6,8 @@ import { AppText } from '@/components/primitives/app-text';
 import { Segments } from '@/components/primitives/segments';
 import { TilePreview } from '@/components/tile-preview';
 import { useTiles } from '@/hooks/use-tiles';
-import {
-    ORIENTATIONS,
-    TILE_COUNT,
-    type MetricId,
-    type Orientation,
-    type Tile,
-} from '@/running/tile-layout';
+import { ORIENTATIONS, TILE_COUNT, type Orientation, type Tile } from '@/layout/tile-layout';
+import type { MetricId } from '@/model/metric-ids';
 import { runtime } from '@/runtime';
 import { AddTileControl } from './components/add-tile-control';
 import { ResetControl } from './components/reset-control';

@@ -4,7 +4,7 @@ import { AppText } from '@/components/primitives/app-text';
 import { ChoiceRows } from '@/components/primitives/choice-rows';
 import { UnitsChoice } from '@/components/units-choice';
 import { useSetting } from '@/hooks/use-stores';
-import { LANGUAGES, THEME_CHOICES } from '@/running/settings';
+import { LANGUAGES, THEME_CHOICES } from '@/model/settings';
 import { runtime } from '@/runtime';
 
 export function UnitsPage() {

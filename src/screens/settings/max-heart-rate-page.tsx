@@ -8,8 +8,8 @@ import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { TextField } from '@/components/primitives/text-field';
 import { useSetting } from '@/hooks/use-stores';
-import { ageSchema, maxHrSchema, orBlank } from '@/metrics/typed-settings';
-import { MAX_HR_RANGE, maxHrForAge } from '@/running/settings';
+import { ageSchema, maxHrSchema, orBlank } from '@/format/typed-settings';
+import { MAX_HR_RANGE, maxHrForAge } from '@/model/settings';
 import { runtime } from '@/runtime';
 import { useSettingForm } from './use-setting-form';
 

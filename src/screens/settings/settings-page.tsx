@@ -11,7 +11,7 @@ import { Page } from '@/components/page';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { useDisplay } from '@/hooks/use-display';
 import { useSetting } from '@/hooks/use-stores';
-import { METRICS, textWithUnit } from '@/metrics/metric-table';
+import { METRICS, textWithUnit } from '@/format/metric-table';
 import { DemoControls } from './components/demo-controls';
 import { RateRow, ShareRow } from './components/store-rows';
 

@@ -8,7 +8,7 @@ import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { Panel } from '@/components/primitives/panel';
 import { TextField } from '@/components/primitives/text-field';
 import { useSetting } from '@/hooks/use-stores';
-import { zoneBoundsSchema } from '@/metrics/typed-settings';
+import { zoneBoundsSchema } from '@/format/typed-settings';
 import { ZONES, type ZoneSetup } from '@/running/types';
 import { zoneStarts } from '@/running/zones';
 import { runtime } from '@/runtime';

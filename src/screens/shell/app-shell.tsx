@@ -3,14 +3,14 @@ import { Stack, router } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
-import { InterruptedRunQuestion } from '@/components/overlays/interrupted-run-question';
+import { InterruptedRunDialog } from '@/components/overlays/interrupted-run-dialog';
 import { NoticeBar } from '@/components/overlays/notice-bar';
 import { PodConnectedCard } from '@/components/overlays/pod-connected-card';
 import { useAppStatus, useSetting } from '@/hooks/use-stores';
 import { runtime } from '@/runtime';
 import { FONT_FILES } from '@/theme/font-files';
 import { DatabaseFaultPage } from './database-fault-page';
-import { ScreenGuard } from './screen-guard';
+import { ErrorBoundary } from './error-boundary';
 
 void preventAutoHideAsync();
 
@@ -34,7 +34,7 @@ function Screens() {
     return (
         <>
             <Stack
-                screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+                screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
                 screenOptions={{
                     headerShown: false,
                     contentStyle: { backgroundColor: theme.colors.ground },
@@ -55,7 +55,7 @@ function Screens() {
             </Stack>
             <PodConnectedCard />
             <NoticeBar />
-            <InterruptedRunQuestion />
+            <InterruptedRunDialog />
         </>
     );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/components/explanation';
 import { Page } from '@/components/page';
 import { PillButton } from '@/components/primitives/pill-button';
-import type { StorageFault } from '@/running/storage-fault';
+import type { StorageFault } from '@/model/storage-fault';
 
 export function DatabaseFaultPage({ fault }: { fault: StorageFault }) {
     const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useDisplay } from '@/hooks/use-display';
 import { useRunState } from '@/hooks/use-stores';
-import { textOf, type Metric } from '@/metrics/metric-table';
+import { textOf, type Metric } from '@/format/metric-table';
 import type { LiveView } from '@/running/live-run';
 
 /** Select text or a rounded number, so that a packet renders only what it visibly changes. */

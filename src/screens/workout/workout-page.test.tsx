@@ -2,7 +2,7 @@ import * as haptics from 'expo-haptics';
 import * as keepAwake from 'expo-keep-awake';
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import * as orientation from 'expo-screen-orientation';
-import { METRICS } from '@/metrics/metric-table';
+import { METRICS } from '@/format/metric-table';
 import { onPhone, openApp, phone } from '@test/open-app';
 
 jest.mock('expo-haptics', () => ({

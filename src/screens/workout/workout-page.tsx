@@ -8,11 +8,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DarkStatusBar } from '@/components/dark-status-bar';
 import { RoundButton } from '@/components/primitives/pill-button';
 import { useRunState } from '@/hooks/use-stores';
-import type { Orientation } from '@/running/tile-layout';
+import type { Orientation } from '@/layout/tile-layout';
 import { PauseControl } from './components/pause-control';
 import { StatusLine } from './components/status-line';
 import { STOP_SIZE, StopControl } from './components/stop-control';
-import { StopQuestions } from './components/stop-questions';
+import { StopDialogs } from './components/stop-dialogs';
 import { TurnableScreen } from './components/turnable-screen';
 import { HeaderButton, WorkoutHeader } from './components/workout-header';
 import { TileGrid } from './tiles/tile-grid';
@@ -64,7 +64,7 @@ function Dashboard({ orientation, onTurn }: { orientation: Orientation; onTurn: 
                     />
                 </View>
             </View>
-            <StopQuestions {...stopping} />
+            <StopDialogs {...stopping} />
         </View>
     );
 }

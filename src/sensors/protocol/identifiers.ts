@@ -1,4 +1,4 @@
-import type { DeviceKind } from '@/running/device';
+import type { DeviceKind } from '@/model/device';
 import type { Characteristic } from '../radio/radio';
 
 const standardUuid = (short: string) => `0000${short}-0000-1000-8000-00805f9b34fb`;

@@ -1,5 +1,5 @@
-import type { Cancel } from '@/running/clock';
-import type { BluetoothState, DeviceKind } from '@/running/device';
+import type { Cancel } from '@/model/clock';
+import type { BluetoothState, DeviceKind } from '@/model/device';
 import { Listeners } from '../listeners';
 import { GATT, MAIN_CHARACTERISTIC } from '../protocol/identifiers';
 import type { Advert, Link, Radio } from './radio';

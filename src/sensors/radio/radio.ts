@@ -1,5 +1,5 @@
-import type { Cancel } from '@/running/clock';
-import type { BluetoothState, DeviceKind } from '@/running/device';
+import type { Cancel } from '@/model/clock';
+import type { BluetoothState, DeviceKind } from '@/model/device';
 
 /** Both identifiers are lower-case, 128-bit UUIDs. */
 export interface Characteristic {

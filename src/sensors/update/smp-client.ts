@@ -1,5 +1,5 @@
 import type { ZodType } from 'zod';
-import type { Cancel } from '@/running/clock';
+import type { Cancel } from '@/model/clock';
 import { GATT } from '../protocol/identifiers';
 import type { Link } from '../radio/radio';
 import {

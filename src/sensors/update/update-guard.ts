@@ -1,5 +1,5 @@
-import type { Clock } from '@/running/clock';
-import type { UpdateFailure } from '@/running/firmware';
+import type { Clock } from '@/model/clock';
+import type { UpdateFailure } from '@/model/firmware';
 import { Listeners } from '../listeners';
 
 export class UpdateError extends Error {

@@ -1,5 +1,5 @@
-import type { Cancel, Clock } from '@/running/clock';
-import { DEVICE_KINDS, type NearbyDevice } from '@/running/device';
+import type { Cancel, Clock } from '@/model/clock';
+import { DEVICE_KINDS, type NearbyDevice } from '@/model/device';
 import { MAIN_CHARACTERISTIC } from '@/sensors/protocol/identifiers';
 import type { Advert, Radio } from '@/sensors/radio/radio';
 import type { Stores } from '@/stores';

@@ -1,11 +1,11 @@
-import type { Cancel, Clock } from '@/running/clock';
+import type { Cancel, Clock } from '@/model/clock';
 import {
     DEVICE_KINDS,
     deviceSchema,
     type DeviceKind,
     type NearbyDevice,
     type PairedDevices,
-} from '@/running/device';
+} from '@/model/device';
 import { HR_FRESH_MS } from '@/running/limits';
 import { HrSource } from '@/sensors/hr-source';
 import { PodSource } from '@/sensors/pod-source';
@@ -19,7 +19,7 @@ const PAIRING_TIMEOUT_MS = 20_000;
 export type PairingResult = 'paired' | 'unreachable' | 'unsuitable';
 
 /** A radio with the devices that are paired on it: the phone's own, or the demo's. */
-export interface SensorWorld {
+export interface RadioSetup {
     radio: Radio;
     paired: PairedDevices;
     save?(paired: PairedDevices): void;
@@ -34,7 +34,7 @@ export class PairedSensors {
     constructor(
         private readonly clock: Clock,
         private readonly store: Stores['devices'],
-        private world: SensorWorld,
+        private setup: RadioSetup,
     ) {
         this.sources = {
             pod: new PodSource(clock, () => store.getState().paired.pod),
@@ -49,27 +49,27 @@ export class PairedSensors {
             );
         }
         this.sources.hr.readings.add(({ hr }) => this.showHeartRate(hr));
-        this.enter(world);
+        this.enter(setup);
     }
 
     get radio(): Radio {
-        return this.world.radio;
+        return this.setup.radio;
     }
 
-    enter(world: SensorWorld): void {
+    enter(setup: RadioSetup): void {
         DEVICE_KINDS.forEach((kind) => this.sources[kind].release());
         this.cancelWatch?.();
-        this.world = world;
-        this.store.setState({ paired: world.paired, heartRate: null });
-        this.cancelWatch = world.radio.watchState((bluetooth) =>
+        this.setup = setup;
+        this.store.setState({ paired: setup.paired, heartRate: null });
+        this.cancelWatch = setup.radio.watchState((bluetooth) =>
             this.store.setState({ bluetooth }),
         );
         for (const kind of DEVICE_KINDS) {
-            const device = world.paired[kind];
-            if (device) this.sources[kind].follow(world.radio, device.id);
+            const device = setup.paired[kind];
+            if (device) this.sources[kind].follow(setup.radio, device.id);
         }
         // Whoever has paired has answered the prompt already, so this shows none.
-        if (world.paired.pod ?? world.paired.hr) void world.radio.requestAccess();
+        if (setup.paired.pod ?? setup.paired.hr) void setup.radio.requestAccess();
     }
 
     /** With no `wanted` kind, the device's services settle it. */
@@ -77,7 +77,7 @@ export class PairedSensors {
         device: Pick<NearbyDevice, 'id' | 'name'>,
         wanted: DeviceKind | null,
     ): Promise<PairingResult> {
-        const { world } = this;
+        const { setup } = this;
         const earlier = DEVICE_KINDS.find((kind) => this.paired[kind]?.id === device.id);
         // A device takes one link, and has one role.
         if (earlier) this.sources[earlier].release();
@@ -86,17 +86,17 @@ export class PairedSensors {
         const kind = (wanted ? [wanted] : DEVICE_KINDS).find((candidate) =>
             link?.has(MAIN_CHARACTERISTIC[candidate]),
         );
-        if (!link || !kind || this.world !== world) {
+        if (!link || !kind || this.setup !== setup) {
             link?.close();
-            if (earlier && this.world === world)
-                this.sources[earlier].follow(world.radio, device.id);
+            if (earlier && this.setup === setup)
+                this.sources[earlier].follow(setup.radio, device.id);
             return link && !kind ? 'unsuitable' : 'unreachable';
         }
 
         const known = earlier === kind ? this.paired[kind] : null;
         const saved = known ?? deviceSchema.parse({ id: device.id, kind, name: device.name });
         this.setPaired({ ...(earlier && { [earlier]: null }), [kind]: saved });
-        this.sources[kind].follow(world.radio, device.id, link);
+        this.sources[kind].follow(setup.radio, device.id, link);
         return 'paired';
     }
 
@@ -119,7 +119,7 @@ export class PairedSensors {
 
     private setPaired(changes: Partial<PairedDevices>): void {
         this.store.setState({ paired: { ...this.paired, ...changes } });
-        this.world.save?.(this.paired);
+        this.setup.save?.(this.paired);
     }
 
     private async connect(id: string): Promise<Link | null> {

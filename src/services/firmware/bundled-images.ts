@@ -1,4 +1,4 @@
-import type { Device } from '@/running/device';
+import type { Device } from '@/model/device';
 import manifest from '../../../assets/firmware/manifest.json';
 
 export interface BundledImage {

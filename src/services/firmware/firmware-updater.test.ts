@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
-import { DEMO_FIRMWARE } from '@/running/demo';
+import { DEMO_FIRMWARE } from '@/model/demo';
 import { GATT } from '@/sensors/protocol/identifiers';
 import { TRIES_PER_REQUEST } from '@/sensors/update/smp-client';
 import { MOST_SETBACKS } from '@/sensors/update/upload-image';

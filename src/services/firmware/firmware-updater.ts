@@ -1,12 +1,12 @@
-import type { Clock } from '@/running/clock';
+import type { Clock } from '@/model/clock';
 import type { PodSource } from '@/sensors/pod-source';
 import { UpdateGuard, failureOf } from '@/sensors/update/update-guard';
 import type { Stores } from '@/stores';
 import { isMadeFor, type BundledImage } from './bundled-images';
 import { UpdateAttempt } from './update-attempt';
 import {
-    interruptionUnder,
-    offerUnder,
+    reasonToInterrupt,
+    updateOfferFor,
     type EndedUpdate,
     type UpdateConditions,
 } from './update-offer';
@@ -43,17 +43,17 @@ export class FirmwareUpdater {
         const failure = await attempt.run().then(() => null, failureOf);
         this.underWay = null;
         this.lastUpdate = { podId: pod.id, failure };
-        firmware.setState({ ...offerUnder(this.conditions()), progress: null });
+        firmware.setState({ ...updateOfferFor(this.conditions()), progress: null });
     }
 
     private review(): void {
         const conditions = this.conditions();
         if (this.underWay) {
             const isSamePod = conditions.pod?.id === this.underWay.podId;
-            const failure = isSamePod ? interruptionUnder(conditions) : 'linkLost';
+            const failure = isSamePod ? reasonToInterrupt(conditions) : 'linkLost';
             if (failure) this.underWay.guard.stop(failure);
         }
-        this.stores.firmware.setState(offerUnder(conditions));
+        this.stores.firmware.setState(updateOfferFor(conditions));
     }
 
     private conditions(): UpdateConditions {

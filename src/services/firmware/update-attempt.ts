@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
-import type { Cancel } from '@/running/clock';
-import { batteryObstacle, type UpdateProgress } from '@/running/firmware';
+import type { Cancel } from '@/model/clock';
+import { batteryObstacle, type UpdateProgress } from '@/model/firmware';
 import type { PodSource } from '@/sensors/pod-source';
 import { decodeBattery, decodeText } from '@/sensors/protocol/decoders';
 import { GATT } from '@/sensors/protocol/identifiers';

@@ -1,5 +1,5 @@
-import { compareVersions, parseVersion, type Device } from '@/running/device';
-import { batteryObstacle, type UpdateFailure, type UpdateObstacle } from '@/running/firmware';
+import { compareVersions, parseVersion, type Device } from '@/model/device';
+import { batteryObstacle, type UpdateFailure, type UpdateObstacle } from '@/model/firmware';
 import type { UpdateOffer } from '@/stores/firmware-store';
 import type { BundledImage } from './bundled-images';
 
@@ -18,7 +18,7 @@ export interface UpdateConditions {
     lastUpdate: EndedUpdate | null;
 }
 
-export function offerUnder(conditions: UpdateConditions): UpdateOffer {
+export function updateOfferFor(conditions: UpdateConditions): UpdateOffer {
     const { pod, image, lastUpdate } = conditions;
     const installed = parseVersion(pod?.firmware ?? null);
     const bundled = parseVersion(image?.version ?? null);
@@ -41,11 +41,11 @@ export function offerUnder(conditions: UpdateConditions): UpdateOffer {
 }
 
 /** What both keeps an update from starting and ends one that has. */
-export function interruptionUnder({ isRunning, isInForeground }: UpdateConditions) {
+export function reasonToInterrupt({ isRunning, isInForeground }: UpdateConditions) {
     if (isRunning) return 'running';
     return isInForeground ? null : 'background';
 }
 
 function obstacleUnder(conditions: UpdateConditions): UpdateObstacle | null {
-    return interruptionUnder(conditions) ?? (conditions.isConnected ? null : 'notConnected');
+    return reasonToInterrupt(conditions) ?? (conditions.isConnected ? null : 'notConnected');
 }

@@ -1,8 +1,8 @@
 import type { i18n } from 'i18next';
-import { fixedWord } from '@/metrics/fixed-words';
-import { readMetrics, type Display } from '@/metrics/metric-table';
+import { fixedWord } from '@/format/fixed-words';
+import { readMetrics, type Display } from '@/format/metric-table';
 import type { LiveView } from '@/running/live-run';
-import type { MetricId } from '@/running/tile-layout';
+import type { MetricId } from '@/model/metric-ids';
 import type { Stores } from '@/stores';
 import type { RunState } from '@/stores/run-store';
 import type { WorkoutSession } from '../workout/workout-session';

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from '@/running/clock';
+import type { Cancel, Clock } from '@/model/clock';
 import { Listeners } from '@/sensors/listeners';
 import type { NotifierAction, NotifierState, WorkoutNotifier } from './workout-notifier';
 

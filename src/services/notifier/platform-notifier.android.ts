@@ -1,5 +1,5 @@
 import notifee, { EventType, type Event } from 'react-native-notify-kit';
-import type { Clock } from '@/running/clock';
+import type { Clock } from '@/model/clock';
 import { AndroidTray } from './android-tray';
 import { NOTIFICATION_ID, NotificationMirror } from './notification-mirror';
 import type { WorkoutNotifier } from './workout-notifier';

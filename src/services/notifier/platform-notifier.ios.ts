@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import type { Clock } from '@/running/clock';
+import type { Clock } from '@/model/clock';
 import { NOTIFICATION_ID, NotificationMirror, type Tray } from './notification-mirror';
 import type { NotifierAction, WorkoutNotifier } from './workout-notifier';
 

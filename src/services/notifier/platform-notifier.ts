@@ -1,4 +1,4 @@
-import type { Clock } from '@/running/clock';
+import type { Clock } from '@/model/clock';
 import type { WorkoutNotifier } from './workout-notifier';
 
 const nothing = () => undefined;

@@ -1,16 +1,16 @@
 import { faultOf } from '@/db/faults';
-import type { Clock } from '@/running/clock';
+import type { Clock } from '@/model/clock';
 import type { RunRecorder } from '@/running/run-recorder';
-import type { StorageFault } from '@/running/storage-fault';
+import type { StorageFault } from '@/model/storage-fault';
 import type { RecordedRun } from '@/running/summary/summarise';
-import type { RunHeader, Sample } from '@/running/types';
+import type { RunHeader, PodSample } from '@/running/types';
 import type { RunLibrary } from './run-library';
 
 export const WRITE_RETRY_MS = 3000;
 
 /** Commits a run as it goes. Whatever a failed write held stays here until one succeeds. */
 export class RunJournal {
-    private readonly unwritten = new Map<number, Sample>();
+    private readonly unwritten = new Map<number, PodSample>();
     private isWriting = false;
     private isDue = false;
     private isClosed = false;

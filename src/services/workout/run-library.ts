@@ -12,10 +12,10 @@ import {
     type UsualQuery,
 } from '@/db/run-reads';
 import { eraseRun, writeName, writeSummary } from '@/db/run-writes';
-import { weekOf, weekSpan } from '@/running/calendar';
+import { weekOf, weekSpan } from '@/model/calendar';
 import { usualForm, type UsualForm } from '@/running/summary/pace-bands';
 import { summarise, type RecordedRun } from '@/running/summary/summarise';
-import type { Sample } from '@/running/types';
+import type { PodSample } from '@/running/types';
 
 /** The stored runs. `onChange` is called after each write that a list or summary would show. */
 export class RunLibrary {
@@ -56,7 +56,7 @@ export class RunLibrary {
         return byPace;
     }
 
-    record(run: RecordedRun, samples: readonly Sample[]): Promise<void> {
+    record(run: RecordedRun, samples: readonly PodSample[]): Promise<void> {
         return this.database.write((db) => writeProgress(db, run, samples));
     }
 

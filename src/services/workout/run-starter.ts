@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 import { faultOf } from '@/db/faults';
-import { dateText } from '@/metrics/dates';
-import { localStart } from '@/running/calendar';
-import type { Clock } from '@/running/clock';
+import { dateText } from '@/format/dates';
+import { localStart } from '@/model/calendar';
+import type { Clock } from '@/model/clock';
 import type { Stores } from '@/stores';
 import type { RunLibrary } from './run-library';
 import type { WorkoutSession } from './workout-session';

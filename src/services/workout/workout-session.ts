@@ -1,7 +1,7 @@
 import { faultOf } from '@/db/faults';
-import type { Cancel, Clock } from '@/running/clock';
+import type { Cancel, Clock } from '@/model/clock';
 import { LiveRun } from '@/running/live-run';
-import type { StorageFault } from '@/running/storage-fault';
+import type { StorageFault } from '@/model/storage-fault';
 import { scaleMotion } from '@/running/summary/correction';
 import type { PodReading, RunCommand, RunEvent, RunHeader, RunTotals } from '@/running/types';
 import { SECOND_MS } from '@/running/units';

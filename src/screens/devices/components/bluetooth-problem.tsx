@@ -2,7 +2,7 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/components/explanation';
 import { PillButton } from '@/components/primitives/pill-button';
-import type { BluetoothTrouble } from '@/running/device';
+import type { BluetoothTrouble } from '@/model/device';
 import { openBluetoothSettings } from '../open-settings';
 
 export function BluetoothProblem({ state }: { state: BluetoothTrouble }) {

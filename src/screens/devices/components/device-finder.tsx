@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/primitives/app-text';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { SectionTitle } from '@/components/primitives/panel';
-import { DEVICE_KINDS } from '@/running/device';
+import { DEVICE_KINDS } from '@/model/device';
 import { runtime } from '@/runtime';
 import { usePairing, type Pairing } from '../use-pairing';
 import { KIND_ICONS } from './kind-icons';

@@ -7,12 +7,12 @@ import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/primitives/app-text';
-import { Glyph } from '@/components/primitives/glyph';
+import { Icon } from '@/components/primitives/icon';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useAppStatus, useDevices } from '@/hooks/use-stores';
-import { deviceName } from '@/metrics/device-text';
-import type { DeviceKind, NearbyDevice } from '@/running/device';
+import { deviceName } from '@/format/device-text';
+import type { DeviceKind, NearbyDevice } from '@/model/device';
 import { runtime } from '@/runtime';
 import { scanNearby } from '@/services/devices/nearby-scan';
 import type { Pairing } from '../use-pairing';
@@ -60,7 +60,7 @@ export function NearbyList({ pair, pending }: Pairing) {
                 detail={
                     isPairing ? t('devices:pairing') : `${type} · ${t(`devices:signal.${signal}`)}`
                 }
-                trailing={<Glyph icon={SIGNAL_ICONS[signal]} color="muted" />}
+                trailing={<Icon icon={SIGNAL_ICONS[signal]} color="muted" />}
                 disabled={pending !== null}
                 onPress={() => pair({ device, kind })}
             />
@@ -82,7 +82,7 @@ export function NearbyList({ pair, pending }: Pairing) {
                             title={t('devices:others', { count: others.length })}
                             detail={t('devices:othersDetail')}
                             trailing={
-                                <Glyph icon={showsOthers ? ChevronUp : ChevronDown} color="muted" />
+                                <Icon icon={showsOthers ? ChevronUp : ChevronDown} color="muted" />
                             }
                             aria-expanded={showsOthers}
                             onPress={() => setShowsOthers(!showsOthers)}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import { ListRow } from '@/components/primitives/list-row';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useDevices } from '@/hooks/use-stores';
-import { batteryText, deviceName } from '@/metrics/device-text';
-import type { Device } from '@/running/device';
+import { batteryText, deviceName } from '@/format/device-text';
+import type { Device } from '@/model/device';
 import { runtime } from '@/runtime';
 import { KIND_ICONS } from './kind-icons';
 
@@ -38,7 +38,7 @@ export function PairedDeviceRow({ device }: { device: Device }) {
                 }
             />
             {isAsking && (
-                <Question
+                <Dialog
                     title={t('devices:forgetTitle', { name })}
                     body={t('devices:forgetBody')}
                     answers={[{ label: t('devices:forget'), look: 'danger', onPress: forget }]}

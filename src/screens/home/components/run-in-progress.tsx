@@ -3,12 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/primitives/app-text';
-import { Glyph } from '@/components/primitives/glyph';
+import { Icon } from '@/components/primitives/icon';
 import { Tappable } from '@/components/primitives/tappable';
 import { useDisplay } from '@/hooks/use-display';
 import { useRunState } from '@/hooks/use-stores';
 import { useWhileFocused } from '@/hooks/use-while-focused';
-import { readMetrics } from '@/metrics/metric-table';
+import { readMetrics } from '@/format/metric-table';
 import { runtime } from '@/runtime';
 
 export function RunInProgress() {
@@ -35,7 +35,7 @@ export function RunInProgress() {
                     {t('home:backToRun')}
                 </AppText>
             </View>
-            <Glyph icon={ChevronRight} color="onFill" size={28} />
+            <Icon icon={ChevronRight} color="onFill" size={28} />
         </Tappable>
     );
 }

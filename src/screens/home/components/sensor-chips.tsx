@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useDisplay } from '@/hooks/use-display';
-import { METRICS, textWithUnit } from '@/metrics/metric-table';
+import { METRICS, textWithUnit } from '@/format/metric-table';
 import { useWhileFocused } from '@/hooks/use-while-focused';
 import { runtime } from '@/runtime';
 

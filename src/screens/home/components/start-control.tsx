@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useDevices, useSetting } from '@/hooks/use-stores';
 import { runtime } from '@/runtime';
@@ -27,12 +27,12 @@ export function StartControl() {
                 size="large"
                 onPress={start}
             />
-            {isExplaining && <NeedPodQuestion onClose={() => setIsExplaining(false)} />}
+            {isExplaining && <NeedPodDialog onClose={() => setIsExplaining(false)} />}
         </>
     );
 }
 
-function NeedPodQuestion({ onClose }: { onClose: () => void }) {
+function NeedPodDialog({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation();
     const isDemo = useSetting((settings) => settings.demoMode);
     const answer = (label: string, action: () => void) => ({
@@ -47,7 +47,7 @@ function NeedPodQuestion({ onClose }: { onClose: () => void }) {
         runtime.preferences.change({ demoMode: true }),
     );
     return (
-        <Question
+        <Dialog
             title={t('home:needPod.title')}
             body={t('home:needPod.body')}
             answers={[{ ...devices, look: 'accent' }, ...(isDemo ? [] : [demo])]}

@@ -4,9 +4,9 @@ import { Figure } from '@/components/figure';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
-import { dateText } from '@/metrics/dates';
-import { METRICS, textOf, unitOf } from '@/metrics/metric-table';
-import type { Week } from '@/running/calendar';
+import { dateText } from '@/format/dates';
+import { METRICS, textOf, unitOf } from '@/format/metric-table';
+import type { Week } from '@/model/calendar';
 
 export function WeekOverview({ week }: { week: Week }) {
     const display = useDisplay();

@@ -5,9 +5,10 @@ import { SlideUpSheet } from '@/components/overlays/slide-up-sheet';
 import { AppText } from '@/components/primitives/app-text';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { PillButton } from '@/components/primitives/pill-button';
-import { METRICS, labelOf } from '@/metrics/metric-table';
-import { addTile, hasRoom, replaceTile, unusedMetrics } from '@/running/tile-editing';
-import { TILE_COUNT, type MetricId, type Tile } from '@/running/tile-layout';
+import { METRICS, labelOf } from '@/format/metric-table';
+import { addTile, hasRoom, replaceTile, unusedMetrics } from '@/layout/tile-editing';
+import { TILE_COUNT, type Tile } from '@/layout/tile-layout';
+import type { MetricId } from '@/model/metric-ids';
 import type { LayoutEditing } from './layout-editing';
 
 export function AddTileControl(editing: LayoutEditing) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useLayouts } from '@/hooks/use-stores';
-import type { Orientation } from '@/running/tile-layout';
+import type { Orientation } from '@/layout/tile-layout';
 import { runtime } from '@/runtime';
 
 export function ResetControl({ orientation }: { orientation: Orientation }) {
@@ -22,7 +22,7 @@ export function ResetControl({ orientation }: { orientation: Orientation }) {
                 onPress={() => setIsAsking(true)}
             />
             {isAsking && (
-                <Question
+                <Dialog
                     title={t('layout:reset.title')}
                     body={t('layout:reset.body')}
                     answers={[{ label: t('layout:reset.confirm'), look: 'danger', onPress: reset }]}

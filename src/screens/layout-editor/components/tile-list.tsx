@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { StyleSheet } from 'react-native-unistyles';
-import { Glyph } from '@/components/primitives/glyph';
+import { Icon } from '@/components/primitives/icon';
 import { ListRow } from '@/components/primitives/list-row';
-import { METRICS, labelOf } from '@/metrics/metric-table';
-import { moveTile } from '@/running/tile-editing';
-import { stylesFor, type MetricId, type Tile } from '@/running/tile-layout';
+import { METRICS, labelOf } from '@/format/metric-table';
+import { moveTile } from '@/layout/tile-editing';
+import { stylesFor, type Tile } from '@/layout/tile-layout';
+import type { MetricId } from '@/model/metric-ids';
 import type { LayoutEditing } from './layout-editing';
 
 const HANDLE_WIDTH = 56;
@@ -72,7 +73,7 @@ function TileRow({ tile: { metric, size, style }, isLifted, onDrag, onOpen }: Ti
                 style={styles.handle}
                 onPressIn={onDrag}
             >
-                <Glyph icon={GripVertical} color="muted" />
+                <Icon icon={GripVertical} color="muted" />
             </Pressable>
         </View>
     );

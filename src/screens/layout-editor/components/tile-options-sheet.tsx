@@ -7,9 +7,9 @@ import { SlideUpSheet } from '@/components/overlays/slide-up-sheet';
 import { AppText } from '@/components/primitives/app-text';
 import { PillButton, RoundButton } from '@/components/primitives/pill-button';
 import { Segments } from '@/components/primitives/segments';
-import { METRICS, labelOf } from '@/metrics/metric-table';
-import { canRemove, moveTile, removeTile, restyleTile } from '@/running/tile-editing';
-import { TILE_SIZES, stylesFor, type Tile } from '@/running/tile-layout';
+import { METRICS, labelOf } from '@/format/metric-table';
+import { canRemove, moveTile, removeTile, restyleTile } from '@/layout/tile-editing';
+import { TILE_SIZES, stylesFor, type Tile } from '@/layout/tile-layout';
 import type { LayoutEditing } from './layout-editing';
 
 interface TileOptionsSheetProps extends LayoutEditing {

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/primitives/app-text';
 import { ChoiceRows } from '@/components/primitives/choice-rows';
 import { SectionTitle } from '@/components/primitives/panel';
-import type { Device, Feet } from '@/running/device';
+import type { Device } from '@/model/device';
+import type { Feet } from '@/running/step-counting';
 import { runtime } from '@/runtime';
 
 const FEET: Feet[] = ['one', 'both'];

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 import { AppText } from '@/components/primitives/app-text';
-import type { UpdateProgress } from '@/running/firmware';
+import type { UpdateProgress } from '@/model/firmware';
 
 export function FirmwareProgress({ step, sent }: UpdateProgress) {
     const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useFirmware } from '@/hooks/use-stores';
-import { UPDATE_MIN_BATTERY_PERCENT } from '@/running/firmware';
+import { UPDATE_MIN_BATTERY_PERCENT } from '@/model/firmware';
 import { runtime } from '@/runtime';
 import { FirmwareProgress } from './firmware-progress';
 

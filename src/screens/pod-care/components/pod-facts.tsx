@@ -5,9 +5,9 @@ import { Figure } from '@/components/figure';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { useDevices } from '@/hooks/use-stores';
-import { deviceName } from '@/metrics/device-text';
-import { NO_VALUE } from '@/metrics/durations';
-import type { Device } from '@/running/device';
+import { deviceName } from '@/format/device-text';
+import { NO_VALUE } from '@/format/durations';
+import type { Device } from '@/model/device';
 
 export function PodFacts({ pod }: { pod: Device }) {
     const { t } = useTranslation();

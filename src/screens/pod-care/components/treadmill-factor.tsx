@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { PillButton } from '@/components/primitives/pill-button';
-import { factorText } from '@/metrics/device-text';
+import { factorText } from '@/format/device-text';
 import { runtime } from '@/runtime';
 
 const NO_CORRECTION = 1;
@@ -27,7 +27,7 @@ export function TreadmillFactor({ factor }: { factor: number }) {
                 <PillButton label={t('podCare:factor.reset')} onPress={() => setIsAsking(true)} />
             )}
             {isAsking && (
-                <Question
+                <Dialog
                     title={t('podCare:factor.resetTitle')}
                     body={t('podCare:factor.resetBody')}
                     answers={[

@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import { AppText } from '@/components/primitives/app-text';
 import { ListRow } from '@/components/primitives/list-row';
 import { shareText } from '../share-text';
@@ -24,7 +24,7 @@ export function ShareRow() {
                 onPress={() => shareText(message).catch(() => setHasFailed(true))}
             />
             {hasFailed && (
-                <Question
+                <Dialog
                     title={t('settings:share.title')}
                     body={t('settings:share.failed')}
                     answers={[]}
@@ -32,7 +32,7 @@ export function ShareRow() {
                     onCancel={() => setHasFailed(false)}
                 >
                     <AppText selectable>{message}</AppText>
-                </Question>
+                </Dialog>
             )}
         </>
     );
@@ -51,7 +51,7 @@ export function RateRow() {
         <>
             <ListRow icon={Star} title={t('settings:rate.title')} onPress={openStorePage} />
             {problem && (
-                <Question
+                <Dialog
                     title={t('settings:rate.title')}
                     body={t(`settings:rate.${problem}`)}
                     answers={[]}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/primitives/app-text';
 import { SectionTitle } from '@/components/primitives/panel';
-import { METRICS } from '@/metrics/metric-table';
+import { METRICS } from '@/format/metric-table';
 import type { RunSeries } from '@/running/summary/series';
 import type { Workout } from '@/running/types';
 import { SeriesChart } from './series-chart';

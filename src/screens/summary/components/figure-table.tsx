@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { useFontScale } from '@/hooks/use-font-scale';
-import { labelOf, textOf, unitOf, type Display, type Metric } from '@/metrics/metric-table';
+import { labelOf, textOf, unitOf, type Display, type Metric } from '@/format/metric-table';
 import { sum } from '@/running/statistics';
-import { widthInEms } from '@/theme/text-fit';
+import { widthInEms } from '@/layout/text-fit';
 import { usePanelWidth } from '../use-panel-width';
 
 export interface Column {

@@ -7,13 +7,13 @@ import { AppText } from '@/components/primitives/app-text';
 import { PillButton } from '@/components/primitives/pill-button';
 import { Tappable } from '@/components/primitives/tappable';
 import { useDisplay } from '@/hooks/use-display';
-import { dateText } from '@/metrics/dates';
-import { METRICS, textOf, textWithUnit, unitOf } from '@/metrics/metric-table';
-import { localStart } from '@/running/calendar';
+import { dateText } from '@/format/dates';
+import { METRICS, textOf, textWithUnit, unitOf } from '@/format/metric-table';
+import { localStart } from '@/model/calendar';
 import { canMatch } from '@/running/summary/correction';
 import type { Workout } from '@/running/types';
-import { MatchQuestions } from './match-questions';
-import { RenameQuestion } from './rename-question';
+import { MatchDialog } from './match-dialog';
+import { RenameDialog } from './rename-dialog';
 
 export function RunHeadline({ workout }: { workout: Workout }) {
     const display = useDisplay();
@@ -54,8 +54,8 @@ export function RunHeadline({ workout }: { workout: Workout }) {
                     onPress={() => setAsking('match')}
                 />
             )}
-            {asking === 'rename' && <RenameQuestion workout={workout} onClose={close} />}
-            {asking === 'match' && <MatchQuestions workout={workout} onClose={close} />}
+            {asking === 'rename' && <RenameDialog workout={workout} onClose={close} />}
+            {asking === 'match' && <MatchDialog workout={workout} onClose={close} />}
         </View>
     );
 }

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DemoBadge } from '@/components/demo-badge';
-import { DeleteRunQuestion } from '@/components/overlays/delete-run-question';
+import { DeleteRunDialog } from '@/components/overlays/delete-run-dialog';
 import { BackControl, goBack } from '@/components/page';
 import { RoundButton } from '@/components/primitives/pill-button';
 import type { Workout } from '@/running/types';
-import { RenameQuestion } from './rename-question';
+import { RenameDialog } from './rename-dialog';
 
 export function RunToolbar({ workout }: { workout: Workout }) {
     const { t } = useTranslation();
@@ -33,9 +33,9 @@ export function RunToolbar({ workout }: { workout: Workout }) {
                 look="tinted"
                 onPress={() => setAsking('delete')}
             />
-            {asking === 'rename' && <RenameQuestion workout={workout} onClose={close} />}
+            {asking === 'rename' && <RenameDialog workout={workout} onClose={close} />}
             {asking === 'delete' && (
-                <DeleteRunQuestion run={workout} onCancel={close} onDeleted={goBack} />
+                <DeleteRunDialog run={workout} onCancel={close} onDeleted={goBack} />
             )}
         </View>
     );

@@ -2,11 +2,11 @@ import { Figure } from '@/components/figure';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
-import { factorText } from '@/metrics/device-text';
-import { formatDuration } from '@/metrics/durations';
-import { METRICS, textOf, unitOf } from '@/metrics/metric-table';
+import { factorText } from '@/format/device-text';
+import { formatDuration } from '@/format/durations';
+import { METRICS, textOf, unitOf } from '@/format/metric-table';
 import { hasSpeed } from '@/running/gait';
-import type { MetricId } from '@/running/tile-layout';
+import type { MetricId } from '@/model/metric-ids';
 import type { Workout } from '@/running/types';
 import { SECOND_MS } from '@/running/units';
 import { FigureGrid } from './figure-grid';
@@ -21,7 +21,7 @@ export function RunTotalsPanel({ workout }: { workout: Workout }) {
         ['speed', 'speed', avgSpeedMps > 0 ? avgSpeedMps : null],
         ['cadence', 'cadence', workout.avgCadenceSpm],
         ['avgHr', 'heartRate', workout.avgHr],
-        ['maxHr', 'heartRate', workout.maxHr],
+        ['maxHr', 'heartRate', workout.peakHr],
         // A run with form shows its stride there.
         ['stride', 'stride', workout.avgGctMs === null ? workout.avgStrideCm : null],
     ] as const satisfies [string, MetricId, number | null][];

@@ -3,7 +3,7 @@ import { AppText } from '@/components/primitives/app-text';
 import { Panel, SectionTitle } from '@/components/primitives/panel';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useDisplay } from '@/hooks/use-display';
-import { METRICS, textOf, unitOf } from '@/metrics/metric-table';
+import { METRICS, textOf, unitOf } from '@/format/metric-table';
 import type { Split } from '@/running/summary/splits';
 import type { RunAnalysis } from '@/running/summary/summarise';
 import { SECOND_MS } from '@/running/units';

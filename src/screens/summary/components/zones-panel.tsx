@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { useFontScale } from '@/hooks/use-font-scale';
-import { formatDuration } from '@/metrics/durations';
+import { formatDuration } from '@/format/durations';
 import { ZONES, type ZoneTimes } from '@/running/types';
 import { ZONE_COLORS } from '@/theme/tokens';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/primitives/app-text';
-import { Glyph } from '@/components/primitives/glyph';
+import { Icon } from '@/components/primitives/icon';
 import { RowGroup } from '@/components/primitives/list-row';
 import { Tappable } from '@/components/primitives/tappable';
 import { useDisplay } from '@/hooks/use-display';
-import { METRICS, labelOf, textOf, unitOf } from '@/metrics/metric-table';
+import { METRICS, labelOf, textOf, unitOf } from '@/format/metric-table';
 import { wholePercentages } from '@/running/statistics';
 import { STRIKES, type StrikeShares, type Workout } from '@/running/types';
 import type { ColorName } from '@/theme/tokens';
@@ -61,7 +61,7 @@ function Explained(props: { id: FormMetric; value?: string; unit?: string; child
                     <AppText variant="strong" style={{ flexShrink: 1 }}>
                         {labelOf(METRICS[id], t)}
                     </AppText>
-                    <Glyph icon={Info} size={16} color="muted" />
+                    <Icon icon={Info} size={16} color="muted" />
                 </View>
                 {value && (
                     <View style={styles.value}>

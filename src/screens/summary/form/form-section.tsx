@@ -1,9 +1,9 @@
 import { AppText } from '@/components/primitives/app-text';
 import { Panel, SectionTitle } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
-import { formatDuration } from '@/metrics/durations';
-import { driftSentence, paceBandText } from '@/metrics/form-text';
-import { METRICS, labelOf, unitOf } from '@/metrics/metric-table';
+import { formatDuration } from '@/format/durations';
+import { driftSentence, paceBandText } from '@/format/form-text';
+import { METRICS, labelOf, unitOf } from '@/format/metric-table';
 import { mainPaceBand, type PaceBand } from '@/running/summary/pace-bands';
 import type { SavedRun } from '@/running/summary/summarise';
 import { SECOND_MS } from '@/running/units';

@@ -5,8 +5,8 @@ import { Panel } from '@/components/primitives/panel';
 import { UsualBand } from '@/components/usual-band';
 import { useDisplay } from '@/hooks/use-display';
 import { useUsualForm } from '@/hooks/use-stored-runs';
-import { paceBandText, usualText } from '@/metrics/form-text';
-import { METRICS, labelOf, textWithUnit, unitOf } from '@/metrics/metric-table';
+import { paceBandText, usualText } from '@/format/form-text';
+import { METRICS, labelOf, textWithUnit, unitOf } from '@/format/metric-table';
 import { USUAL_RUNS, type PaceBand } from '@/running/summary/pace-bands';
 
 const FIGURES = [

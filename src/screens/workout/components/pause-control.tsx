@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
-import { Glyph } from '@/components/primitives/glyph';
+import { Icon } from '@/components/primitives/icon';
 import { Tappable } from '@/components/primitives/tappable';
 import { useRunState } from '@/hooks/use-stores';
 import { runtime } from '@/runtime';
@@ -25,7 +25,7 @@ export function PauseControl({ isUpright }: { isUpright: boolean }) {
             onPress={press}
             style={[styles.button, !isUpright && styles.inRow, !isRunning && styles.resume]}
         >
-            <Glyph icon={isRunning ? Pause : Play} size={24} color={ink} isFilled />
+            <Icon icon={isRunning ? Pause : Play} size={24} color={ink} isFilled />
             <FittedLine
                 text={t(`workout:${action}`)}
                 fontSize={isUpright ? 15 : 22}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { useRunState } from '@/hooks/use-stores';
-import type { Size } from '@/running/tile-placement';
+import type { Size } from '@/layout/tile-placement';
 import type { RunState } from '@/stores/run-store';
-import { fitParagraph } from '@/theme/text-fit';
+import { fitParagraph } from '@/layout/text-fit';
 
 const TEXT_SIZE = { quiet: 14, loud: 22 };
 const SIDE_PADDING = 8;

@@ -12,8 +12,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { Glyph } from '@/components/primitives/glyph';
-import type { Cancel } from '@/running/clock';
+import { Icon } from '@/components/primitives/icon';
+import type { Cancel } from '@/model/clock';
 import { runtime } from '@/runtime';
 
 const HOLD_MS = 1000;
@@ -111,7 +111,7 @@ export function StopControl({ onHeld, onTapped, onActivated }: StopControlProps)
                     />
                 </Svg>
             </View>
-            <Glyph icon={Square} size={26} color="danger" isFilled />
+            <Icon icon={Square} size={26} color="danger" isFilled />
         </Pressable>
     );
 }

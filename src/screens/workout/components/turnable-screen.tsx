@@ -1,7 +1,7 @@
 import { OrientationLock, lockAsync, unlockAsync } from 'expo-screen-orientation';
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { orientationOf, type Orientation } from '@/running/tile-layout';
+import { orientationOf, type Orientation } from '@/layout/tile-layout';
 
 export interface TurnableScreenProps {
     children: (orientation: Orientation, turn: () => void) => ReactNode;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { orientationOf } from '@/running/tile-layout';
+import { orientationOf } from '@/layout/tile-layout';
 import type { TurnableScreenProps } from './turnable-screen';
 
 /** A page cannot turn the display, so it turns what is drawn on it. */

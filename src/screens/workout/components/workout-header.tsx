@@ -10,14 +10,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DemoBadge } from '@/components/demo-badge';
 import { goBack } from '@/components/page';
 import { FittedLine } from '@/components/primitives/fitted-line';
-import { Glyph, type Icon } from '@/components/primitives/glyph';
+import { Icon, type IconDrawing } from '@/components/primitives/icon';
 import { Tappable } from '@/components/primitives/tappable';
 import { useDisplay } from '@/hooks/use-display';
 import { useDevices, useRunState } from '@/hooks/use-stores';
-import { batteryText } from '@/metrics/device-text';
-import { NO_VALUE } from '@/metrics/durations';
-import { METRICS, labelOf, unitOf } from '@/metrics/metric-table';
-import type { Orientation } from '@/running/tile-layout';
+import { batteryText } from '@/format/device-text';
+import { NO_VALUE } from '@/format/durations';
+import { METRICS, labelOf, unitOf } from '@/format/metric-table';
+import type { Orientation } from '@/layout/tile-layout';
 import { ZONE_COLORS } from '@/theme/tokens';
 import { useLive, useLiveText } from '../use-live';
 
@@ -52,7 +52,7 @@ export function WorkoutHeader({ orientation, status, extraControl }: WorkoutHead
                     />
                 )}
                 <View style={styles.reading}>
-                    <Glyph icon={Heart} size={16} color="onFill" isFilled />
+                    <Icon icon={Heart} size={16} color="onFill" isFilled />
                     <HeartRate />
                 </View>
                 <ZoneChip />
@@ -62,11 +62,11 @@ export function WorkoutHeader({ orientation, status, extraControl }: WorkoutHead
     );
 }
 
-export function HeaderButton(props: { label: string; icon: Icon; onPress: () => void }) {
+export function HeaderButton(props: { label: string; icon: IconDrawing; onPress: () => void }) {
     return (
         <Tappable aria-label={props.label} onPress={props.onPress} style={styles.target}>
             <View style={styles.disc}>
-                <Glyph icon={props.icon} color="onFill" />
+                <Icon icon={props.icon} color="onFill" />
             </View>
         </Tappable>
     );
@@ -77,7 +77,7 @@ function PodBattery() {
     const battery = useDevices(({ paired }) => paired.pod?.battery ?? null);
     return (
         <View accessible role="img" aria-label={batteryText(battery, t)} style={styles.reading}>
-            <Glyph icon={Footprints} size={15} color="onFill" />
+            <Icon icon={Footprints} size={15} color="onFill" />
             <FittedLine
                 testID="header-battery"
                 text={battery === null ? NO_VALUE : `${battery}%`}

@@ -1,5 +1,5 @@
 import { FittedLine, type FittedLineProps } from '@/components/primitives/fitted-line';
-import type { Metric } from '@/metrics/metric-table';
+import type { Metric } from '@/format/metric-table';
 import { useLiveText } from '../use-live';
 
 interface LiveLineProps extends FittedLineProps {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useTiles } from '@/hooks/use-tiles';
-import type { Orientation } from '@/running/tile-layout';
-import { placeTiles, type Size } from '@/running/tile-placement';
+import type { Orientation } from '@/layout/tile-layout';
+import { placeTiles, type Size } from '@/layout/tile-placement';
 import { LiveTile } from './live-tile';
 
 /** Fills the room that it is given with the runner's tiles. Nothing scrolls. */

@@ -1,6 +1,6 @@
 import { clampTo } from '@/running/limits';
-import type { Size } from '@/running/tile-placement';
-import { LEADING, type Script } from '@/theme/typography';
+import type { Size } from '@/layout/tile-placement';
+import { LEADING, type Script } from '@/model/scripts';
 
 const PADDING = { min: 3, max: 20 };
 const CAPTION_SIZE = { min: 12, max: 26 };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useRunState } from '@/hooks/use-stores';
-import type { Metric } from '@/metrics/metric-table';
-import type { Size } from '@/running/tile-placement';
+import type { Metric } from '@/format/metric-table';
+import type { Size } from '@/layout/tile-placement';
 import { STRIKES } from '@/running/types';
-import { sizeToFit } from '@/theme/text-fit';
-import { scriptOf } from '@/theme/typography';
+import { sizeToFit } from '@/layout/text-fit';
+import { scriptOf } from '@/model/scripts';
 import { useLiveShape } from '../use-live';
 import { LiveLine } from './live-line';
 import { VALUE_LEADING } from './tile-measures';

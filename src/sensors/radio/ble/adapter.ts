@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { BleManager, type State } from 'react-native-ble-plx';
-import type { Cancel } from '@/running/clock';
-import type { BluetoothState } from '@/running/device';
+import type { Cancel } from '@/model/clock';
+import type { BluetoothState } from '@/model/device';
 import { Listeners } from '../../listeners';
 import { askPermission, checkPermission, type Permission } from './permission';
 

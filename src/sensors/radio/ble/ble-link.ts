@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { Characteristic as Discovered, Device, Subscription } from 'react-native-ble-plx';
-import type { Cancel } from '@/running/clock';
+import type { Cancel } from '@/model/clock';
 import { Listeners } from '../../listeners';
 import type { Characteristic, Link } from '../radio';
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { ScanMode, type BleManager, type Device } from 'react-native-ble-plx';
-import type { Cancel } from '@/running/clock';
+import type { Cancel } from '@/model/clock';
 import type { Advert } from '../radio';
 import type { Adapter } from './adapter';
 

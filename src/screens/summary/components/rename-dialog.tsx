@@ -3,13 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import { TextField } from '@/components/primitives/text-field';
-import { runNameSchema } from '@/metrics/typed-input';
+import { runNameSchema } from '@/format/typed-input';
 import type { Workout } from '@/running/types';
 import { runtime } from '@/runtime';
 
-export function RenameQuestion({ workout, onClose }: { workout: Workout; onClose: () => void }) {
+export function RenameDialog({ workout, onClose }: { workout: Workout; onClose: () => void }) {
     const { t } = useTranslation();
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(z.object({ name: runNameSchema(t) })),
@@ -21,7 +21,7 @@ export function RenameQuestion({ workout, onClose }: { workout: Workout; onClose
     });
     const submit = handleSubmit(({ name }) => renaming.mutate(name));
     return (
-        <Question
+        <Dialog
             title={t('summary:rename')}
             answers={[{ label: t('common:save'), look: 'accent', onPress: submit }]}
             onCancel={onClose}
@@ -34,6 +34,6 @@ export function RenameQuestion({ workout, onClose }: { workout: Workout; onClose
                 autoFocus
                 onSubmitEditing={() => submit()}
             />
-        </Question>
+        </Dialog>
     );
 }

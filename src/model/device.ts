@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { POD_FACTOR_RANGE } from '@/running/limits';
+import { FEET } from '@/running/step-counting';
 
 export const DEVICE_KINDS = ['pod', 'hr'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
@@ -15,12 +17,7 @@ export interface NearbyDevice {
     kinds: DeviceKind[];
 }
 
-const feetSchema = z.enum(['one', 'both']);
-/** Whose steps a pod's raw cadence counts. */
-export type Feet = z.infer<typeof feetSchema>;
-
-/** A treadmill factor outside this range is more likely a typing slip than the pod's error. */
-export const POD_FACTOR_RANGE = { min: 0.8, max: 1.25 };
+const feetSchema = z.enum(FEET);
 
 export const deviceSchema = z.object({
     id: z.string().min(1),

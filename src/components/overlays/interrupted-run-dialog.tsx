@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useDisplay } from '@/hooks/use-display';
 import { useRunState } from '@/hooks/use-stores';
-import { METRICS, textWithUnit } from '@/metrics/metric-table';
+import { METRICS, textWithUnit } from '@/format/metric-table';
 import { runtime } from '@/runtime';
 import { DemoBadge } from '../demo-badge';
 import { openSummary } from '../run-card';
-import { Question, type Answer } from './question';
+import { Dialog, type Answer } from './dialog';
 import { View } from 'react-native';
 
 /** After a kill, offers Resume, Save or Discard for the run that was under way. */
-export function InterruptedRunQuestion() {
+export function InterruptedRunDialog() {
     const display = useDisplay();
     const { t } = display;
     const run = useRunState((state) => state.interrupted);
@@ -38,7 +38,7 @@ export function InterruptedRunQuestion() {
         onPress: () => settling.mutate('discard'),
     };
     return (
-        <Question
+        <Dialog
             title={t('workout:interrupted.title')}
             body={t('workout:interrupted.body', {
                 name: run.name,
@@ -53,6 +53,6 @@ export function InterruptedRunQuestion() {
                     <DemoBadge />
                 </View>
             )}
-        </Question>
+        </Dialog>
     );
 }

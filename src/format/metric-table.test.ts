@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createTranslator } from '@/locale/translator';
-import { localStart } from '@/running/calendar';
+import { localStart } from '@/model/calendar';
 import { dateText } from './dates';
 import { driftSentence } from './form-text';
 import { METRICS, textOf, textWithUnit } from './metric-table';

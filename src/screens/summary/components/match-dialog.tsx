@@ -3,20 +3,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Question, type Answer } from '@/components/overlays/question';
+import { Dialog, type Answer } from '@/components/overlays/dialog';
 import { AppText } from '@/components/primitives/app-text';
 import { TextField } from '@/components/primitives/text-field';
 import { useDisplay } from '@/hooks/use-display';
 import { useDevices } from '@/hooks/use-stores';
-import { factorText } from '@/metrics/device-text';
-import { METRICS, textOf, textWithUnit, unitOf } from '@/metrics/metric-table';
-import { treadmillDistanceSchema } from '@/metrics/typed-input';
+import { factorText } from '@/format/device-text';
+import { METRICS, textOf, textWithUnit, unitOf } from '@/format/metric-table';
+import { treadmillDistanceSchema } from '@/format/typed-input';
 import { matchableDistanceM, suggestedPodFactor } from '@/running/summary/correction';
 import type { Workout } from '@/running/types';
 import { runtime } from '@/runtime';
 
 /** Asks for the console's distance, and then whether a clean run should calibrate its pod. */
-export function MatchQuestions({ workout, onClose }: { workout: Workout; onClose: () => void }) {
+export function MatchDialog({ workout, onClose }: { workout: Workout; onClose: () => void }) {
     const { treadmillDistanceM: matchedM } = workout;
     const isSamePod = useDevices(({ paired }) => paired.pod?.id === workout.podId);
     const [factor, setFactor] = useState<number | null>(null);
@@ -44,7 +44,7 @@ export function MatchQuestions({ workout, onClose }: { workout: Workout; onClose
             onClose();
         };
         return (
-            <Question
+            <Dialog
                 title={t('summary:match.offerTitle')}
                 body={t('summary:match.offerBody', { factor: factorText(factor) })}
                 answers={[
@@ -59,7 +59,7 @@ export function MatchQuestions({ workout, onClose }: { workout: Workout; onClose
     const apply: Answer = { label: t('summary:match.apply'), look: 'accent', onPress: submit };
     const undo: Answer = { label: t('summary:match.undo'), onPress: () => matching.mutate(null) };
     return (
-        <Question
+        <Dialog
             title={t('summary:match.action')}
             body={t('summary:match.body', {
                 distance: textWithUnit(METRICS.distance, workout.podDistanceM, display),
@@ -79,6 +79,6 @@ export function MatchQuestions({ workout, onClose }: { workout: Workout; onClose
             <AppText variant="note" color="muted">
                 {t('common:podMayDiffer')}
             </AppText>
-        </Question>
+        </Dialog>
     );
 }

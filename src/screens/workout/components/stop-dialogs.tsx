@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Question } from '@/components/overlays/question';
+import { Dialog } from '@/components/overlays/dialog';
 import type { Stopping } from '../use-stopping';
 
-export function StopQuestions({ step, stop, end, cancel }: Stopping) {
+export function StopDialogs({ step, stop, end, cancel }: Stopping) {
     const { t } = useTranslation();
     if (step === 'confirm') {
         return (
-            <Question
+            <Dialog
                 title={t('workout:confirmStop.title')}
                 answers={[{ label: t('workout:confirmStop.end'), look: 'accent', onPress: stop }]}
                 onCancel={cancel}
@@ -15,7 +15,7 @@ export function StopQuestions({ step, stop, end, cancel }: Stopping) {
     }
     if (step !== 'short') return null;
     return (
-        <Question
+        <Dialog
             title={t('workout:short.title')}
             body={t('workout:short.body')}
             answers={[

@@ -1,5 +1,5 @@
-import type { Size } from '@/running/tile-placement';
-import { LEADING, scriptOf } from './typography';
+import type { Size } from './tile-placement';
+import { LEADING, scriptOf } from '@/model/scripts';
 
 // Sizing text from known widths takes one pass and no measuring, so digits never flicker into place.
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { paceSeconds } from '@/running/gait';
 import type { LiveView } from '@/running/live-run';
-import type { MetricId } from '@/running/tile-layout';
+import type { MetricId } from '@/model/metric-ids';
 import { STRIKES } from '@/running/types';
 import { METRES_PER, type Units } from '@/running/units';
 import { NO_PACE, NO_VALUE, formatDuration, formatMinutes } from './durations';

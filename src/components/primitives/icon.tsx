@@ -3,17 +3,17 @@ import { View } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/theme/tokens';
 
-export type Icon = typeof Heart;
+export type IconDrawing = typeof Heart;
 
-interface GlyphProps {
-    icon: Icon;
+interface IconProps {
+    icon: IconDrawing;
     size?: number;
     color?: ColorName;
     isFilled?: boolean;
 }
 
 /** An icon in a theme colour. It is decoration: its control carries the label. */
-export function Glyph({ icon: Drawing, size = 20, color = 'text', isFilled }: GlyphProps) {
+export function Icon({ icon: Drawing, size = 20, color = 'text', isFilled }: IconProps) {
     const ink = useColors()[color];
     return (
         <View aria-hidden>

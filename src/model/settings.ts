@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Range } from './limits';
-import type { ZoneBounds, ZoneSetup } from './types';
-import { UNIT_SYSTEMS } from './units';
+import type { Range } from '@/running/limits';
+import type { ZoneBounds, ZoneSetup } from '@/running/types';
+import { UNIT_SYSTEMS } from '@/running/units';
 
 export const LANGUAGES = ['en', 'th'] as const;
 export type Language = (typeof LANGUAGES)[number];

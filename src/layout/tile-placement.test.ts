@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { sum } from './statistics';
+import { sum } from '@/running/statistics';
 import { TILE_SIZES, defaultTiles } from './tile-layout';
 import { placeTiles } from './tile-placement';
 

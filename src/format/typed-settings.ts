@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { AGE_RANGE, MAX_HR_RANGE, ZONE_BOUND_RANGE, firstUnorderedBound } from '@/running/settings';
+import { AGE_RANGE, MAX_HR_RANGE, ZONE_BOUND_RANGE, firstUnorderedBound } from '@/model/settings';
 import { TYPED_UNITS, typedNumberSchema } from './typed-input';
 
 export const ageSchema = (t: TFunction) =>

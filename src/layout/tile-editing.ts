@@ -1,4 +1,5 @@
-import { METRIC_IDS, TILE_COUNT, stylesFor, type MetricId, type Tile } from './tile-layout';
+import { TILE_COUNT, stylesFor, type Tile } from './tile-layout';
+import { METRIC_IDS, type MetricId } from '@/model/metric-ids';
 
 // An edit that would make a layout invalid gives the layout back unchanged.
 

@@ -13,7 +13,7 @@ export interface Answer {
     onPress: () => unknown;
 }
 
-interface QuestionProps {
+interface DialogProps {
     title: string;
     body?: string;
     answers: Answer[];
@@ -26,7 +26,7 @@ interface QuestionProps {
 }
 
 /** A dialog, shown while it is mounted. A tap outside does nothing, so typed text is not lost. */
-export function Question(props: QuestionProps) {
+export function Dialog(props: DialogProps) {
     const { title, body, answers, onCancel, cancelLabel, write, children } = props;
     const { t } = useTranslation();
     const cancel = onCancel

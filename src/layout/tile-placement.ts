@@ -1,4 +1,4 @@
-import { sum } from './statistics';
+import { sum } from '@/running/statistics';
 import type { Tile, TileSize } from './tile-layout';
 
 export interface Size {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { isWithin, type Range } from '@/running/limits';
-import { NAME_LENGTH } from '@/running/settings';
+import { NAME_LENGTH } from '@/model/settings';
 import { METRES_PER, type Units } from '@/running/units';
 import { METRICS, textOf, textWithUnit, type Display } from './metric-table';
 

@@ -8,7 +8,7 @@ import { useRunState } from '@/hooks/use-stores';
 import { runtime } from '@/runtime';
 
 /** Catches an error in one screen, so that it ends neither the app nor the run. */
-export class ScreenGuard extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
     override state = { hasFailed: false };
 
     static getDerivedStateFromError() {

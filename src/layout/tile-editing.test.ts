@@ -7,7 +7,8 @@ import {
     restyleTile,
     unusedMetrics,
 } from './tile-editing';
-import { METRIC_IDS, TILE_SIZES, TILE_STYLES, defaultTiles, layoutsSchema } from './tile-layout';
+import { TILE_SIZES, TILE_STYLES, defaultTiles, layoutsSchema } from './tile-layout';
+import { METRIC_IDS } from '@/model/metric-ids';
 
 const tile = (metric, size = 'S', style = 'number') => ({ metric, size, style });
 const three = [tile('pace', 'L'), tile('hrZone', 'M', 'dial'), tile('time')];

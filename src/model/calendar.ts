@@ -1,8 +1,8 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import isoWeek from 'dayjs/plugin/isoWeek';
 import utc from 'dayjs/plugin/utc';
-import { sum } from './statistics';
-import type { Workout } from './types';
+import { sum } from '@/running/statistics';
+import type { Workout } from '@/running/types';
 
 dayjs.extend(utc);
 dayjs.extend(isoWeek);

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { DEMO_IDS } from '@/running/demo';
-import type { DeviceKind } from '@/running/device';
+import { DEMO_IDS } from '@/model/demo';
+import type { DeviceKind } from '@/model/device';
 
 interface Named {
     id: string;

@@ -1,20 +1,6 @@
 import { z } from 'zod';
-import type { Range } from './limits';
-
-export const METRIC_IDS = [
-    'time',
-    'speed',
-    'pace',
-    'distance',
-    'cadence',
-    'heartRate',
-    'hrZone',
-    'stride',
-    'groundContact',
-    'footStrike',
-    'legSwing',
-] as const;
-export type MetricId = (typeof METRIC_IDS)[number];
+import { METRIC_IDS, type MetricId } from '@/model/metric-ids';
+import type { Range } from '@/running/limits';
 
 export const TILE_SIZES = ['S', 'M', 'L'] as const;
 export type TileSize = (typeof TILE_SIZES)[number];
