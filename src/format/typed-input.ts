@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { isWithin, type Range } from '@/running/limits';
 import { NAME_LENGTH } from '@/model/settings';
+import { hasVisibleText } from '@/model/visible-text';
 import { METRES_PER, type Units } from '@/running/units';
 import { METRICS, textOf, textWithUnit, type Display } from './metric-table';
 
@@ -89,11 +90,11 @@ export function treadmillDistanceSchema(rangeM: Range, display: Display) {
 
 /** A name's length is counted in Unicode code points. */
 export function runNameSchema(t: TFunction) {
-    const { min, max } = NAME_LENGTH;
+    const { max } = NAME_LENGTH;
     return z
         .string()
         .trim()
-        .refine((name) => name.length >= min, t('common:input.nameEmpty'))
+        .refine(hasVisibleText, t('common:input.nameEmpty'))
         .refine(
             (name) => name.length <= 2 * max && [...name].length <= max,
             t('common:input.nameTooLong', { max }),
