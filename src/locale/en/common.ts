@@ -20,7 +20,7 @@ export const common = {
     },
     deleteRun: {
         title: 'Delete this run?',
-        body: '“{{name}}” and its charts will be gone for good.',
+        body: '“{{name}}” and its charts will be gone for good.\n\n{{start}}\n{{distance}} · {{time}}',
     },
     input: {
         empty: 'Type a number.',

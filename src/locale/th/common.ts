@@ -22,7 +22,7 @@ export const common: typeof english = {
     },
     deleteRun: {
         title: 'ลบการวิ่งนี้ไหม',
-        body: '“{{name}}” และกราฟทั้งหมดจะถูกลบถาวร',
+        body: '“{{name}}” และกราฟทั้งหมดจะถูกลบถาวร\n\n{{start}}\n{{distance}} · {{time}}',
     },
     input: {
         empty: 'กรุณาใส่ตัวเลข',
