@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { AppText } from '../primitives/app-text';
+import { acceptTap } from '../primitives/double-tap';
 import { RoundButton } from '../primitives/pill-button';
 import { SystemModal } from './system-modal';
 
@@ -40,7 +41,7 @@ export function SlideUpSheet({ title, onClose, children }: SlideUpSheetProps) {
                             aria-hidden
                             tabIndex={-1}
                             style={styles.scrim}
-                            onPress={onClose}
+                            onPress={(event) => acceptTap(event) && onClose()}
                         />
                     )}
                 >

@@ -59,12 +59,14 @@ export function TileOptionsSheet({ tile, tiles, onEdit, onClose }: TileOptionsSh
                 <RoundButton
                     label={t('layout:moveUp')}
                     icon={ArrowUp}
+                    isRepeatable
                     disabled={place === 0}
                     onPress={() => onEdit(moveTile(tiles, place, place - 1))}
                 />
                 <RoundButton
                     label={t('layout:moveDown')}
                     icon={ArrowDown}
+                    isRepeatable
                     disabled={place === tiles.length - 1}
                     onPress={() => onEdit(moveTile(tiles, place, place + 1))}
                 />

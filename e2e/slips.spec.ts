@@ -1,0 +1,64 @@
+import { expect, test } from './support/fixtures';
+
+test.use({ hasTouch: true });
+
+const FULL = 'time speed pace distance cadence heartRate hrZone stride'
+    .split(' ')
+    .map((metric) => ({ metric, size: 'S', style: 'number' }));
+const rows = (page) => page.getByTestId(/^layout-row-/);
+
+/** Two touches in one place, the second on whatever the first put there. */
+async function doubleTap(target) {
+    await target.tap({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    const { touchscreen } = target.page();
+    await touchscreen.tap(x + width / 2, y + height / 2);
+    await touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+test.describe('a double tap is one tap', () => {
+    test('on Next, so the guide ends with its last page read', async ({ app, page }) => {
+        await app.open({ settings: null });
+        for (const number of [2, 3, 4]) {
+            await doubleTap(app.button('Next'));
+            await expect(page.getByRole('img', { name: `Page ${number} of 4` })).toBeVisible();
+        }
+        await page.getByRole('radio', { name: 'Miles' }).tap();
+    });
+
+    test('on a metric for a full layout, and on Remove tile', async ({ app, page }) => {
+        await app.open({ path: '/layout', layouts: { portrait: FULL } });
+        await doubleTap(app.button('Add a tile'));
+        await doubleTap(app.button('Leg swing'));
+        await expect(page.getByRole('dialog')).toContainText('Replace which tile?');
+        await app.button('Close').tap();
+        await expect(app.byId('layout-row-legSwing')).toBeHidden();
+
+        await app.byId('layout-row-pace').tap();
+        await doubleTap(app.button('Remove tile'));
+        await expect(rows(page)).toHaveCount(7);
+        await expect(page.getByRole('dialog')).toBeHidden();
+    });
+
+    test('on Pause and on Match, while the page’s clock is held or not', async ({ app, page }) => {
+        await app.open();
+        await app.pair(['pod']);
+        await app.start();
+        await app.stride(400);
+        await doubleTap(app.byId('pause'));
+        await expect(app.byId('resume')).toBeVisible();
+        await app.holdStop();
+
+        await app.byId('match').tap();
+        await page.getByRole('textbox').fill('1.26');
+        await doubleTap(page.getByRole('dialog').getByRole('button', { name: 'Match' }));
+        await expect(page.getByRole('dialog')).toContainText('1.050');
+    });
+
+    test('except on Move down, where each tap counts', async ({ app, page }) => {
+        await app.open({ path: '/layout', layouts: { portrait: FULL } });
+        await app.byId('layout-row-time').tap();
+        await doubleTap(app.button('Move down'));
+        await expect(page.getByRole('dialog')).toContainText('Position 3 of 8');
+    });
+});
