@@ -1,3 +1,6 @@
+import { describeRun } from '../intervals/describe-run';
+import { intervalsOf } from '../intervals/find-intervals';
+import type { Interval, RunDescription } from '../intervals/types';
 import type { CorrectedRun } from '../types';
 import { METRES_PER, perUnitSystem, type Units } from '../units';
 import { seriesOf, type RunSeries } from './series';
@@ -6,10 +9,16 @@ import { splitsOf, type Split } from './splits';
 export interface PaceAnalysis {
     charts: RunSeries;
     splits: Record<Units, Split[]>;
+    intervals: Interval[];
+    description: RunDescription | null;
 }
 
-export function analysePace({ samples, end }: CorrectedRun): PaceAnalysis {
+export function analysePace(run: CorrectedRun): PaceAnalysis {
+    const { samples, end } = run;
+    const intervals = intervalsOf(run);
     return {
+        intervals,
+        description: describeRun(intervals, end),
         charts: seriesOf(samples),
         splits: perUnitSystem((units) => splitsOf(samples, end, METRES_PER[units])),
     };

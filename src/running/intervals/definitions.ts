@@ -1,0 +1,102 @@
+// What counts as a change of speed, for the live clock and the summary alike.
+import { RUNNING_CADENCE_SPM, hasSpeed, type Gait } from '../gait';
+import { ascending, quantile } from '../statistics';
+import type { Pause, Sample } from '../types';
+import type { Movement } from './types';
+
+/** Anything briefer is a stumble or a ramp. Stepping onto the rails is plain sooner. */
+export const SHORTEST_INTERVAL_S = { moving: 8, standing: 5 };
+/** A small change has to last for this long, since a pod wanders as far for a few seconds. */
+export const SMALL_CHANGE_HELD_S = 20;
+/** A small change is two thirds of half a km/h, so that a pod which under-reads still shows it. */
+export const LEAST_CHANGE_MPS = { small: 0.095, large: 0.3 };
+const ENDING_PAUSE_MS = 20_000;
+/** For a sensor with no cadence: most people break into a run at about this speed. */
+const RUNNING_SPEED_MPS = 2;
+
+/** A change must exceed the pod's noise this many times: always, and more the briefer it is. */
+const NOISE_MARGIN = { always: 1.5, brief: 4 };
+const NOISE = {
+    blockS: 10,
+    /** Blocks that differ by more than this share of their speed span a change. */
+    largestShare: 0.12,
+    /** Below the median, since the ends of ramps are among the differences. */
+    quantile: 0.4,
+    /** Assumed until there are enough blocks to tell. */
+    typicalShare: 0.007,
+    leastBlocks: 4,
+    /** Noise grows with speed, but does not shrink further below this one. */
+    leastSpeedMps: 2.5,
+};
+
+/** A speed, and for how long it was measured. */
+export interface Level {
+    speedMps: number;
+    seconds: number;
+}
+
+export function endsInterval({ durationMs }: Pick<Pause, 'durationMs'>): boolean {
+    return durationMs >= ENDING_PAUSE_MS;
+}
+
+export function shortestIntervalS(speedMps: number): number {
+    return SHORTEST_INTERVAL_S[hasSpeed(speedMps) ? 'moving' : 'standing'];
+}
+
+export function movementOf({ speedMps, cadenceSpm }: Gait): Movement {
+    if (!hasSpeed(speedMps)) return 'standing';
+    const runs = cadenceSpm ? cadenceSpm >= RUNNING_CADENCE_SPM : speedMps >= RUNNING_SPEED_MPS;
+    return runs ? 'running' : 'walking';
+}
+
+/** Null in a dropout, unless the pod's total has since shown that the runner stood through it. */
+export function knownSpeed(sample: Sample, before: Sample | undefined): number | null {
+    if (sample.speedMps !== null || !before) return sample.speedMps;
+    const isMeasured = sample.unmeasuredMs === before.unmeasuredMs;
+    return isMeasured && !hasSpeed(sample.distanceM - before.distanceM) ? 0 : null;
+}
+
+export function meanSpeed(speeds: readonly number[], from = 0, to = speeds.length): number {
+    let total = 0;
+    for (let index = from; index < to; index += 1) total += speeds[index] ?? 0;
+    return total / (to - from);
+}
+
+/** How far a pod's speed wanders from one ten seconds to the next, as a share of that speed. */
+export function noiseOf(speeds: readonly number[]): number {
+    const shares: number[] = [];
+    let before = 0;
+    for (let from = 0; from + NOISE.blockS <= speeds.length; from += NOISE.blockS) {
+        const speedMps = meanSpeed(speeds, from, from + NOISE.blockS);
+        const share = Math.abs(speedMps - before) / Math.max(speedMps, NOISE.leastSpeedMps);
+        if (hasSpeed(before) && share < NOISE.largestShare) shares.push(share);
+        before = speedMps;
+    }
+    if (shares.length < NOISE.leastBlocks) return NOISE.typicalShare;
+    return quantile(ascending(shares), NOISE.quantile);
+}
+
+/** The least difference between two levels that the pod's noise cannot explain. */
+export function leastChangeMps(a: Level, b: Level, noise: number): number {
+    const isBrief = Math.min(a.seconds, b.seconds) < SMALL_CHANGE_HELD_S;
+    const noiseMps = noise * Math.max((a.speedMps + b.speedMps) / 2, NOISE.leastSpeedMps);
+    const briefness = Math.sqrt(NOISE.blockS / a.seconds + NOISE.blockS / b.seconds);
+    return Math.max(
+        LEAST_CHANGE_MPS[isBrief ? 'large' : 'small'],
+        noiseMps * (NOISE_MARGIN.always + NOISE_MARGIN.brief * briefness),
+    );
+}
+
+export function isChange(a: Level, b: Level, noise: number): boolean {
+    return Math.abs(a.speedMps - b.speedMps) >= leastChangeMps(a, b, noise);
+}
+
+/** Several levels taken as one. */
+export function joinLevels(levels: readonly Level[]): Level {
+    let [seconds, metres] = [0, 0];
+    for (const level of levels) {
+        seconds += level.seconds;
+        metres += level.seconds * level.speedMps;
+    }
+    return { seconds, speedMps: metres / seconds };
+}
