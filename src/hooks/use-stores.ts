@@ -1,10 +1,13 @@
-import { useStore, type StoreApi } from 'zustand';
+import { useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand';
 import { runtime } from '@/runtime';
+import { onlyInForeground } from './in-foreground';
 
-/** A component renders again only when what it selects changes. */
-function storeHook<State>(store: StoreApi<State>) {
+/** A component renders again only when what it selects changes, and never in the background. */
+export function storeHook<State>(store: StoreApi<State>) {
+    const subscribe = onlyInForeground(store.subscribe);
     return function useSelection<Selection>(select: (state: State) => Selection): Selection {
-        return useStore(store, select);
+        return useSyncExternalStore(subscribe, () => select(store.getState()));
     };
 }
 

@@ -1,24 +1,21 @@
 import { useSyncExternalStore } from 'react';
 import { localDay } from '@/model/calendar';
 import { runtime } from '@/runtime';
+import { onlyInForeground } from './in-foreground';
 
 const MINUTE_MS = 60_000;
-const { clock, stores } = runtime;
+const { clock } = runtime;
 
 /** Checking on each minute catches midnight, and a change of clock or time zone too. */
-function watchDay(onChange: () => void) {
+const watchDay = onlyInForeground((onChange) => {
     const wait = () => clock.after(MINUTE_MS - (clock.wallTime() % MINUTE_MS), check);
     const check = () => {
         cancel = wait();
         onChange();
     };
     let cancel = wait();
-    const stopWatchingForeground = stores.app.subscribe(onChange);
-    return () => {
-        cancel();
-        stopWatchingForeground();
-    };
-}
+    return () => cancel();
+});
 
 export function useToday(): string {
     return useSyncExternalStore(watchDay, () => localDay(clock.wallTime()));
