@@ -7,6 +7,7 @@ import { InterruptedRunDialog } from '@/components/overlays/interrupted-run-dial
 import { NoticeBar } from '@/components/overlays/notice-bar';
 import { PodConnectedCard } from '@/components/overlays/pod-connected-card';
 import { useAppStatus, useSetting } from '@/hooks/use-stores';
+import { logError } from '@/model/log-error';
 import { runtime } from '@/runtime';
 import { FONT_FILES } from '@/theme/font-files';
 import { DatabaseFaultPage } from './database-fault-page';
@@ -17,6 +18,9 @@ void preventAutoHideAsync();
 /** Keeps the splash up until the fonts and the database are ready. */
 export function AppShell() {
     const [hasFonts, fontError] = useFonts(FONT_FILES);
+    useEffect(() => {
+        if (fontError) logError('loading fonts', fontError);
+    }, [fontError]);
     const database = useAppStatus((status) => status.database);
     const isReady = (hasFonts || fontError !== null) && database !== 'opening';
     useEffect(() => {
@@ -24,7 +28,13 @@ export function AppShell() {
     }, [isReady]);
 
     if (!isReady) return null;
-    return database === 'open' ? <Screens /> : <DatabaseFaultPage fault={database} />;
+    if (database !== 'open') return <DatabaseFaultPage fault={database} />;
+    // Each screen has a boundary too. This one is for the navigator and what floats above it.
+    return (
+        <ErrorBoundary>
+            <Screens />
+        </ErrorBoundary>
+    );
 }
 
 function Screens() {
@@ -37,6 +47,8 @@ function Screens() {
                 screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
                 screenOptions={{
                     headerShown: false,
+                    // From iOS 26 a swipe anywhere would go back, even on a chart or a slider.
+                    fullScreenGestureEnabled: false,
                     contentStyle: { backgroundColor: theme.colors.ground },
                 }}
             >

@@ -5,6 +5,7 @@ import { Explanation } from '@/components/explanation';
 import { Page } from '@/components/page';
 import { PillButton } from '@/components/primitives/pill-button';
 import type { StorageFault } from '@/model/storage-fault';
+import { ErrorLogPanel } from '../settings/components/error-log-panel';
 
 export function DatabaseFaultPage({ fault }: { fault: StorageFault }) {
     const { t } = useTranslation();
@@ -22,6 +23,8 @@ export function DatabaseFaultPage({ fault }: { fault: StorageFault }) {
                     onPress={() => reloadAppAsync()}
                 />
             </Explanation>
+            {/* About cannot be reached from here. */}
+            <ErrorLogPanel />
         </Page>
     );
 }

@@ -5,6 +5,7 @@ import { Explanation } from '@/components/explanation';
 import { Page } from '@/components/page';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useRunState } from '@/hooks/use-stores';
+import { logError } from '@/model/log-error';
 import { runtime } from '@/runtime';
 
 /** Catches an error in one screen, so that it ends neither the app nor the run. */
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
 
     static getDerivedStateFromError() {
         return { hasFailed: true };
+    }
+
+    override componentDidCatch(error: unknown) {
+        logError('drawing a screen', error);
     }
 
     override render() {
