@@ -1,12 +1,13 @@
-import { QueryClient } from '@tanstack/react-query';
 import { RunDatabase } from '@/db/run-database';
 import type { SqlConnection } from '@/db/sql-connection';
 import { createTranslator } from '@/locale/translator';
 import type { Clock } from '@/model/clock';
+import { sendErrorsTo } from '@/model/log-error';
 import type { Language } from '@/model/settings';
 import type { Radio } from '@/sensors/radio/radio';
 import { DemoMode } from '@/services/devices/demo-mode';
 import { PairedSensors, type RadioSetup } from '@/services/devices/paired-sensors';
+import { ErrorLog } from '@/services/error-log';
 import { BUNDLED_IMAGES } from '@/services/firmware/bundled-images';
 import { FirmwareUpdater } from '@/services/firmware/firmware-updater';
 import { mirrorRun } from '@/services/notifier/mirror-run';
@@ -15,9 +16,11 @@ import { Preferences } from '@/services/preferences';
 import { RunLibrary } from '@/services/workout/run-library';
 import { RunStarter } from '@/services/workout/run-starter';
 import { WorkoutSession } from '@/services/workout/workout-session';
+import { savedErrorsIn } from '@/storage/saved-errors';
 import type { KeyValueStore } from '@/storage/saved-value';
 import { savedValuesIn } from '@/storage/saved-values';
 import { createStores } from '@/stores';
+import { createQueries } from './queries';
 
 /** All that the services take from the phone. Tests supply their own. */
 export interface PlatformParts {
@@ -36,6 +39,8 @@ export interface PlatformParts {
 /** Builds the services and wires them together. Nothing here needs a screen. */
 export function createRuntime(platform: PlatformParts) {
     const { clock, notifier } = platform;
+    const errorLog = new ErrorLog(clock, savedErrorsIn(platform.keyValues));
+    sendErrorsTo((during, error) => errorLog.add(during, error));
     const stores = createStores();
     const preferences = new Preferences(savedValuesIn(platform.keyValues), stores);
 
@@ -51,15 +56,9 @@ export function createRuntime(platform: PlatformParts) {
         followLanguage();
     });
 
-    // Stored runs change only through the library, so a query is fresh until the library writes.
-    const queries = new QueryClient({
-        defaultOptions: {
-            queries: { staleTime: Infinity, retry: false, networkMode: 'always' },
-            mutations: { networkMode: 'always' },
-        },
-    });
+    const { queries, refreshQueries } = createQueries(stores.app);
     const database = new RunDatabase(platform.connectDatabase);
-    const library = new RunLibrary(database, () => void queries.invalidateQueries());
+    const library = new RunLibrary(database, refreshQueries);
 
     const realSetup = (): RadioSetup => ({
         radio: platform.radio,
@@ -80,6 +79,7 @@ export function createRuntime(platform: PlatformParts) {
 
     return {
         clock,
+        errorLog,
         stores,
         preferences,
         i18n,

@@ -1,3 +1,4 @@
+export { about } from './about';
 export { common } from './common';
 export { devices } from './devices';
 export { firmware } from './firmware';
