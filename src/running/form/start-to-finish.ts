@@ -1,0 +1,144 @@
+import { sum } from '../statistics';
+import { CurveFit, UNKNOWN, errorOf } from './curve-fit';
+import {
+    FIGURE_RULES,
+    marginOf,
+    perFigure,
+    verdictOf,
+    type Comparison,
+    type FormFigure,
+} from './form-figures';
+import { averageForm, groupBySpeed, valuesAt } from './held-speeds';
+import {
+    STRETCH_SECONDS,
+    meanOverTime,
+    meanSpeedOf,
+    type SteadyForm,
+    type SteadyInterval,
+    type Stretch,
+} from './stretches';
+
+/** The verdict "usual" means here that the figure held. */
+export interface EndsComparison extends Comparison {
+    /** The value at the start. The value at the finish is this and the change. */
+    first: number;
+}
+
+export interface StartToFinish {
+    /** The first rep against the last, or the first third of the running against the last. */
+    ends: 'reps' | 'thirds';
+    /** The start's speed. The finish's values are bridged to it. */
+    speedMps: number;
+    figures: Record<FormFigure, EndsComparison | null>;
+}
+
+type Parts = Record<'first' | 'middle' | 'last', SteadyForm[]>;
+
+/** The steady running that each end needs. */
+const FEWEST_SECONDS = { reps: 15, thirds: 60 };
+/** Going from one end's speed to the other's may add this much error: under 1 ms of contact. */
+const LARGEST_BRIDGE_ERROR = 0.003;
+/** With a larger error, a real change of 3% would too often be reported as none. */
+const LARGEST_ERROR = 0.009;
+/** A typical runner's scatter weighs as much as this many of the run's own stretches. */
+const TYPICAL_STRETCH_COUNT = 3;
+
+/** How form changed within a run, like with like, or null if that cannot be told. */
+export function startToFinishOf(intervals: readonly SteadyInterval[]): StartToFinish | null {
+    const scatters = perFigure((figure) => stretchScatterOf(intervals, figure));
+    const found = [
+        compareParts('reps', repsOf(intervals), scatters),
+        compareParts('thirds', thirdsOf(intervals), scatters),
+    ];
+    // Reps too short to tell contact by give way to thirds that can.
+    return found.find((one) => one?.figures.gctMs) ?? found.find(Boolean) ?? null;
+}
+
+function pointsOf(intervals: readonly (readonly Stretch[])[]): SteadyForm[] {
+    return groupBySpeed(intervals).map(averageForm);
+}
+
+function repsOf(intervals: readonly SteadyInterval[]): Parts {
+    const reps = intervals.filter(({ isRep }) => isRep);
+    const [first, last] = [reps[0], reps.at(-1)];
+    const others = intervals.filter((interval) => interval !== first && interval !== last);
+    return {
+        first: pointsOf([first?.stretches ?? []]),
+        middle: pointsOf(others.map(({ stretches }) => stretches)),
+        last: pointsOf([last?.stretches ?? []]),
+    };
+}
+
+/** Thirds of the time from the first steady running to the last, so a walk at an end is none. */
+function thirdsOf(intervals: readonly SteadyInterval[]): Parts {
+    const all = intervals.flatMap(({ stretches }) => stretches);
+    const [fromMs, toMs] = [all[0]?.tMs ?? 0, all.at(-1)?.tMs ?? 0];
+    const thirdOf = ({ tMs }: Stretch) => Math.floor((3 * (tMs - fromMs)) / (toMs - fromMs + 1));
+    const pointsIn = (third: number) =>
+        pointsOf(intervals.map(({ stretches }) => stretches.filter((s) => thirdOf(s) === third)));
+    return { first: pointsIn(0), middle: pointsIn(1), last: pointsIn(2) };
+}
+
+/** Compares the one speed of the start and the one of the finish that tell the most. */
+function compareParts(
+    ends: StartToFinish['ends'],
+    { first, middle, last }: Parts,
+    scatters: Record<FormFigure, number>,
+): StartToFinish | null {
+    const held = (points: SteadyForm[]) =>
+        points.filter(({ seconds }) => seconds >= FEWEST_SECONDS[ends]);
+    // Each part has an offset of its own, so slopes are learned within parts and hide no drift.
+    const fits = perFigure((figure) =>
+        [first, middle, last].reduce(
+            (fit, part) => fit.with(part, UNKNOWN, scatters[figure]),
+            new CurveFit(figure, meanSpeedOf(first)),
+        ),
+    );
+    const pairs = held(first).flatMap((early) =>
+        held(last).map((late) => {
+            const figures = perFigure((figure) =>
+                compareEnds(early, late, figure, fits[figure], scatters[figure]),
+            );
+            const toldCount = Object.values(figures).filter(Boolean).length;
+            const seconds = Math.min(early.seconds, late.seconds);
+            return { figures, toldCount, seconds, speedMps: early.speedMps };
+        }),
+    );
+    const [best] = pairs.sort((a, b) => b.toldCount - a.toldCount || b.seconds - a.seconds);
+    return best?.toldCount ? { ends, speedMps: best.speedMps, figures: best.figures } : null;
+}
+
+function compareEnds(
+    early: SteadyForm,
+    late: SteadyForm,
+    figure: FormFigure,
+    fit: CurveFit,
+    scatter: number,
+): EndsComparison | null {
+    const [first, last] = [early[figure], late[figure]];
+    const bridge = fit.between(early.speedMps, late.speedMps);
+    const error = Math.hypot(bridge.error, errorOf(early, scatter), errorOf(late, scatter));
+    if (!first || !last || bridge.error > LARGEST_BRIDGE_ERROR || error > LARGEST_ERROR)
+        return null;
+    const share = Math.log(last / first) - bridge.value;
+    const verdict = verdictOf(share, marginOf(figure, error));
+    return { first, change: first * Math.expm1(share), verdict };
+}
+
+/** How far this run's stretches lie from their intervals: little on a belt, more on a road. */
+function stretchScatterOf(intervals: readonly SteadyInterval[], figure: FormFigure): number {
+    let squares = TYPICAL_STRETCH_COUNT * FIGURE_RULES[figure].stretchScatter ** 2;
+    let count = TYPICAL_STRETCH_COUNT;
+    for (const { stretches } of intervals) {
+        const values = valuesAt(meanSpeedOf(stretches), stretches, figure);
+        const mean = meanOverTime(values, ({ value }) => value);
+        if (mean === null) continue;
+        squares += sum(
+            values.map(
+                ({ value, seconds }) => (Math.log(value / mean) ** 2 * seconds) / STRETCH_SECONDS,
+            ),
+        );
+        count += values.length - 1;
+    }
+    return Math.sqrt(squares / count);
+}

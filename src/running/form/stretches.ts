@@ -1,0 +1,79 @@
+import { meanOf, sum } from '../statistics';
+import type { CorrectedRun, StrikeShares } from '../types';
+import { SECOND_MS } from '../units';
+import { strikeShares } from '../summary/averages';
+import { perFigure, type FormValues } from './form-figures';
+import { SteadyRunning, type RunningSecond } from './steady-running';
+
+/** Some steady running, and its average form. */
+export interface SteadyForm extends FormValues {
+    speedMps: number;
+    seconds: number;
+}
+
+/** About `STRETCH_SECONDS` of steady running within one interval. */
+export interface Stretch extends SteadyForm {
+    tMs: number;
+    footStrike: StrikeShares | null;
+}
+
+export interface SteadyInterval {
+    isRep: boolean;
+    stretches: Stretch[];
+}
+
+export const STRETCH_SECONDS = 20;
+/** Left out at both ends of an interval. It catches changes too small for `SteadyRunning`. */
+const EDGE_MS = 5 * SECOND_MS;
+
+/** Each interval's steady running, cut into stretches. An interval may have none. */
+export function steadyIntervalsOf(
+    { samples, pauses }: CorrectedRun,
+    intervals: readonly { fromMs: number; toMs: number; isRep: boolean }[],
+): SteadyInterval[] {
+    const steady = new SteadyRunning();
+    const afterPause = new Set(pauses.map(({ atMs }) => Math.floor(atMs / SECOND_MS) + 1));
+    const secondsIn = intervals.map((): RunningSecond[] => []);
+    let at = 0;
+    for (const sample of samples) {
+        if (afterPause.has(sample.tMs / SECOND_MS)) steady.restart();
+        const second = steady.add(sample);
+        if (!second) continue;
+        while (second.tMs > (intervals[at]?.toMs ?? Infinity) - EDGE_MS) at += 1;
+        if (second.tMs > (intervals[at]?.fromMs ?? Infinity) + EDGE_MS) secondsIn[at]?.push(second);
+    }
+    return intervals.map(({ isRep }, index) => ({ isRep, stretches: cut(secondsIn[index] ?? []) }));
+}
+
+function cut(seconds: readonly RunningSecond[]): Stretch[] {
+    const count = Math.ceil(seconds.length / STRETCH_SECONDS);
+    const startOf = (index: number) => Math.round((index * seconds.length) / count);
+    return Array.from({ length: count }, (_, index) => {
+        const part = seconds.slice(startOf(index), startOf(index + 1));
+        return {
+            ...perFigure((figure) => meanOf(part, (second) => second[figure])),
+            speedMps: meanOf(part, ({ speedMps }) => speedMps) ?? 0,
+            tMs: meanOf(part, ({ tMs }) => tMs) ?? 0,
+            seconds: part.length,
+            footStrike: strikeShares(part),
+        };
+    });
+}
+
+export function secondsOf(parts: readonly { seconds: number }[]): number {
+    return sum(parts.map(({ seconds }) => seconds));
+}
+
+/** The mean over time of the values that are there, or null if none is. */
+export function meanOverTime<Part extends { seconds: number }>(
+    parts: readonly Part[],
+    valueOf: (part: Part) => number | null,
+): number | null {
+    const known = parts.filter((part) => valueOf(part) !== null);
+    if (known.length === 0) return null;
+    return sum(known.map((part) => (valueOf(part) ?? 0) * part.seconds)) / secondsOf(known);
+}
+
+export function meanSpeedOf(parts: readonly SteadyForm[]): number {
+    return meanOverTime(parts, ({ speedMps }) => speedMps) ?? 0;
+}

@@ -1,0 +1,127 @@
+import { isWithin, type Range } from '../limits';
+import { median, sum } from '../statistics';
+import { CurveFit, UNKNOWN, type Estimate } from './curve-fit';
+import {
+    FIGURE_RULES,
+    marginOf,
+    perFigure,
+    verdictOf,
+    type Comparison,
+    type FormFigure,
+    type VsUsual,
+} from './form-figures';
+import { meanOverTime, meanSpeedOf, secondsOf, type SteadyForm } from './stretches';
+
+/** One run's form at each speed that it held. */
+export type RunForm = readonly SteadyForm[];
+
+/** One figure against speed, as this runner usually has it. */
+export interface Curve {
+    fit: CurveFit;
+    /** How far this runner's whole runs lie from it, as a share. */
+    runScatter: number;
+    /** Outside these speeds it says nothing. */
+    speeds: Range;
+}
+
+export type UsualForm = Record<FormFigure, Curve | null>;
+
+/** "Your usual" is fitted to this many of the latest runs. */
+export const USUAL_RUN_COUNT = 10;
+/** A curve reaches this many times above its fastest speed, and as far below its slowest. */
+const REACH = 1.12;
+/** A typical runner's scatter weighs as much as this many of the runner's own runs. */
+const TYPICAL_RUN_COUNT = 4;
+/** A run this many scatters from the middle one is odd, and is left out of the curve. */
+const ODD_SCATTERS = 3;
+/** Turns the median distance from the middle into a standard deviation. */
+const MEDIAN_TO_DEVIATION = 1.48;
+const SHORTEST_COMPARED_SECONDS = 60;
+
+/** The runs must all be under one factor. */
+export function usualFormOf(earlierRuns: readonly RunForm[]): UsualForm {
+    return perFigure((figure) => curveOf(earlierRuns, figure));
+}
+
+export function curveOf(allRuns: readonly RunForm[], figure: FormFigure): Curve | null {
+    const known = allRuns.map((run) => run.filter((point) => point[figure] !== null));
+    const { runs, runScatter } = withoutOddRuns(
+        known.filter((run) => run.length > 0),
+        figure,
+    );
+    if (runs.length === 0) return null;
+    const speeds = runs.flat().map(({ speedMps }) => speedMps);
+    return {
+        fit: fitOf(runs, figure, runScatter),
+        runScatter,
+        speeds: { min: Math.min(...speeds) / REACH, max: Math.max(...speeds) * REACH },
+    };
+}
+
+function fitOf(runs: readonly RunForm[], figure: FormFigure, runScatter: number): CurveFit {
+    const start = new CurveFit(figure, meanSpeedOf(runs.flat()));
+    return runs.reduce((fit, run) => fit.with(run, runScatter), start);
+}
+
+/** The runs that agree with each other, and how closely they do. */
+function withoutOddRuns(runs: readonly RunForm[], figure: FormFigure) {
+    const typical = FIGURE_RULES[figure].runScatter;
+    if (runs.length < 2) return { runs, runScatter: typical };
+    // A loose fit takes its slope mostly from within runs, so an odd run cannot tilt it its way.
+    const loose = fitOf(runs, figure, ODD_SCATTERS * typical);
+    const offsets = runs.map((run) => ({ run, offset: offsetFrom(loose, run, figure) }));
+    const middle = median(offsets.map(({ offset }) => offset));
+    const spread =
+        MEDIAN_TO_DEVIATION * median(offsets.map(({ offset }) => Math.abs(offset - middle)));
+    const reach = ODD_SCATTERS * Math.max(typical, spread);
+    // Of two runs that disagree, either may be the odd one.
+    const kept = offsets.filter(
+        ({ offset }) => runs.length === 2 || Math.abs(offset - middle) <= reach,
+    );
+    const mean = sum(kept.map(({ offset }) => offset)) / kept.length;
+    const squares = sum(kept.map(({ offset }) => (offset - mean) ** 2));
+    const variance =
+        (squares + TYPICAL_RUN_COUNT * typical ** 2) / (kept.length - 1 + TYPICAL_RUN_COUNT);
+    return { runs: kept.map(({ run }) => run), runScatter: Math.sqrt(variance) };
+}
+
+/** By what share some running lies off a curve, on average over its time. */
+export function offsetFrom(fit: CurveFit, points: RunForm, figure: FormFigure): number {
+    const offsetOf = ({ [figure]: value, speedMps }: SteadyForm) =>
+        value && Math.log(value) - fit.at(speedMps).value;
+    return meanOverTime(points, offsetOf) ?? 0;
+}
+
+/** The logarithm of the usual value at a speed, with a run's own scatter in its error. */
+export function usualAt(curve: Curve, speedMps: number): Estimate | null {
+    if (!isWithin(speedMps, curve.speeds)) return null;
+    const { value, error } = curve.fit.at(speedMps);
+    return { value, error: Math.hypot(error, curve.runScatter) };
+}
+
+/** The values at one speed that would be called usual. */
+export function usualRangeAt(curve: Curve, figure: FormFigure, speedMps: number): Range | null {
+    const usual = usualAt(curve, speedMps);
+    if (!usual) return null;
+    const margin = marginOf(figure, usual.error);
+    return { min: Math.exp(usual.value - margin), max: Math.exp(usual.value + margin) };
+}
+
+/** A whole run against the curves, at the speeds that it was run at. */
+export function compareWithUsual(run: RunForm, usual: UsualForm): VsUsual {
+    return perFigure((figure) => {
+        const curve = usual[figure];
+        return curve && compareWithCurve(run, curve, figure);
+    });
+}
+
+function compareWithCurve(run: RunForm, curve: Curve, figure: FormFigure): Comparison | null {
+    const points = run.filter((point) => point[figure] && isWithin(point.speedMps, curve.speeds));
+    if (secondsOf(points) < SHORTEST_COMPARED_SECONDS) return null;
+    const { value: share, error } = curve.fit.with(points, UNKNOWN).offset;
+    const mean = meanOverTime(points, (point) => point[figure]) ?? 0;
+    return {
+        change: mean - mean / Math.exp(share),
+        verdict: verdictOf(share, marginOf(figure, Math.hypot(error, curve.runScatter))),
+    };
+}
