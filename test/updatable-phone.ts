@@ -17,7 +17,12 @@ export function stepOf(frame) {
 export class UpdatablePhone extends TestPhone {
     maker = DEMO_POD.maker;
     model = DEMO_POD.model;
-    podFirmware = new VirtualFirmware(this.clock, this.pod, this.firmware);
+    // The pod outlives a kill, which replaces the phone's clock.
+    podFirmware = new VirtualFirmware(
+        { after: (delayMs, task) => this.clock.after(delayMs, task) },
+        this.pod,
+        this.firmware,
+    );
     /** Every frame written to the pod. */
     requests = [];
     /** Sees each request first. Returning true keeps it from the pod. */

@@ -18,6 +18,8 @@ test('an image replaces the one for its model alone, and other files are refused
     try {
         addToManifest('Acme', 'Two', Buffer.from(base64, 'base64'), file);
         expect(() => addToManifest('Acme', 'One', Buffer.from('text'), file)).toThrow('MCUboot');
+        const damaged = Buffer.from(base64, 'base64').fill(0, 1000, 1001);
+        expect(() => addToManifest('Acme', 'One', damaged, file)).toThrow('SHA-256');
         expect(JSON.parse(readFileSync(file, 'utf8'))).toEqual([
             older[0],
             { ...older[1], version, base64 },

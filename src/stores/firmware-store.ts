@@ -4,9 +4,11 @@ import type { UpdateFailure, UpdateObstacle, UpdateProgress } from '@/model/firm
 export interface UpdateOffer {
     /** The bundled version that the paired pod can be updated to. */
     version: string | null;
+    /** The pod runs that version unconfirmed, so its next restart would put the old one back. */
+    isOnTrial: boolean;
     obstacle: UpdateObstacle | null;
-    /** How the last update of this pod ended. A pod on trial runs new firmware, unconfirmed. */
-    result: { updatedTo: string } | { failure: UpdateFailure; isOnTrial: boolean } | null;
+    /** How the last update of this pod ended. `isOldKept` is false when the app cannot tell. */
+    result: { updatedTo: string } | { failure: UpdateFailure; isOldKept: boolean } | null;
 }
 
 export interface FirmwareState extends UpdateOffer {
@@ -17,6 +19,7 @@ export interface FirmwareState extends UpdateOffer {
 export const createFirmwareStore = () =>
     createStore<FirmwareState>(() => ({
         version: null,
+        isOnTrial: false,
         obstacle: 'noPod',
         result: null,
         progress: null,

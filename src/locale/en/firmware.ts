@@ -1,6 +1,7 @@
 export const firmware = {
     title: 'Firmware update',
     update: 'Update firmware',
+    finish: 'Finish update',
     available: 'Version {{version}} is available.',
     keepClose: 'Keep the app open and the pod close by until the update ends.',
     obstacle: {
@@ -33,5 +34,12 @@ export const firmware = {
         running: 'The update stopped because a run started.',
     },
     oldKept: 'The pod keeps its old firmware.',
-    onTrial: 'Until the update is finished, a restart puts the pod back on its old firmware.',
+    onTrial:
+        'Version {{version}} is on trial. The app finishes the update when the pod connects. Until then, a restart puts the pod back on its old firmware.',
+    beforeRun: {
+        title: 'A firmware update is under way',
+        body: 'Starting a run stops the update. You can try it again afterwards in Pod Care.',
+        start: 'Stop the update and run',
+        wait: 'Wait for the update',
+    },
 };

@@ -1,6 +1,8 @@
 export const podCare = {
     battery: 'Battery',
     firmware: 'Firmware',
+    firmwareOnTrial: 'Firmware, on trial',
+    restarting: 'Restarting. It will connect again by itself.',
     away: 'Not connected, so these are from last time. Tap or shake the pod to wake it.',
     noPod: {
         title: 'No pod is paired',

@@ -3,6 +3,8 @@ import type { podCare as english } from '../en/pod-care';
 export const podCare: typeof english = {
     battery: 'แบตเตอรี่',
     firmware: 'เฟิร์มแวร์',
+    firmwareOnTrial: 'เฟิร์มแวร์ (กำลังทดลองใช้)',
+    restarting: 'กำลังรีสตาร์ต แล้วจะเชื่อมต่อใหม่เอง',
     away: 'ไม่ได้เชื่อมต่อ จึงแสดงค่าจากครั้งล่าสุด เคาะหรือเขย่าฟุตพอดเพื่อปลุก',
     noPod: {
         title: 'ยังไม่ได้จับคู่ฟุตพอด',

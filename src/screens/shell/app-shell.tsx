@@ -10,6 +10,7 @@ import { useAppStatus, useSetting } from '@/hooks/use-stores';
 import { logError } from '@/model/log-error';
 import { runtime } from '@/runtime';
 import { FONT_FILES } from '@/theme/font-files';
+import { AwakeWhileUpdating } from './awake-while-updating';
 import { DatabaseFaultPage } from './database-fault-page';
 import { ErrorBoundary } from './error-boundary';
 
@@ -66,6 +67,7 @@ function Screens() {
                 />
             </Stack>
             <PodConnectedCard />
+            <AwakeWhileUpdating />
             <NoticeBar />
             <InterruptedRunDialog />
         </>

@@ -1,3 +1,4 @@
+import { sha256 } from '@noble/hashes/sha2.js';
 import { fieldsOf } from '../protocol/decoders';
 
 /** MCUboot's image format: a header, the program, then a trailer of typed entries. */
@@ -15,11 +16,11 @@ export const IMAGE_FORMAT = {
 
 export interface ImageIdentity {
     version: string;
-    /** What a device lists the image by. It is not the hash of the whole file. */
+    /** What a device lists the image by. It covers the header, program and protected trailer. */
     hash: Uint8Array<ArrayBuffer>;
 }
 
-/** Null for anything but a whole MCUboot image with a SHA-256 in its trailer. */
+/** Null for anything but a whole MCUboot image whose contents have the SHA-256 in its trailer. */
 export function identifyImage(bytes: Uint8Array): ImageIdentity | null {
     const { magic, headerBytes, at, trailerMagic, tagBytes, hashType, hashBytes } = IMAGE_FORMAT;
     const fields = fieldsOf(bytes);
@@ -36,8 +37,10 @@ export function identifyImage(bytes: Uint8Array): ImageIdentity | null {
     let entry = trailer + tagBytes;
     while (entry + tagBytes + hashBytes <= end) {
         const value = entry + tagBytes;
-        if (u16(entry) === hashType)
-            return { version, hash: bytes.slice(value, value + hashBytes) };
+        if (u16(entry) === hashType) {
+            const hash = bytes.slice(value, value + hashBytes);
+            return isSameHash(hash, sha256(bytes.subarray(0, trailer))) ? { version, hash } : null;
+        }
         entry = value + u16(entry + 2);
     }
     return null;

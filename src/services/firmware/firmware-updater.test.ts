@@ -4,6 +4,7 @@ import { DEMO_FIRMWARE } from '@/model/demo';
 import { GATT } from '@/sensors/protocol/identifiers';
 import { TRIES_PER_REQUEST } from '@/sensors/update/smp-client';
 import { MOST_SETBACKS } from '@/sensors/update/upload-image';
+import { savedTrialsIn } from '@/storage/saved-trials';
 import { UpdatablePhone, stepOf } from '@test/updatable-phone';
 import { BUNDLED_IMAGES } from './bundled-images';
 import { FirmwareUpdater } from './firmware-updater';
@@ -11,7 +12,7 @@ import { FirmwareUpdater } from './firmware-updater';
 const demoImage = BUNDLED_IMAGES.find(({ model }) => model === 'Demo pod');
 const file = Buffer.from(demoImage.base64, 'base64');
 const UPDATED = { updatedTo: '1.4.0' };
-const failed = (failure) => ({ failure, isOnTrial: false });
+const failed = (failure) => ({ failure, isOldKept: true });
 
 describe('the offer', () => {
     test.each([
@@ -159,14 +160,49 @@ describe('nothing is written', () => {
         expect(stepOf(phone.requests.at(-1))).toBe('reset');
     });
 
-    test('from a file that is cut short', async () => {
+    test.each([
+        ['is cut short', file.subarray(0, -1)],
+        ['has one wrong byte', Buffer.from(file).fill(0, 1000, 1001)],
+    ])('from a file that %s', async (_, damaged) => {
         const phone = await UpdatablePhone.ready();
         const { clock, stores, sensors } = phone.app;
-        const base64 = file.subarray(0, -1).toString('base64');
-        const images = [{ ...demoImage, base64 }];
-        await new FirmwareUpdater(clock, stores, sensors.sources.pod, images).update();
+        const images = [{ ...demoImage, base64: damaged.toString('base64') }];
+        const trials = savedTrialsIn(phone.parts().keyValues);
+        await new FirmwareUpdater(clock, stores, sensors.sources.pod, images, trials).update();
         expect(phone.update.result).toEqual(failed('badImage'));
         expect(phone.requests).toEqual([]);
+        expect(phone.app.errorLog.text()).toMatch(/updating firmware\n.*badImage/);
+    });
+});
+
+describe('a failure is no longer shown', () => {
+    const refused = async (phone) => {
+        phone.intercept = (frame) => phone.answer(frame, { rc: 1 });
+        await phone.runUpdate();
+    };
+    test.each([
+        ['once it has been seen', refused, (phone) => phone.app.firmware.dismissResult()],
+        [
+            'after the pod is forgotten and paired again',
+            refused,
+            (phone) => (phone.app.sensors.forget('pod'), phone.pairBoth()),
+        ],
+        [
+            'after the run that caused it',
+            (phone) => Promise.all([phone.runUpdate(), phone.start()]),
+            (phone) => phone.finish(),
+        ],
+        [
+            'after a flat battery is charged',
+            (phone) => Object.assign(phone, { battery: 12 }).runUpdate(),
+            (phone) => phone.pod.notify(GATT.battery, Uint8Array.of(90)),
+        ],
+    ])('%s', async (_, fail, moveOn) => {
+        const phone = await UpdatablePhone.ready();
+        await fail(phone);
+        expect(phone.update.result).toHaveProperty('failure');
+        await moveOn(phone);
+        expect(phone.update).toMatchObject({ result: null, obstacle: null });
     });
 });
 
@@ -223,7 +259,10 @@ describe('an update gives up', () => {
         phone.intercept = (frame) =>
             stepOf(frame) === 'reset' && (phone.pod.setPresence('away'), true);
         await phone.runUpdate();
-        expect(phone.update).toMatchObject({ result: failed('silent'), obstacle: 'notConnected' });
+        expect(phone.update).toMatchObject({
+            result: { failure: 'silent', isOldKept: false },
+            obstacle: 'notConnected',
+        });
     });
 
     test('without confirming, when the bootloader keeps the old firmware', async () => {

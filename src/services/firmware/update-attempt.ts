@@ -15,6 +15,12 @@ import { isMadeFor, type BundledImage } from './bundled-images';
 /** The bootloader swaps both slots before the pod can be heard again. */
 const RESTART_TIMEOUT_MS = 120_000;
 
+export interface AttemptListeners {
+    onProgress(progress: UpdateProgress): void;
+    /** Called before the request after which the pod's next restart would begin a trial. */
+    onTrial(): void;
+}
+
 /** One try at putting an image on a pod. It goes on from wherever an earlier try left the pod. */
 export class UpdateAttempt {
     private readonly cleanUps: Cancel[] = [];
@@ -23,50 +29,55 @@ export class UpdateAttempt {
         private readonly pod: PodSource,
         private readonly image: BundledImage,
         private readonly guard: UpdateGuard,
-        private readonly report: (progress: UpdateProgress) => void,
+        private readonly listeners: AttemptListeners,
     ) {}
 
-    async run(): Promise<void> {
+    /** `confirm` only keeps an image that the pod runs already: it never uploads or restarts. */
+    async run(job: 'install' | 'confirm'): Promise<void> {
         try {
-            await this.install();
+            const bytes = toByteArray(this.image.base64);
+            const hash = identifyImage(bytes)?.hash;
+            if (!hash) throw new UpdateError('badImage');
+            if (job === 'install') await this.install(bytes, hash);
+            await this.confirm(hash);
         } finally {
-            this.cleanUps.forEach((cleanUp) => cleanUp());
+            this.cleanUp();
         }
     }
 
-    private async install(): Promise<void> {
-        this.report({ step: 'preparing', sent: 0 });
-        const bytes = toByteArray(this.image.base64);
-        const hash = identifyImage(bytes)?.hash;
-        if (!hash) throw new UpdateError('badImage');
-        const newSlot = ({ images }: { images: Slot[] }) =>
-            images.find((slot) => isSameHash(slot.hash, hash));
+    private async install(bytes: Uint8Array, hash: Uint8Array): Promise<void> {
+        const { onProgress, onTrial } = this.listeners;
+        onProgress({ step: 'preparing', sent: 0 });
         await this.checkBattery();
-        let client = await this.openClient();
-        const readSlot = async () =>
-            newSlot(await client.request(COMMANDS.readState, {}, stateSchema));
-        const changeSlot = async (change: object) =>
-            newSlot(await client.request(COMMANDS.writeState, change, stateSchema));
+        const client = await this.openClient();
+        const found = await readSlot(client, hash);
+        if (found?.active) return onTrial();
 
-        const found = await readSlot();
-        if (!found?.active) {
-            // A pod refuses to overwrite an image that is waiting for its restart.
-            if (!found?.pending) {
-                await uploadImage(client, bytes, (sent) =>
-                    this.report({ step: 'uploading', sent }),
-                );
-                const uploaded = await readSlot();
-                const tested =
-                    uploaded && (await changeSlot({ hash: uploaded.hash, confirm: false }));
-                if (!tested?.pending) throw new UpdateError('refused');
-            }
-            this.report({ step: 'restarting', sent: 1 });
-            await this.restart(client);
-            this.report({ step: 'confirming', sent: 1 });
-            client = await this.openClient();
-            if (!(await readSlot())?.active) throw new UpdateError('notStarted');
+        // A pod refuses to overwrite an image that is waiting for its restart.
+        if (!found?.pending) {
+            await uploadImage(client, bytes, (sent) => onProgress({ step: 'uploading', sent }));
+            if (!(await readSlot(client, hash))) throw new UpdateError('refused');
         }
-        if (!(await changeSlot({ confirm: true }))?.confirmed) throw new UpdateError('refused');
+        onTrial();
+        const slot = found?.pending
+            ? found
+            : await changeSlot(client, hash, { hash, confirm: false });
+        if (!slot?.pending) throw new UpdateError('refused');
+        onProgress({ step: 'restarting', sent: 1 });
+        await this.restart(client);
+    }
+
+    private async confirm(hash: Uint8Array): Promise<void> {
+        this.listeners.onProgress({ step: 'confirming', sent: 1 });
+        this.cleanUp();
+        const client = await this.openClient();
+        if (!(await readSlot(client, hash))?.active) throw new UpdateError('notStarted');
+        const slot = await changeSlot(client, hash, { confirm: true });
+        if (!slot?.confirmed) throw new UpdateError('refused');
+    }
+
+    private cleanUp(): void {
+        this.cleanUps.splice(0).forEach((cancel) => cancel());
     }
 
     /** The only way to write to a pod. What is saved may be stale, so the link itself is asked. */
@@ -107,4 +118,15 @@ export class UpdateAttempt {
         });
         await this.guard.within(RESTART_TIMEOUT_MS, () => reconnected);
     }
+}
+
+const slotHolding = (hash: Uint8Array, { images }: { images: Slot[] }) =>
+    images.find((slot) => isSameHash(slot.hash, hash));
+
+async function readSlot(client: SmpClient, hash: Uint8Array) {
+    return slotHolding(hash, await client.request(COMMANDS.readState, {}, stateSchema));
+}
+
+async function changeSlot(client: SmpClient, hash: Uint8Array, change: object) {
+    return slotHolding(hash, await client.request(COMMANDS.writeState, change, stateSchema));
 }

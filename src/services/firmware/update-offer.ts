@@ -12,40 +12,60 @@ export interface UpdateConditions {
     pod: Device | null;
     /** The one made for that pod, whatever its version. */
     image: BundledImage | null;
+    /** The pod was told to try the image, and has not had it confirmed since. */
+    isUnconfirmed: boolean;
     isConnected: boolean;
     isRunning: boolean;
     isInForeground: boolean;
-    lastUpdate: EndedUpdate | null;
 }
 
-export function updateOfferFor(conditions: UpdateConditions): UpdateOffer {
-    const { pod, image, lastUpdate } = conditions;
-    const installed = parseVersion(pod?.firmware ?? null);
-    const bundled = parseVersion(image?.version ?? null);
-    if (!pod || !image || !installed || !bundled)
-        return { version: null, obstacle: pod ? 'noUpdate' : 'noPod', result: null };
+const NO_OFFER = { version: null, isOnTrial: false, obstacle: 'noUpdate', result: null } as const;
 
-    const lead = compareVersions(bundled, installed);
-    const last = lastUpdate?.podId === pod.id ? lastUpdate : null;
-    const failure = last?.failure;
-    // A pod on trial reports the new version already, but its update still has to be finished.
-    if (lead > 0 || (lead === 0 && failure)) {
+export function updateOfferFor(
+    conditions: UpdateConditions,
+    lastUpdate: EndedUpdate | null,
+): UpdateOffer {
+    const { pod, image, isUnconfirmed, isConnected } = conditions;
+    if (!pod) return { ...NO_OFFER, obstacle: 'noPod' };
+    const installed = parseVersion(pod.firmware);
+    const bundled = parseVersion(image?.version ?? null);
+    if (!image || !installed || !bundled) return NO_OFFER;
+
+    const order = compareVersions(bundled, installed);
+    const failure = lastUpdate?.failure;
+    // A pod on trial reports the new version already.
+    const isOnTrial = order === 0 && isUnconfirmed;
+    if (order > 0 || isOnTrial) {
+        // A pod that has not come back from its restart may be running either.
+        const isOldKept = !isOnTrial && (isConnected || !isUnconfirmed);
         return {
             version: image.version,
-            obstacle: obstacleUnder(conditions) ?? batteryObstacle(pod.battery),
-            result: failure ? { failure, isOnTrial: lead === 0 } : null,
+            isOnTrial,
+            obstacle: obstacleUnder(conditions, isOnTrial),
+            result: failure ? { failure, isOldKept } : null,
         };
     }
-    const result = last && lead === 0 ? { updatedTo: image.version } : null;
-    return { version: null, obstacle: 'noUpdate', result };
+    const isUpdated = order === 0 && lastUpdate !== null && !failure;
+    return { ...NO_OFFER, result: isUpdated ? { updatedTo: image.version } : null };
 }
 
-/** What both keeps an update from starting and ends one that has. */
+/** What both keeps an upload from starting and ends one that has. */
 export function reasonToInterrupt({ isRunning, isInForeground }: UpdateConditions) {
     if (isRunning) return 'running';
     return isInForeground ? null : 'background';
 }
 
-function obstacleUnder(conditions: UpdateConditions): UpdateObstacle | null {
-    return reasonToInterrupt(conditions) ?? (conditions.isConnected ? null : 'notConnected');
+/** Whether an update's result is about another pod, or names a cause that is over. */
+export function isStale({ podId, failure }: EndedUpdate, { pod, isRunning }: UpdateConditions) {
+    if (pod?.id !== podId) return true;
+    if (failure === 'battery') return batteryObstacle(pod.battery) === null;
+    return failure === 'running' && !isRunning;
+}
+
+function obstacleUnder(conditions: UpdateConditions, isOnTrial: boolean): UpdateObstacle | null {
+    const noLink = conditions.isConnected ? null : 'notConnected';
+    // Confirming is two short requests, and to put it off risks the whole update.
+    if (isOnTrial) return noLink;
+    const battery = conditions.pod?.battery ?? null;
+    return reasonToInterrupt(conditions) ?? noLink ?? batteryObstacle(battery);
 }

@@ -4,18 +4,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/overlays/dialog';
 import { PillButton } from '@/components/primitives/pill-button';
-import { useDevices, useSetting } from '@/hooks/use-stores';
+import { useDevices, useFirmware, useSetting } from '@/hooks/use-stores';
 import { runtime } from '@/runtime';
+
+function startRun(): void {
+    runtime.starter.start();
+    router.navigate('/workout');
+}
 
 export function StartControl() {
     const { t } = useTranslation();
     const hasPod = useDevices(({ paired }) => paired.pod !== null);
-    const [isExplaining, setIsExplaining] = useState(false);
+    // Once the pod runs its new firmware, a run no longer stops the update.
+    const wouldStopUpdate = useFirmware(({ progress, isOnTrial }) => !!progress && !isOnTrial);
+    const [dialog, setDialog] = useState<'needPod' | 'updating' | null>(null);
+    if (dialog === 'updating' && !wouldStopUpdate) setDialog(null);
 
+    const close = () => setDialog(null);
     const start = () => {
-        if (!hasPod) return setIsExplaining(true);
-        runtime.starter.start();
-        router.navigate('/workout');
+        if (!hasPod) setDialog('needPod');
+        else if (wouldStopUpdate) setDialog('updating');
+        else startRun();
     };
     return (
         <>
@@ -27,7 +36,16 @@ export function StartControl() {
                 size="large"
                 onPress={start}
             />
-            {isExplaining && <NeedPodDialog onClose={() => setIsExplaining(false)} />}
+            {dialog === 'needPod' && <NeedPodDialog onClose={close} />}
+            {dialog === 'updating' && (
+                <Dialog
+                    title={t('firmware:beforeRun.title')}
+                    body={t('firmware:beforeRun.body')}
+                    answers={[{ label: t('firmware:beforeRun.start'), onPress: startRun }]}
+                    cancelLabel={t('firmware:beforeRun.wait')}
+                    onCancel={close}
+                />
+            )}
         </>
     );
 }

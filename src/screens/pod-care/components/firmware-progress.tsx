@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -9,8 +8,6 @@ import type { UpdateProgress } from '@/model/firmware';
 export function FirmwareProgress({ step, sent }: UpdateProgress) {
     const { t } = useTranslation();
     const { theme } = useUnistyles();
-    // A screen that locks by itself would stop the update.
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     const percent = Math.floor(sent * 100);
     const bar = { height: theme.gap(2), borderRadius: theme.corner.pill };
     return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Figure } from '@/components/figure';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
-import { useDevices } from '@/hooks/use-stores';
+import { useDevices, useFirmware } from '@/hooks/use-stores';
 import { deviceName } from '@/format/device-text';
 import { NO_VALUE } from '@/format/durations';
 import type { Device } from '@/model/device';
@@ -12,6 +12,9 @@ import type { Device } from '@/model/device';
 export function PodFacts({ pod }: { pod: Device }) {
     const { t } = useTranslation();
     const isConnected = useDevices(({ connected }) => connected.pod);
+    const isOnTrial = useFirmware((state) => state.isOnTrial);
+    const isUpdating = useFirmware(({ progress }) => progress !== null);
+    const away = isUpdating ? 'podCare:restarting' : 'podCare:away';
     return (
         <Panel title={deviceName(pod, t)} testID="pod-facts">
             <View style={styles.figures}>
@@ -23,11 +26,11 @@ export function PodFacts({ pod }: { pod: Device }) {
                 <Figure
                     style={styles.figure}
                     value={pod.firmware ?? NO_VALUE}
-                    caption={t('podCare:firmware')}
+                    caption={t(isOnTrial ? 'podCare:firmwareOnTrial' : 'podCare:firmware')}
                 />
             </View>
             <AppText variant="note" color="muted">
-                {t(isConnected ? 'devices:connected' : 'podCare:away')}
+                {t(isConnected ? 'devices:connected' : away)}
             </AppText>
         </Panel>
     );
