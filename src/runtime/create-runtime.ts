@@ -17,6 +17,7 @@ import { RunLibrary } from '@/services/workout/run-library';
 import { RunStarter } from '@/services/workout/run-starter';
 import { WorkoutSession } from '@/services/workout/workout-session';
 import { savedErrorsIn } from '@/storage/saved-errors';
+import { savedTrialsIn } from '@/storage/saved-trials';
 import type { KeyValueStore } from '@/storage/saved-value';
 import { savedValuesIn } from '@/storage/saved-values';
 import { createStores } from '@/stores';
@@ -70,7 +71,13 @@ export function createRuntime(platform: PlatformParts) {
     sensors.sources.hr.connected.add((isConnected) => {
         if (isConnected) platform.vibrate();
     });
-    const firmware = new FirmwareUpdater(clock, stores, sensors.sources.pod, BUNDLED_IMAGES);
+    const firmware = new FirmwareUpdater(
+        clock,
+        stores,
+        sensors.sources.pod,
+        BUNDLED_IMAGES,
+        savedTrialsIn(platform.keyValues),
+    );
 
     const session = new WorkoutSession(clock, stores, library, sensors.sources);
     const starter = new RunStarter({ clock, stores, library, session, t, newId: platform.newId });
