@@ -70,6 +70,8 @@ module.exports = {
         './plugins/with-no-backup.ts',
 
         ['expo-router', { root: './src/routes' }],
+        // Built with Xcode 27, an app without the scene life cycle stops at launch on iOS 27.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         'expo-sqlite',
         ['expo-localization', { supportedLocales: Object.keys(BLUETOOTH_REASON) }],
         ['expo-dev-client', { addGeneratedScheme: isDevelopment }],

@@ -76,10 +76,12 @@ const permissionsIn = (manifest) =>
         ({ $ }) => $,
     );
 
+const manifestIn = (library) => path.join(library, 'src/main/AndroidManifest.xml');
+
 /** What is left once Gradle has merged the libraries' manifests under the app's. */
 async function mergedPermissions(manifest) {
     const files = [...linked.android.values()]
-        .flatMap((folder) => (folder ? path.join(folder, 'src/main/AndroidManifest.xml') : []))
+        .flatMap((folder) => (folder ? manifestIn(folder) : []))
         .filter((file) => fs.existsSync(file));
     const libraries = await Promise.all(files.map(readManifest));
     const byName = new Map(
@@ -125,6 +127,23 @@ describe('Android', () => {
             ...RELEASE_PERMISSIONS,
             INTERNET: 'always',
         });
+    });
+
+    it('takes out the network and storage that the file libraries ask for', async () => {
+        const unblocked = await mergedPermissions({});
+        const merged = await mergedPermissions(release.manifest);
+        for (const name of ['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']) {
+            expect(unblocked).toHaveProperty(name);
+            expect(merged).not.toHaveProperty(name);
+        }
+        const libraries = [
+            'expo-document-picker',
+            'expo-file-system',
+            'expo-sharing',
+            'react-native-keyboard-controller',
+        ];
+        const isRead = (name) => fs.existsSync(manifestIn(linked.android.get(name)));
+        expect(libraries.filter(isRead)).toEqual(libraries);
     });
 
     it('declares that a scan is never for location', () => {
@@ -183,9 +202,24 @@ describe('iOS', () => {
         expect(texts('th')).toMatch(/^NSBluetoothAlwaysUsageDescription = "\p{Script=Thai}+/u);
     });
 
+    it('adopts the scene life cycle, whose delegate alone starts React Native', () => {
+        for (const build of [release, development]) {
+            expect(build.infoPlist).toMatch(
+                /UIApplicationSceneManifest.*DelegateClassName<\/key><string>EXExpoAppSceneDelegate</,
+            );
+            const appDelegate = build.read(`${IOS}/AppDelegate.swift`);
+            expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+            expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
+        }
+    });
+
+    it('keeps its files out of the Files app', () => {
+        expect(release.infoPlist).not.toMatch(/UIFileSharingEnabled|OpeningDocumentsInPlace/);
+    });
+
     it('excludes Documents from backup before React Native starts', () => {
         expect(release.read(`${IOS}/AppDelegate.swift`)).toMatch(
-            /didFinishLaunching.*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+            /didFinishLaunching.*isExcludedFromBackup = true.*setResourceValues.*ReactNativeFactory\(/s,
         );
     });
 
