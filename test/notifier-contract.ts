@@ -22,8 +22,13 @@ export const launcher =
         const { createPlatformNotifier } = jest.requireActual(
             '@/services/notifier/platform-notifier',
         );
+        const logged = [];
+        jest.requireActual('@/model/log-error').sendErrorsTo((during, error) =>
+            logged.push(`${during}: ${error.message}`),
+        );
         const notifier = createPlatformNotifier(clock);
         return {
+            logged,
             phone,
             tray,
             notifier,
@@ -65,6 +70,26 @@ export function describeNotifierContract(launch) {
         const second = launch({ allows: false, before: first.tray });
         await second.start();
         expect(second.phone.prompts).toEqual([]);
+    });
+
+    it('logs a post that fails, and tries again at the next update', async () => {
+        const { tray, logged, start, run } = launch();
+        await start();
+        tray.postFailure = new Error('Too many PendingIntent created');
+        await run(1, 6);
+        expect(new Set(logged)).toEqual(
+            new Set(['updating the notification: Too many PendingIntent created']),
+        );
+        tray.postFailure = null;
+        await run(7, 12);
+        expect(parseInt(tray.visible.title)).toBeGreaterThanOrEqual(7);
+    });
+
+    it('does not log a refusal as an error', async () => {
+        const { tray, logged, start, run } = launch({ allows: false, held: [] });
+        await start();
+        await run(1, 6);
+        expect([tray.posts, logged]).toEqual([0, []]);
     });
 
     it('appears once a refusal is undone in Settings', async () => {
@@ -204,6 +229,16 @@ export function describeNotifierContract(launch) {
             await pass();
             expect(first).toHaveBeenCalledTimes(1);
             expect(second).not.toHaveBeenCalled();
+        });
+
+        it('does not let a press from before the launch pause a resumed run', async () => {
+            const { tray, notifier, start } = await relaunch((tray) => tray.press('Pause'));
+            const acted = jest.fn();
+            notifier.onAction(acted);
+            await pass();
+            await start();
+            expect(acted).not.toHaveBeenCalled();
+            expect(tray.visible.buttons).toEqual(['Pause']);
         });
 
         it('answers its button by clearing it', async () => {

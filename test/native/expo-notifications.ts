@@ -17,6 +17,7 @@ export function installExpoNotifications(phone, before = null) {
         hasAsked: before?.hasAsked ?? phone.held.has(IOS_NOTIFICATIONS),
         requested: null,
         postMs: 2,
+        postFailure: null,
         posts: 0,
         /** Each banner, sound or lit screen. */
         interruptions: 0,
@@ -89,6 +90,7 @@ export function installExpoNotifications(phone, before = null) {
             cancelScheduledNotificationAsync: (identifier) => void pending.delete(identifier),
             async scheduleNotificationAsync(identifier, content) {
                 await new Promise((resolve) => setTimeout(resolve, tray.postMs));
+                if (tray.postFailure) throw tray.postFailure;
                 if (!permissions().granted) throw new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
                 const request = { identifier, content };
                 pending.set(identifier, request);

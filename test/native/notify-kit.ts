@@ -26,6 +26,7 @@ export function installNotifyKit(phone, before = null) {
         isServiceRunning: before?.isServiceRunning ?? false,
         /** How long the thread pool takes over a post. */
         postMs: 2,
+        postFailure: null,
         posts: 0,
         serviceTasks: 0,
         /** What would have brought down the process. */
@@ -77,10 +78,12 @@ export function installNotifyKit(phone, before = null) {
         },
         async displayNotification(notification) {
             await new Promise((resolve) => setTimeout(resolve, tray.postMs));
+            if (tray.postFailure) throw tray.postFailure;
             const { asForegroundService, channelId } = notification.android;
             if (!tray.channels.has(channelId)) tray.crashes.push('No such channel');
             if (asForegroundService && !tray.isServiceRunning) startService(notification);
-            if (!asForegroundService && !mayPost()) throw new Error('SecurityException');
+            if (!asForegroundService && !mayPost())
+                throw new Error('SecurityException: POST_NOTIFICATIONS permission is not granted.');
             if (mayPost()) tray.notification = notification;
             tray.posts += 1;
             send(DELIVERED, notification);

@@ -88,6 +88,11 @@ export class AndroidTray implements Tray {
         }
     }
 
+    /** A service starts without the permission, so only a plain notification is ever refused. */
+    async isRefusal(error: unknown): Promise<boolean> {
+        return String(error).includes('POST_NOTIFICATIONS');
+    }
+
     async clear(): Promise<void> {
         // Stopping a service that is not running starts it first, which can crash the app.
         const mustStop = this.mode === 'service' || (await this.hasLeftoverService());

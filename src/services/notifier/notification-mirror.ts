@@ -1,4 +1,5 @@
 import type { Cancel, Clock } from '@/model/clock';
+import { logError } from '@/model/log-error';
 import { Listeners } from '@/sensors/listeners';
 import type { NotifierAction, NotifierState, WorkoutNotifier } from './workout-notifier';
 
@@ -14,6 +15,8 @@ export interface Tray {
     /** Registers the channel or the buttons, before the first post and when the language changes. */
     setLabels(labels: NotifierState['labels']): Promise<unknown>;
     post(state: NotifierState): Promise<unknown>;
+    /** Whether a post failed only because the runner has not allowed notifications. */
+    isRefusal(error: unknown): Promise<boolean>;
     clear(): Promise<unknown>;
 }
 
@@ -25,8 +28,8 @@ interface Attempt {
 
 const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
 
-/** A refused notification is an everyday event, and the next update tries again. */
-const carryOn = () => {};
+/** The run goes on regardless, and the next update tries again. */
+const logFailure = (error: unknown) => logError('updating the notification', error);
 
 /** Keeps a tray in step with the run. */
 export class NotificationMirror implements WorkoutNotifier {
@@ -47,11 +50,11 @@ export class NotificationMirror implements WorkoutNotifier {
     show(state: NotifierState): void {
         this.wanted = state;
         this.enqueue(async () => {
-            const hasAsked = await this.tray.hasAskedPermission().catch(() => true);
+            const hasAsked = await this.tray.hasAskedPermission().catch(logFailure);
             // Before the prompt, while the app is sure to be in front and may start a service.
-            await this.postIfDue().catch(carryOn);
-            if (hasAsked || !this.wanted) return;
-            this.tray.askPermission().then(() => this.repost(), carryOn);
+            await this.postIfDue().catch(logFailure);
+            if (hasAsked !== false || !this.wanted) return;
+            this.tray.askPermission().then(() => this.repost(), logFailure);
         });
     }
 
@@ -132,8 +135,12 @@ export class NotificationMirror implements WorkoutNotifier {
             await this.tray.setLabels(state.labels);
             this.labels = state.labels;
         }
-        await this.tray.post(state);
-        attempt.isShown = true;
+        try {
+            await this.tray.post(state);
+            attempt.isShown = true;
+        } catch (error) {
+            if (!(await this.tray.isRefusal(error))) throw error;
+        }
     }
 
     private waitBefore(state: NotifierState): number {
@@ -143,6 +150,6 @@ export class NotificationMirror implements WorkoutNotifier {
     }
 
     private enqueue(task: () => Promise<unknown>): void {
-        this.queue = this.queue.then(task).catch(carryOn);
+        this.queue = this.queue.then(task).catch(logFailure);
     }
 }

@@ -75,10 +75,11 @@ it('ends the service and its task at a stop, and starts both for the next run', 
 });
 
 it('starts a service that was refused once the app is in front', async () => {
-    const { phone, tray, start, run } = launch();
+    const { phone, tray, logged, start, run } = launch();
     phone.setAppState('background');
     await start();
     expect(tray.isServiceRunning).toBe(false);
+    expect(logged[0]).toContain('ForegroundServiceStartNotAllowedException');
     phone.setAppState('active');
     await run(1, 1);
     expect(tray.isServiceRunning).toBe(true);

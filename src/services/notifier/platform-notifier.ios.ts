@@ -41,6 +41,8 @@ const tray: Tray = {
             },
         }),
 
+    isRefusal: async () => !(await Notifications.getPermissionsAsync()).granted,
+
     async clear() {
         // The last post may have been accepted and not yet delivered.
         await Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID);
@@ -48,7 +50,10 @@ const tray: Tray = {
     },
 };
 
-/** Call once, from the entry file: iOS can start the app for a button with no screen. */
+/**
+ * Call once, at launch. JavaScript starts only when iOS shows the app, so a button that is pressed
+ * after the app was ended starts none: expo-notifications holds the press until the next launch.
+ */
 export function createPlatformNotifier(clock: Clock): WorkoutNotifier {
     const mirror = new NotificationMirror(clock, tray);
 
@@ -68,7 +73,7 @@ export function createPlatformNotifier(clock: Clock): WorkoutNotifier {
         else mirror.pressed(actionIdentifier);
     };
     Notifications.addNotificationResponseReceivedListener(onResponse);
-    // The press that launched the app came before any listener.
+    // A held press is taken now, before a run can be resumed, so that it never pauses that run.
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) onResponse(launchResponse);
     return mirror;
