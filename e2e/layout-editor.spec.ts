@@ -32,6 +32,33 @@ test('a tile is dragged by its handle, and the order is kept', async ({ app, pag
     await expectOrder(page, 'Speed', 'Time', 'Pace');
 });
 
+test.describe('with a finger', () => {
+    test.use({ hasTouch: true, viewport: { width: 390, height: 700 } });
+
+    async function slide(from, downBy) {
+        const touch = await from.page().context().newCDPSession(from.page());
+        await from.hover();
+        const { x, y, width, height } = await from.boundingBox();
+        const send = (type, touchPoints) =>
+            touch.send('Input.dispatchTouchEvent', { type, touchPoints });
+        const at = (share) => [{ x: x + width / 2, y: y + height / 2 + downBy * share }];
+        await send('touchStart', at(0));
+        for (let step = 1; step <= 20; step += 1) await send('touchMove', at(step / 20));
+        await send('touchEnd', []);
+    }
+
+    test('a handle drags its tile, and the rest of a row scrolls', async ({ app, page }) => {
+        const portrait = layoutOf('pace', 'time', 'speed', 'cadence', 'distance', 'stride');
+        await app.open({ path: '/layout', layouts: { portrait } });
+        await slide(app.byId('layout-handle-pace'), 80);
+        await expectOrder(page, 'Time', 'Pace', 'Speed', 'Cadence', 'Distance', 'Stride');
+
+        await expect(app.button('Add a tile')).not.toBeInViewport();
+        await slide(app.byId('layout-row-pace'), -400);
+        await expect(app.button('Add a tile')).toBeInViewport();
+    });
+});
+
 test('a tap on a handle changes nothing, and leaves the list usable', async ({ app, page }) => {
     await app.open({ path: '/layout' });
     await app.byId('layout-handle-time').click({ delay: 200 });

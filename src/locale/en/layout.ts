@@ -28,6 +28,7 @@ export const layout = {
     moveDown: 'Move down',
     remove: 'Remove tile',
     lastTile: 'A layout needs at least one tile.',
+    undo: 'Undo',
     reset: {
         action: 'Reset layout',
         title: 'Reset this layout?',

@@ -30,6 +30,7 @@ export const layout: typeof english = {
     moveDown: 'เลื่อนลง',
     remove: 'นำช่องนี้ออก',
     lastTile: 'ต้องมีอย่างน้อยหนึ่งช่อง',
+    undo: 'เลิกทำ',
     reset: {
         action: 'รีเซ็ตหน้าจอ',
         title: 'รีเซ็ตหน้าจอนี้ไหม',

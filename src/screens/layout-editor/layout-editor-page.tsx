@@ -1,18 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/page';
 import { AppText } from '@/components/primitives/app-text';
+import { RoundButton } from '@/components/primitives/pill-button';
 import { Segments } from '@/components/primitives/segments';
 import { TilePreview } from '@/components/tile-preview';
 import { useTiles } from '@/hooks/use-tiles';
 import { ORIENTATIONS, TILE_COUNT, type Orientation, type Tile } from '@/layout/tile-layout';
 import type { MetricId } from '@/model/metric-ids';
-import { runtime } from '@/runtime';
 import { AddTileControl } from './components/add-tile-control';
 import { ResetControl } from './components/reset-control';
 import { TileList } from './components/tile-list';
 import { TileOptionsSheet } from './components/tile-options-sheet';
+import { useLayoutEdits } from './use-layout-edits';
 
 export function LayoutEditorPage() {
     const { t } = useTranslation();
@@ -23,13 +25,26 @@ export function LayoutEditorPage() {
     const [openMetric, setOpenMetric] = useState<MetricId | null>(null);
     const tiles = useTiles(orientation);
     const openTile = tiles.find(({ metric }) => metric === openMetric);
+    const { setLayout, undo } = useLayoutEdits(orientation);
 
     // An edit that changes nothing leaves a default layout free to follow the pod.
     const save = (edited: Tile[]) => {
-        if (edited !== tiles) runtime.preferences.setLayout(orientation, edited);
+        if (edited !== tiles) setLayout(edited);
     };
     return (
-        <Page title={t('layout:title')} hasOwnScroll>
+        <Page
+            title={t('layout:title')}
+            hasOwnScroll
+            trailing={
+                <RoundButton
+                    label={t('layout:undo')}
+                    icon={Undo2}
+                    disabled={!undo}
+                    isRepeatable
+                    onPress={undo}
+                />
+            }
+        >
             <TileList
                 key={orientation}
                 tiles={tiles}
@@ -56,7 +71,7 @@ export function LayoutEditorPage() {
                 below={
                     <>
                         <AddTileControl tiles={tiles} onEdit={save} />
-                        <ResetControl orientation={orientation} />
+                        <ResetControl orientation={orientation} onReset={() => setLayout(null)} />
                     </>
                 }
             />

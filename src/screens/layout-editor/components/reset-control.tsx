@@ -4,15 +4,19 @@ import { Dialog } from '@/components/overlays/dialog';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useLayouts } from '@/hooks/use-stores';
 import type { Orientation } from '@/layout/tile-layout';
-import { runtime } from '@/runtime';
 
-export function ResetControl({ orientation }: { orientation: Orientation }) {
+interface ResetControlProps {
+    orientation: Orientation;
+    onReset: () => void;
+}
+
+export function ResetControl({ orientation, onReset }: ResetControlProps) {
     const { t } = useTranslation();
     const isEdited = useLayouts((layouts) => layouts[orientation] !== null);
     const [isAsking, setIsAsking] = useState(false);
     const reset = () => {
         setIsAsking(false);
-        runtime.preferences.setLayout(orientation, null);
+        onReset();
     };
     return (
         <>

@@ -95,5 +95,11 @@ const styles = StyleSheet.create((theme, { insets }) => ({
     },
     lifted: { backgroundColor: theme.colors.raised },
     words: { flex: 1 },
-    handle: { width: HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+    handle: {
+        width: HANDLE_WIDTH,
+        alignItems: 'center',
+        justifyContent: 'center',
+        // Or a browser takes a finger's drag for scrolling.
+        _web: { touchAction: 'none' },
+    },
 }));
