@@ -72,6 +72,19 @@ test('units and age are taken, and a bad age holds Finish back', async ({ app, p
     await expect(app.button(/^Max heart rate/)).toContainText('180 bpm');
 });
 
+test('on a small phone, the reason that Finish is held back is in view', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open({ settings: null });
+    await readThrough(app);
+    await page.getByLabel('Max heart rate (bpm)').fill('999');
+    await app.button('Finish').click();
+    await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+
+    await page.getByRole('heading').scrollIntoViewIfNeeded();
+    await app.button('Finish').click();
+    await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('a typed max heart rate wins over the age', async ({ app, page }) => {
     await app.open({ settings: null });
     await readThrough(app);

@@ -101,6 +101,23 @@ test('age sets max heart rate, which can also be typed or slid', async ({ app, p
     await expect(maxHr).toHaveValue('230');
 });
 
+test('an age leaves the runner’s own max heart rate, and offers its estimate', async ({
+    app,
+    page,
+}) => {
+    await app.open({ path: '/settings/max-heart-rate' });
+    const maxHr = page.getByLabel('Max heart rate (bpm)');
+    await enter(maxHr, '201');
+    await enter(page.getByLabel('Age (optional)'), '40');
+    const estimate = app.button('Use the estimate, 180 bpm');
+    await expect(estimate).toBeVisible();
+    await expect(maxHr).toHaveValue('201');
+
+    await estimate.click();
+    await enter(page.getByLabel('Age (optional)'), '41');
+    await expect(maxHr).toHaveValue('179');
+});
+
 test('a bad max heart rate says why, and no part of it is saved', async ({ app, page }) => {
     await app.open({ path: '/settings' });
     await app.button(/^Max heart rate/).click();
@@ -114,6 +131,7 @@ test('a bad max heart rate says why, and no part of it is saved', async ({ app, 
         await expect(page.getByRole('alert')).toHaveText(message);
     }
     await app.button('Back').click();
+    await app.button('Discard').click();
     await expect(app.button(/^Max heart rate/)).toContainText('190 bpm');
 });
 

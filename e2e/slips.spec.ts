@@ -16,6 +16,13 @@ async function doubleTap(target) {
     await touchscreen.tap(x + width / 2, y + height / 2);
 }
 
+/** `page.goBack` would wait for a page that is not going to come. */
+async function pressBrowserBack(page) {
+    const browser = await page.context().newCDPSession(page);
+    const { currentIndex, entries } = await browser.send('Page.getNavigationHistory');
+    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test.describe('a double tap is one tap', () => {
     test('on Next, so the guide ends with its last page read', async ({ app, page }) => {
         await app.open({ settings: null });
@@ -61,4 +68,58 @@ test.describe('a double tap is one tap', () => {
         await doubleTap(app.button('Move down'));
         await expect(page.getByRole('dialog')).toContainText('Position 3 of 8');
     });
+});
+
+test.describe('Back keeps typed text', () => {
+    for (const [way, goBack] of [
+        ['the button', (app) => app.button('Back').tap()],
+        ['the browser’s', (app) => pressBrowserBack(app.page)],
+    ]) {
+        test(`when one zone bound of three is wrong, by ${way}`, async ({ app, page }) => {
+            await app.open({ path: '/settings' });
+            await app.button(/^Heart rate zones/).tap();
+            const bound = (zone) => page.getByLabel(`Zone ${zone} from`);
+            await bound(2).fill('55');
+            await bound(3).fill('650');
+            await bound(4).fill('75');
+            await goBack(app);
+            await expect(page.getByRole('dialog')).toContainText('Use a number from 1 to 99.');
+            await app.button('Keep editing').tap();
+            await expect(bound(4)).toHaveValue('75');
+
+            await bound(3).fill('65');
+            await app.button('Back').tap();
+            await expect(app.button(/^Heart rate zones/)).toContainText('55% · 65% · 75% · 90%');
+            await expect(page).toHaveURL('/settings');
+        });
+    }
+
+    test('in a dialog, whose field has the focus', async ({ app, page }) => {
+        await app.open();
+        await app.pair(['pod']);
+        await app.record(40);
+        await app.byId('rename').tap();
+        await expect(page.getByRole('textbox')).toBeFocused();
+        await page.keyboard.type('Easy 5k');
+        await page.keyboard.press('Escape');
+        await app.button('Keep editing').tap();
+        await expect(page.getByRole('textbox')).toHaveValue('Easy 5k');
+
+        await pressBrowserBack(page);
+        await app.button('Discard').tap();
+        await expect(page.getByRole('dialog')).toBeHidden();
+        await expect(app.text('Easy 5k')).toBeHidden();
+    });
+});
+
+test('a removed tile comes back by Undo, in its place and size', async ({ app, page }) => {
+    await app.open({ path: '/layout' });
+    await expect(app.button('Undo')).toBeDisabled();
+    const before = await rows(page).allTextContents();
+    await app.byId('layout-row-pace').tap();
+    await app.button('Remove tile').tap();
+    await expect(rows(page)).toHaveCount(before.length - 1);
+    await app.button('Undo').tap();
+    await expect(rows(page)).toHaveText(before);
+    await expect(app.button('Reset layout')).toBeDisabled();
 });

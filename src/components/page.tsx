@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './primitives/app-text';
+import { AboveKeyboard, FormScroll } from './primitives/form-scroll';
 import { RoundButton, type ButtonLook } from './primitives/pill-button';
 
 /** A screen that was opened by a link has nothing behind it, so it goes Home. */
@@ -51,21 +52,21 @@ export function Page({ title, kind = 'child', trailing, hasOwnScroll, children }
     );
     return (
         <View style={styles.page}>
-            <KeyboardAvoidingView behavior="padding" style={FILL}>
+            <AboveKeyboard>
                 {hasOwnScroll ? (
                     <PageColumn style={FILL}>
                         {heading}
                         {children}
                     </PageColumn>
                 ) : (
-                    <ScrollView keyboardShouldPersistTaps="handled">
+                    <FormScroll>
                         <PageColumn style={styles.end(kind)}>
                             {heading}
                             {children}
                         </PageColumn>
-                    </ScrollView>
+                    </FormScroll>
                 )}
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </View>
     );
 }

@@ -1,8 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, render, screen } from 'expo-router/testing-library';
 import { storeUrl } from 'expo-store-review';
-import { Linking, Modal, Share } from 'react-native';
+import { useForm } from 'react-hook-form';
+import { Linking, Modal, Share, TextInput } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { onPhone, openApp, phone } from '@test/open-app';
+import { Dialog } from '@/components/overlays/dialog';
+import { TextField } from '@/components/primitives/text-field';
+import { AppProviders } from './shell/app-providers';
 
 jest.mock('expo-store-review', () => ({ storeUrl: jest.fn() }));
 
@@ -31,16 +35,52 @@ test('onboarding turns the native pager, follows its swipes, and ends on Home', 
     expect(screen.getByText('Start Workout')).toBeOnTheScreen();
 });
 
-test.each([
-    ['35', { age: 35, maxHr: 185 }],
-    ['350', { age: null, maxHr: 190 }],
-])('going back with the age %s still being typed leaves %j', async (typed, expected) => {
-    await openApp('/settings', { age: null, maxHr: 190 });
-    await press(/^Max heart rate/);
-    await onPhone(() => fireEvent.changeText(screen.getByLabelText('Age (optional)'), typed));
-    expect(settings().age).toBeNull();
-    await press('Back');
-    expect(settings()).toMatchObject(expected);
+describe('going back with an age still being typed', () => {
+    async function typeAge(typed) {
+        await openApp('/settings', { age: null, maxHr: 190 });
+        await press(/^Max heart rate/);
+        await onPhone(() => fireEvent.changeText(screen.getByLabelText('Age (optional)'), typed));
+        expect(settings().age).toBeNull();
+    }
+
+    test('saves a good one', async () => {
+        await typeAge('35');
+        await press('Back');
+        expect(settings()).toMatchObject({ age: 35, maxHr: 185 });
+    });
+
+    test('asks about a bad one, and holds the swipe back too', async () => {
+        await typeAge('350');
+        const held = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true }).at(-1);
+        await onPhone(() =>
+            fireEvent(held, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } }),
+        );
+        await press('Keep editing');
+        expect(screen.getByLabelText('Age (optional)')).toHaveDisplayValue('350');
+
+        await press('Back');
+        expect(screen.getByText(/can’t be saved.*from 5 to 120/)).toBeOnTheScreen();
+        await press('Discard');
+        expect(screen).toHavePathname('/settings');
+        expect(settings()).toMatchObject({ age: null, maxHr: 190 });
+    });
+});
+
+test('a dialog’s field is focused only once the dialog is on screen, as Android needs', async () => {
+    function Asking() {
+        const { control } = useForm({ defaultValues: { name: '' } });
+        return (
+            <Dialog title="Rename" answers={[]}>
+                <TextField control={control} name="name" label="Name" autoFocus />
+            </Dialog>
+        );
+    }
+    render(<Asking />, { wrapper: AppProviders });
+    const { focus } = screen.UNSAFE_getByType(TextInput).instance;
+    expect(screen.getByLabelText('Name').props.autoFocus).toBeUndefined();
+    expect(focus).not.toHaveBeenCalled();
+    await onPhone(() => fireEvent(screen.UNSAFE_getByType(Modal), 'show'));
+    expect(focus).toHaveBeenCalledTimes(1);
 });
 
 describe('Share and Rate', () => {

@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { faultOf } from '@/db/faults';
+import { useBrowserBack } from '@/hooks/use-browser-back';
 import { AppText } from '../primitives/app-text';
+import { ReportFieldContext } from '../primitives/field-contexts';
+import { AboveKeyboard, FormScroll } from '../primitives/form-scroll';
 import { PillButton, type ButtonLook } from '../primitives/pill-button';
 import { SystemModal } from './system-modal';
 
@@ -20,45 +24,95 @@ interface DialogProps {
     /** Adds Cancel, and lets Back and Escape close it. Without it an answer must be chosen. */
     onCancel?: () => void;
     cancelLabel?: string;
+    /** What Back and Escape do in a dialog that has no Cancel. */
+    onBack?: () => void;
     /** The write that an answer started: buttons wait for it, and its failure is shown. */
     write?: { isPending: boolean; error: Error | null };
     children?: ReactNode;
 }
 
-/** A dialog, shown while it is mounted. A tap outside does nothing, so typed text is not lost. */
+/** The question before typed text is dropped. */
+export function typedTextQuestion(
+    { keep, discard }: Record<'keep' | 'discard', () => void>,
+    t: TFunction,
+): DialogProps {
+    return {
+        title: t('common:typedText.title'),
+        answers: [
+            { label: t('common:typedText.keep'), look: 'accent', onPress: keep },
+            { label: t('common:typedText.discard'), look: 'danger', onPress: discard },
+        ],
+        onBack: keep,
+    };
+}
+
+/**
+ * A dialog, shown while it is mounted. Typed text is not lost by a slip: a tap outside does
+ * nothing, and Back asks first.
+ */
 export function Dialog(props: DialogProps) {
-    const { title, body, answers, onCancel, cancelLabel, write, children } = props;
+    const { t } = useTranslation();
+    const [isLeaving, setIsLeaving] = useState(false);
+    const [fieldIsEdited, setFieldIsEdited] = useState<Record<string, boolean>>({});
+    const reportField = useCallback(
+        (name: string, isEdited: boolean) =>
+            setFieldIsEdited((all) => ({ ...all, [name]: isEdited })),
+        [],
+    );
+    const hasField = Object.keys(fieldIsEdited).length > 0;
+    const hasTypedText = Object.values(fieldIsEdited).includes(true);
+
+    const leave = props.onBack ?? props.onCancel;
+    const keep = () => setIsLeaving(false);
+    const discard = () => {
+        setIsLeaving(false);
+        leave?.();
+    };
+    const goBack = () => {
+        if (isLeaving) keep();
+        else if (leave && hasTypedText) setIsLeaving(true);
+        else leave?.();
+    };
+    useBrowserBack(hasTypedText || isLeaving ? goBack : undefined);
+
+    // The question takes this dialog's place, since iOS shows one modal at a time.
+    const shown = isLeaving ? typedTextQuestion({ keep, discard }, t) : props;
+    return (
+        <SystemModal title={shown.title} onClose={goBack}>
+            <AboveKeyboard>
+                <View style={[styles.scrim, hasField && styles.atTop]}>
+                    <View style={styles.dialog}>
+                        <FormScroll>
+                            <ReportFieldContext value={reportField}>
+                                <Content {...shown} />
+                            </ReportFieldContext>
+                        </FormScroll>
+                    </View>
+                </View>
+            </AboveKeyboard>
+        </SystemModal>
+    );
+}
+
+function Content({ title, body, answers, onCancel, cancelLabel, write, children }: DialogProps) {
     const { t } = useTranslation();
     const cancel = onCancel
         ? [{ label: cancelLabel ?? t('common:cancel'), onPress: onCancel }]
         : [];
     return (
-        <SystemModal title={title} onClose={onCancel}>
-            <KeyboardAvoidingView behavior="padding" style={FILL}>
-                <View style={styles.scrim}>
-                    <View style={styles.dialog}>
-                        <ScrollView keyboardShouldPersistTaps="handled">
-                            <View style={styles.content}>
-                                <AppText variant="heading" role="heading">
-                                    {title}
-                                </AppText>
-                                {body && <AppText color="muted">{body}</AppText>}
-                                {children}
-                                {write?.error && (
-                                    <AppText color="danger" role="alert">
-                                        {t(`common:storage.${faultOf(write.error)}`)}
-                                    </AppText>
-                                )}
-                                <Answers
-                                    answers={[...answers, ...cancel]}
-                                    isBusy={write?.isPending}
-                                />
-                            </View>
-                        </ScrollView>
-                    </View>
-                </View>
-            </KeyboardAvoidingView>
-        </SystemModal>
+        <View style={styles.content}>
+            <AppText variant="heading" role="heading">
+                {title}
+            </AppText>
+            {body && <AppText color="muted">{body}</AppText>}
+            {children}
+            {write?.error && (
+                <AppText color="danger" role="alert">
+                    {t(`common:storage.${faultOf(write.error)}`)}
+                </AppText>
+            )}
+            <Answers answers={[...answers, ...cancel]} isBusy={write?.isPending} />
+        </View>
     );
 }
 
@@ -78,8 +132,6 @@ function Answers({ answers, isBusy }: { answers: Answer[]; isBusy?: boolean }) {
     );
 }
 
-const FILL = { flex: 1 };
-
 const styles = StyleSheet.create((theme, { insets }) => ({
     scrim: {
         flex: 1,
@@ -90,6 +142,8 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         paddingBottom: insets.bottom + theme.gap(3),
         backgroundColor: theme.colors.scrim,
     },
+    // Android reports the keyboard for the app's own window, and a modal is another.
+    atTop: { justifyContent: 'flex-start' },
     dialog: {
         width: '100%',
         maxWidth: theme.gap(105),

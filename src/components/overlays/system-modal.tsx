@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { CanFocusContext } from '../primitives/field-contexts';
 
 interface SystemModalProps {
     title: string;
@@ -10,6 +11,7 @@ interface SystemModalProps {
 
 /** Covers the whole screen while it is mounted, and keeps focus and screen readers inside. */
 export function SystemModal({ title, onClose, children }: SystemModalProps) {
+    const [isShown, setIsShown] = useState(false);
     return (
         <Modal
             transparent
@@ -17,9 +19,10 @@ export function SystemModal({ title, onClose, children }: SystemModalProps) {
             navigationBarTranslucent
             aria-label={title}
             supportedOrientations={['portrait', 'landscape']}
+            onShow={() => setIsShown(true)}
             onRequestClose={() => onClose?.()}
         >
-            {children}
+            <CanFocusContext value={isShown}>{children}</CanFocusContext>
         </Modal>
     );
 }

@@ -1,10 +1,13 @@
+import { use, useEffect, useLayoutEffect, useRef } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { scriptOf } from '@/model/scripts';
 import { FONT_FAMILIES } from '@/theme/typography';
 import { AppText } from './app-text';
+import { CanFocusContext, ReportFieldContext } from './field-contexts';
+import { KeepInViewContext } from './form-scroll';
 
 type InputOptions = 'inputMode' | 'autoFocus' | 'onSubmitEditing' | 'onChangeText' | 'placeholder';
 
@@ -19,33 +22,53 @@ interface TextFieldProps<Typed extends FieldValues, Parsed> extends Pick<
     onFinish?: () => void;
 }
 
-/** A labelled field of a react-hook-form form, with its error beside it. */
+/** A labelled field of a react-hook-form form, with its error beside it and in view. */
 export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldProps<Typed, Parsed>) {
-    const { control, name, label, onChangeText, onFinish, ...options } = props;
+    const { control, name, label, autoFocus, onChangeText, onFinish, ...options } = props;
     const {
-        field: { ref, ...field },
-        fieldState,
+        field: { ref: giveToForm, ...field },
+        fieldState: { error, isDirty },
+        formState: { submitCount },
     } = useController({ control, name });
     const { theme } = useUnistyles();
+    const whole = useRef<View>(null);
+    const input = useRef<NativeInput>(null);
+    const keepInView = use(KeepInViewContext);
+
+    const canFocus = use(CanFocusContext);
+    useEffect(() => {
+        if (autoFocus && canFocus) input.current?.focus();
+    }, [autoFocus, canFocus]);
+
+    const report = use(ReportFieldContext);
+    useLayoutEffect(() => {
+        report(name, isDirty);
+        return () => report(name, false);
+    }, [report, name, isDirty]);
+
     return (
-        <View style={styles.field}>
+        <View ref={whole} collapsable={false} style={styles.field}>
             <AppText variant="label" color="muted">
                 {label}
             </AppText>
             <TextInput
                 {...options}
-                // Lets the form bring a refused field into view.
-                ref={ref}
+                ref={(mounted: NativeInput | null) => {
+                    input.current = mounted;
+                    giveToForm(mounted); // It focuses a field that it refuses.
+                }}
                 mode="outlined"
                 aria-label={label}
                 value={field.value}
-                error={fieldState.invalid}
+                error={error !== undefined}
                 selectTextOnFocus
                 returnKeyType="done"
                 keyboardAppearance={theme.isDark ? 'dark' : 'light'}
                 outlineStyle={{ borderRadius: theme.corner.small }}
                 contentStyle={{ fontFamily: FONT_FAMILIES[scriptOf(field.value)].regular }}
+                onFocus={() => keepInView(whole.current)}
                 onBlur={() => {
+                    keepInView(null);
                     field.onBlur();
                     onFinish?.();
                 }}
@@ -54,9 +77,16 @@ export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldPro
                     onChangeText?.(text);
                 }}
             />
-            {fieldState.error && (
-                <AppText variant="note" color="danger" role="alert">
-                    {fieldState.error.message}
+            {error && (
+                <AppText
+                    // Each refusal is shown and announced afresh, even with the same words.
+                    key={submitCount}
+                    variant="note"
+                    color="danger"
+                    role="alert"
+                    onLayout={() => keepInView(whole.current)}
+                >
+                    {error.message}
                 </AppText>
             )}
         </View>

@@ -32,6 +32,12 @@ export const common = {
         nameEmpty: 'Type a name.',
         nameTooLong: 'A name can have {{max}} characters at most.',
     },
+    typedText: {
+        title: 'Discard what you typed?',
+        cannotSave: 'It can’t be saved as it is. {{problem}}',
+        keep: 'Keep editing',
+        discard: 'Discard',
+    },
     notice: {
         settingsDamaged:
             'Some settings could not be read, so they are back to their defaults. Your runs are not affected.',

@@ -21,7 +21,8 @@ export const settings = {
         title: 'Max heart rate',
         age: 'Age (optional)',
         field: 'Max heart rate (bpm)',
-        note: 'Your age sets it to 220 − age, which is only an estimate. If you know your own, use that. Your heart rate zones are based on it.',
+        note: 'Your heart rate zones are based on it. Until you set your own, it is estimated as 220 − age.',
+        useEstimate: 'Use the estimate, {{estimate}} bpm',
     },
     zones: {
         title: 'Heart rate zones',

@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { z } from 'zod';
 import { AppText } from '@/components/primitives/app-text';
+import { AboveKeyboard } from '@/components/primitives/form-scroll';
 import { TextField } from '@/components/primitives/text-field';
 import { UnitsChoice } from '@/components/units-choice';
 import { ageSchema, maxHrSchema, orBlank } from '@/format/typed-settings';
@@ -59,7 +60,7 @@ export function OnboardingPage() {
     ];
     return (
         <View style={styles.screen}>
-            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <AboveKeyboard>
                 <SwipePages index={index} onTurn={setIndex}>
                     {pages}
                 </SwipePages>
@@ -69,7 +70,7 @@ export function OnboardingPage() {
                     onTurn={turnTo}
                     onFinish={finish}
                 />
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </View>
     );
 }

@@ -6,26 +6,28 @@ import { z } from 'zod';
 import { Page } from '@/components/page';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
+import { PillButton } from '@/components/primitives/pill-button';
 import { TextField } from '@/components/primitives/text-field';
 import { useSetting } from '@/hooks/use-stores';
 import { ageSchema, maxHrSchema, orBlank } from '@/format/typed-settings';
 import { MAX_HR_RANGE, maxHrForAge } from '@/model/settings';
 import { runtime } from '@/runtime';
+import { LeaveGuard } from './components/leave-guard';
 import { useSettingForm } from './use-setting-form';
 
 export function MaxHeartRatePage() {
     const { t } = useTranslation();
     const savedAge = useSetting((settings) => settings.age);
     const savedMaxHr = useSetting((settings) => settings.maxHr);
+    const estimate = maxHrForAge(savedAge);
+    const isOwnRate = savedMaxHr !== estimate;
 
     const ageForm = useSettingForm(
         z.object({ age: orBlank(ageSchema(t)) }),
         { age: String(savedAge ?? '') },
-        ({ age }) => {
-            // Clearing the age takes back its estimate, but not a rate that the runner chose.
-            const keepsOwnRate = age === null && savedMaxHr !== maxHrForAge(savedAge);
-            runtime.preferences.change(keepsOwnRate ? { age } : { age, maxHr: maxHrForAge(age) });
-        },
+        // An estimate follows the age. A rate that the runner chose stays.
+        ({ age }) =>
+            runtime.preferences.change(isOwnRate ? { age } : { age, maxHr: maxHrForAge(age) }),
     );
     const maxHrForm = useSettingForm(
         z.object({ maxHr: maxHrSchema(t) }),
@@ -36,13 +38,13 @@ export function MaxHeartRatePage() {
         <Page title={t('settings:maxHr.title')}>
             <Panel>
                 <TextField
-                    {...ageForm}
+                    {...ageForm.fields}
                     name="age"
                     label={t('settings:maxHr.age')}
                     inputMode="numeric"
                 />
                 <TextField
-                    {...maxHrForm}
+                    {...maxHrForm.fields}
                     name="maxHr"
                     label={t('settings:maxHr.field')}
                     inputMode="numeric"
@@ -52,6 +54,13 @@ export function MaxHeartRatePage() {
             <AppText variant="note" color="muted">
                 {t('settings:maxHr.note')}
             </AppText>
+            {isOwnRate && savedAge !== null && (
+                <PillButton
+                    label={t('settings:maxHr.useEstimate', { estimate })}
+                    onPress={() => runtime.preferences.change({ maxHr: estimate })}
+                />
+            )}
+            <LeaveGuard problem={ageForm.problem ?? maxHrForm.problem} />
         </Page>
     );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
-import { useForm, type FieldValues } from 'react-hook-form';
+import { useForm, useWatch, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 /**
@@ -29,5 +29,10 @@ export function useSettingForm<Typed extends FieldValues, Parsed>(
     const finishOnLeaving = useEffectEvent(finish);
     useEffect(() => () => finishOnLeaving(), []);
 
-    return { control, onFinish: finish };
+    return {
+        /** Props for each of the form's text fields. */
+        fields: { control, onFinish: finish },
+        /** Why the text as it stands cannot be saved, if it cannot. */
+        problem: schema.safeParse(useWatch({ control })).error?.issues[0]?.message,
+    };
 }

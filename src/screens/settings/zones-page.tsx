@@ -13,6 +13,7 @@ import { ZONES, type ZoneSetup } from '@/running/types';
 import { zoneStarts } from '@/running/zones';
 import { runtime } from '@/runtime';
 import { ZONE_COLORS } from '@/theme/tokens';
+import { LeaveGuard } from './components/leave-guard';
 import { useSettingForm } from './use-setting-form';
 
 const BOUND_PLACES = [0, 1, 2, 3] as const;
@@ -31,7 +32,7 @@ export function ZonesPage() {
                     {BOUND_PLACES.map((place) => (
                         <View key={place} style={styles.field}>
                             <TextField
-                                {...form}
+                                {...form.fields}
                                 name={`zoneBounds.${place}`}
                                 label={t('settings:zones.field', { zone: place + 2 })}
                                 inputMode="numeric"
@@ -44,6 +45,7 @@ export function ZonesPage() {
                 {t('settings:zones.note', { maxHr })}
             </AppText>
             <ZoneRates maxHr={maxHr} zoneBounds={zoneBounds} />
+            <LeaveGuard problem={form.problem} />
         </Page>
     );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Illustration, type Scene } from '@/components/illustration';
 import { AppText } from '@/components/primitives/app-text';
+import { FormScroll } from '@/components/primitives/form-scroll';
 
 /** The drawing's share of the screen's height. It gives way to a page's controls. */
 const DRAWING_SHARE = { alone: 0.34, withControls: 0.12 };
@@ -13,7 +14,7 @@ export function GuidePage({ scene, children }: { scene: Scene; children?: ReactN
     const { height } = useWindowDimensions();
     const share = children ? DRAWING_SHARE.withControls : DRAWING_SHARE.alone;
     return (
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <FormScroll tabIndex={0}>
             <View style={styles.column}>
                 <Illustration scene={scene} height={height * share} />
                 <View style={styles.title}>
@@ -24,7 +25,7 @@ export function GuidePage({ scene, children }: { scene: Scene; children?: ReactN
                 <AppText color="muted">{t(`onboarding:${scene}.body`)}</AppText>
                 {children}
             </View>
-        </ScrollView>
+        </FormScroll>
     );
 }
 
