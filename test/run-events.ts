@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { NO_TOTALS, RunRecorder } from '@/running/run-recorder';
+import { RunRecorder, totalsAtStart } from '@/running/run-recorder';
 import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 import { summarise } from '@/running/summary/summarise';
 
@@ -29,7 +29,7 @@ export const eachSecond = (first, last, make) =>
 
 /** Plays events from time 0, keeping samples as the database does: the latest for each second. */
 export function play(events, onStep = (_recorder) => {}) {
-    const recorder = new RunRecorder(0, DEFAULT_ZONE_SETUP);
+    const recorder = new RunRecorder(totalsAtStart(0), DEFAULT_ZONE_SETUP);
     const stored = new Map();
     for (const event of events) {
         recorder.apply(event);
@@ -43,19 +43,22 @@ export const HEADER = {
     id: 'run',
     name: 'Run',
     startedAt: 0,
-    endedAt: 0,
     utcOffsetMin: 0,
     isDemo: false,
     zoneSetup: DEFAULT_ZONE_SETUP,
     podId: 'pod',
     podFactor: 1,
     treadmillDistanceM: null,
-    ...NO_TOTALS,
+    factorChange: null,
+    isTrimmed: false,
+    ...totalsAtStart(0),
 };
 
 export function summaryOf(events, changes = {}) {
     const { samples, ...totals } = play(events);
-    return summarise({ ...HEADER, ...totals, ...changes }, samples);
+    const facts = { ...HEADER, ...totals, ...changes };
+    const { figures, analysis } = summarise(facts, samples);
+    return { workout: { ...facts, ...figures }, analysis };
 }
 
 const step = fc.record({

@@ -1,28 +1,44 @@
-// Replays packet logs and prints one line of JSON for each. The format is in docs/bluetooth.md.
+// Replays packet logs and prints one line of JSON for each. The format is in docs/replay.md.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { sendErrorsTo } from '@/model/log-error';
 import { LogError, parsePacketLog } from './packet-log';
 import { replayLog } from './replay-log';
+import { ReplayPhone } from './replay-phone';
 
-const files = process.argv.slice(2);
-if (files.length === 0) {
-    console.error('Usage: npm run --silent replay -- LOG.csv...');
-    process.exitCode = 2;
-}
+const USAGE = 'Usage: npm run --silent replay -- [--history] LOG.csv...';
+const DAY_MS = 86_400_000;
 
-for (const file of files) {
-    try {
-        // npm runs scripts in the project's root, and says where it was called from.
-        const text = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file), 'utf8');
-        const result = replayLog(path.parse(file).name, parsePacketLog(text), ({ line }) =>
-            console.error(`${file}:${line}: t_ms goes back; read as a clock that was set back`),
-        );
-        console.log(JSON.stringify(result));
-    } catch (error) {
-        if (!(error instanceof Error)) throw error;
-        console.error(
-            `${file}${error instanceof LogError ? `:${error.line}` : ''}: ${error.message}`,
-        );
-        process.exitCode = 1;
+/** npm runs scripts in the project's root, and says where it was called from. */
+const fromCaller = (file: string) => path.resolve(process.env.INIT_CWD ?? '', file);
+
+async function main(): Promise<void> {
+    const { values: flags, positionals: files } = parseArgs({
+        options: { history: { type: 'boolean' } },
+        allowPositionals: true,
+    });
+    if (files.length === 0) throw new Error('Name at least one log.');
+
+    const sharedPhone = flags.history ? await ReplayPhone.paired() : null;
+    for (const file of files) {
+        const warn = (message: string, line?: number) =>
+            console.error(`${file}${line === undefined ? '' : `:${line}`}: ${message}`);
+        try {
+            const rows = parsePacketLog(readFileSync(fromCaller(file), 'utf8'));
+            const phone = sharedPhone ?? (await ReplayPhone.paired());
+            sendErrorsTo((during, error) => warn(`${during}: ${String(error)}`));
+            console.log(JSON.stringify(await replayLog(phone, path.parse(file).name, rows, warn)));
+            phone.clock.skip(DAY_MS - (phone.clock.now() % DAY_MS));
+        } catch (error) {
+            if (!(error instanceof Error)) throw error;
+            warn(error.message, error instanceof LogError ? error.line : undefined);
+            process.exitCode = 1;
+        }
     }
 }
+
+main().catch((error: Error) => {
+    console.error(`${error.message}\n${USAGE}`);
+    process.exitCode = 2;
+});

@@ -8,6 +8,7 @@ interface Timer {
 /** A clock that moves only when told to. */
 export class ManualClock implements Clock {
     private timeMs = 0;
+    private leaptMs = 0;
     private readonly timers = new Set<Timer>();
 
     constructor(private readonly startWallTime = 0) {}
@@ -17,11 +18,15 @@ export class ManualClock implements Clock {
     }
 
     now(): number {
+        return this.timeMs + this.leaptMs;
+    }
+
+    uptime(): number {
         return this.timeMs;
     }
 
     wallTime(): number {
-        return this.startWallTime + this.timeMs;
+        return this.startWallTime + this.now();
     }
 
     after(delayMs: number, task: () => void): Cancel {
@@ -40,9 +45,14 @@ export class ManualClock implements Clock {
         this.timeMs = untilMs;
     }
 
-    /** Moves on with timers stalled, as on a sleeping phone. */
+    /** Moves on with timers stalled, as behind a locked screen. */
     skip(byMs: number): void {
         this.timeMs += byMs;
+    }
+
+    /** Moves on with no uptime: a phone that sleeps, or whose clock is set forward. */
+    leap(byMs: number): void {
+        this.leaptMs += byMs;
     }
 
     private takeDue(untilMs: number): Timer | null {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-const SOURCES = ['pod', 'form', 'hr', 'pause', 'resume', 'stop'] as const;
+const SOURCES = ['pod', 'form', 'hr', 'pause', 'resume', 'stop', 'trim', 'match'] as const;
 const COLUMNS = ['t_ms', 'source', 'hex'];
 /** Far longer than any run; it stops a slipped digit from filling the memory with samples. */
 const LONGEST_LOG_HOURS = 100;
@@ -10,6 +10,8 @@ export interface LogRow {
     tMs: number;
     source: (typeof SOURCES)[number];
     bytes: Uint8Array;
+    /** The console's distance, in a `match` row. */
+    distanceM: number;
 }
 
 export class LogError extends Error {
@@ -59,10 +61,21 @@ function parseRow(cells: string[], columns: number[], line: number): LogRow {
     }
     const source = SOURCES.find((known) => known === name.toLowerCase());
     if (!source) throw new LogError(line, `source must be ${SOURCES.join(', ')}, not "${name}"`);
+    if (source === 'match') {
+        if (/^\d+([.,]\d{1,2}|\.\d+)?$/.test(hex))
+            return {
+                line,
+                tMs,
+                source,
+                bytes: new Uint8Array(),
+                distanceM: Number(hex.replace(',', '.')),
+            };
+        throw new LogError(line, `a match needs the console's distance in metres, not "${hex}"`);
+    }
     const digits = hex.replace(/\s/g, '');
     const bytes = Buffer.from(digits, 'hex');
     if (bytes.length * 2 !== digits.length || /[^\da-f]/i.test(digits)) {
         throw new LogError(line, `hex must be pairs of hexadecimal digits, not "${hex}"`);
     }
-    return { line, tMs, source, bytes };
+    return { line, tMs, source, bytes, distanceM: 0 };
 }

@@ -1,82 +1,99 @@
-import { FORM_FIRMWARE, deviceSchema } from '@/model/device';
-import { LiveRun } from '@/running/live-run';
-import { DEFAULT_ZONE_SETUP } from '@/model/settings';
-import { summarise } from '@/running/summary/summarise';
-import type { RunEvent, RunHeader, PodSample } from '@/running/types';
-import { HrSource } from '@/sensors/hr-source';
-import { PodSource } from '@/sensors/pod-source';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { METRICS, textWithUnit } from '@/format/metric-table';
+import { isWithin } from '@/running/limits';
+import { stillTailMs } from '@/running/movement-end';
+import { factorOffer, matchableDistanceM } from '@/running/summary/match';
 import { GATT } from '@/sensors/protocol/identifiers';
-import { SimulatedRadio } from '@/sensors/simulated/simulated-radio';
-import { VirtualDevice } from '@/sensors/simulated/virtual-device';
-import { ManualClock } from './manual-clock';
-import type { LogRow } from './packet-log';
+import { LogError, type LogRow } from './packet-log';
+import type { ReplayPhone } from './replay-phone';
+import { watchLiveView } from './watch-live-view';
 
-const silentDevice = (id: string) => new VirtualDevice({ id, name: id, rssi: null, services: [] });
+export type Warn = (message: string, line?: number) => void;
 
-/** Sends a log's bytes through the radio, sources and workout code that the phone uses. */
-export function replayLog(name: string, rows: LogRow[], onClockSetBack?: (row: LogRow) => void) {
-    const clock = new ManualClock();
-    const pod = silentDevice('pod').offer(GATT.runningSpeed).offer(GATT.form);
-    const strap = silentDevice('strap').offer(GATT.heartRate);
-    const radio = new SimulatedRadio(clock, [pod, strap]);
-    const header: RunHeader = {
-        id: name,
-        name,
-        startedAt: 0,
-        utcOffsetMin: 0,
-        isDemo: false,
-        zoneSetup: DEFAULT_ZONE_SETUP,
-        podId: pod.advert.id,
-        podFactor: 1,
+/** Runs a log on a phone, from Start to what the runner says on its summary. */
+export async function replayLog(phone: ReplayPhone, name: string, rows: LogRow[], warn?: Warn) {
+    const { stores, starter, session, library } = phone.app;
+    starter.start();
+    const id = stores.run.getState().header?.id ?? '';
+    const watched = watchLiveView(stores.run);
+    const shownSpeedMps = await playRows(phone, rows, warn);
+    await session.save();
+    await library.rename(id, name);
+    const offeredFactor = await correctRun(phone, id, rows, warn);
+    const { workout, analysis } = await openRun(phone, id);
+    return {
+        // `maxHr` is the specification's name for the peak.
+        workout: { ...workout, maxHr: workout.peakHr },
+        kmSplitsMs: analysis.splits.km.filter((split) => split.isWhole).map((s) => s.activeMs),
+        shownSpeedMps,
+        intervals: analysis.intervals.map(({ fromMs, toMs, isRep }) => ({ fromMs, toMs, isRep })),
+        ...watched,
+        contactDriftMs: analysis.drift?.gctMs ?? null,
+        offeredFactor,
     };
-    const run = new LiveRun(0, header);
-    const apply = (event: RunEvent) => run.apply(event);
+}
 
-    const known = deviceSchema.parse({ id: 'pod', kind: 'pod', firmware: FORM_FIRMWARE.join('.') });
-    const podSource = new PodSource(clock, () => known);
-    const hrSource = new HrSource(clock);
-    let packetsTaken = 0;
-    podSource.facts.add((facts) => Object.assign(known, facts));
-    podSource.readings.add((reading) => {
-        packetsTaken += 1;
-        apply(reading);
-    });
-    hrSource.readings.add(apply);
-    podSource.follow(radio, pod.advert.id, pod.accept());
-    hrSource.follow(radio, strap.advert.id, strap.accept());
-
+async function playRows({ app, clock, pod, strap }: ReplayPhone, rows: LogRow[], warn?: Warn) {
     const shownSpeedMps: number[] = [];
+    let motionCount = 0;
+    const stopCounting = app.sensors.sources.pod.readings.add(({ kind }) => {
+        if (kind === 'motion') motionCount += 1;
+    });
     let lastRowMs = 0;
     let isStopped = false;
     for (const row of rows) {
-        const takenBefore = packetsTaken;
+        const countBefore = motionCount;
         if (!isStopped) {
-            if (row.tMs < lastRowMs) onClockSetBack?.(row);
-            clock.skip(Math.max(0, row.tMs - lastRowMs));
+            if (row.tMs < lastRowMs)
+                warn?.('t_ms goes back; read as a clock that was set back', row.line);
+            if (row.tMs > lastRowMs) {
+                // What is under way, such as the last second's commit, ends before time moves on.
+                await nextTurn();
+                clock.advance(row.tMs - lastRowMs);
+            }
             lastRowMs = row.tMs;
             if (row.source === 'pod') pod.notify(GATT.runningSpeed, row.bytes);
             else if (row.source === 'form') pod.notify(GATT.form, row.bytes);
             else if (row.source === 'hr') strap.notify(GATT.heartRate, row.bytes);
-            else if (row.source === 'stop') isStopped = true;
-            else apply({ kind: row.source, tMs: clock.now() });
+            else if (row.source === 'pause' || row.source === 'resume') app.session[row.source]();
+            else isStopped = true;
         }
         if (row.source !== 'pod') continue;
-        const shown = packetsTaken > takenBefore ? run.view().speedMps : null;
+        const shown = motionCount > countBefore ? app.stores.run.getState().view?.speedMps : null;
         shownSpeedMps.push(shown ?? shownSpeedMps.at(-1) ?? 0);
     }
-    apply({ kind: 'tick', tMs: clock.now() });
+    stopCounting();
+    if (motionCount === 0) warn?.('there is no usable pod packet, so nothing was measured');
+    return shownSpeedMps;
+}
 
-    const samples: PodSample[] = run.recorder.drainSamples();
-    const ending = { endedAt: clock.now(), treadmillDistanceM: null };
-    const { workout, analysis } = summarise(
-        { ...header, ...run.recorder.totals(), ...ending },
-        samples,
-    );
-    return {
-        // The specification's name for the peak.
-        workout: { ...workout, maxHr: workout.peakHr },
-        kmSplitsMs: analysis.splits.km.filter((split) => split.isWhole).map((s) => s.activeMs),
-        shownSpeedMps,
-        contactDriftMs: analysis.drift?.gctMs ?? null,
-    };
+/** Follows `trim` and `match` rows as the summary would, and gives the factor that it offers. */
+async function correctRun(phone: ReplayPhone, id: string, rows: LogRow[], warn?: Warn) {
+    const { library, i18n } = phone.app;
+    for (const row of rows) {
+        if (row.source !== 'trim' && row.source !== 'match') continue;
+        const { workout, matchable } = await openRun(phone, id);
+        if (row.source === 'match') {
+            const range = matchableDistanceM(matchable);
+            if (!isWithin(row.distanceM, range)) {
+                const [min, max] = [range.min, range.max].map((metres) =>
+                    textWithUnit(METRICS.distance, metres, { units: 'km', t: i18n.t }),
+                );
+                throw new LogError(row.line, `this run can be matched to ${min} up to ${max}`);
+            }
+            await library.matchTreadmill(id, row.distanceM);
+        } else if (stillTailMs(workout.recordedMs, workout.movedUntilMs) === null) {
+            warn?.('the run does not end with long enough of no movement to be trimmed', row.line);
+        } else await library.trim(id, true);
+    }
+    const { workout, matchable } = await openRun(phone, id);
+    const consoleM = workout.treadmillDistanceM;
+    const offer = consoleM === null ? null : factorOffer(matchable, consoleM);
+    return offer && 'factor' in offer ? offer.factor : null;
+}
+
+async function openRun({ app }: ReplayPhone, id: string) {
+    const { workout, analysis } = (await app.library.open(id)) ?? {};
+    if (!workout?.matchBasis || !analysis) throw new Error('the run could not be summarised');
+    return { workout, analysis, matchable: { ...workout, ...workout.matchBasis } };
 }

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parsePacketLog } from './packet-log';
 import { replayLog } from './replay-log';
+import { ReplayPhone } from './replay-phone';
 
 // 2.5 m/s at 85 strides a minute, then 140 bpm, a broken packet, and 5 m/s while paused.
 const LOG = [
@@ -15,10 +16,11 @@ const LOG = [
     '6000,pod,00000555',
     '9000,stop,',
 ];
-const replay = (text) => replayLog('log', parsePacketLog(text));
+const replay = async (text, warn) =>
+    replayLog(await ReplayPhone.paired(), 'log', parsePacketLog(text), warn);
 
-test('a log gives its workout, and the speed shown after each pod row', () => {
-    const { workout, shownSpeedMps, kmSplitsMs, contactDriftMs } = replay(LOG.join('\n'));
+test('a log gives its workout, and the speed shown after each pod row', async () => {
+    const { workout, shownSpeedMps, kmSplitsMs, contactDriftMs } = await replay(LOG.join('\n'));
     expect(workout).toMatchObject({
         activeMs: 4000,
         distanceM: 10,
@@ -42,7 +44,9 @@ test.each([
         'quotes and another column order',
         LOG.map((row) => `"${row.split(',').reverse().join('","')}"`).join('\n'),
     ],
-])('%s change nothing', (_, text) => expect(replay(text)).toEqual(replay(LOG.join('\n'))));
+])('%s change nothing', async (_, text) =>
+    expect(await replay(text)).toEqual(await replay(LOG.join('\n'))),
+);
 
 test.each([
     ['1.5,pod,00', /t_ms must be whole milliseconds, not "1.5"/],
@@ -62,7 +66,7 @@ test('the command names a bad log’s file and line, fails, and still replays th
     const [bad, good] = ['bad.csv', 'good.csv'].map((name) => path.join(folder, name));
     writeFileSync(bad, 'time,what\n');
     writeFileSync(good, LOG.join('\n'));
-    const command = [require.resolve('tsx/cli'), 'scripts/replay/main.ts', bad, good];
+    const command = ['scripts/replay/run.js', bad, good];
     const { status, stdout, stderr } = spawnSync(process.execPath, command, { encoding: 'utf8' });
     rmSync(folder, { recursive: true });
     expect(stderr).toBe(`${bad}:1: expected the header t_ms,source,hex\n`);

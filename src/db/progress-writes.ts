@@ -1,27 +1,8 @@
 import { getTableColumns, sql, type Placeholder } from 'drizzle-orm';
-import type { RecordedRun } from '@/running/summary/summarise';
-import type { PodSample } from '@/running/types';
+import type { PodSample, RunFacts } from '@/running/types';
 import type { Queries } from './run-database';
-import { sampleTable, workoutTable } from './schema';
+import { FACT_COLUMNS, TOTAL_COLUMNS, sampleTable, workoutTable } from './schema';
 
-const FIXED_AT_START = [
-    'id',
-    'name',
-    'startedAt',
-    'utcOffsetMin',
-    'isDemo',
-    'zoneSetup',
-    'podId',
-    'podFactor',
-] as const;
-const TOTALS = [
-    'endedAt',
-    'activeMs',
-    'podDistanceM',
-    'podUnmeasuredMs',
-    'zoneMs',
-    'movedWhilePaused',
-] as const;
 const SAMPLE_COLUMNS = Object.keys(getTableColumns(sampleTable)) as (
     keyof PodSample | 'workoutId'
 )[];
@@ -35,17 +16,15 @@ const placeholdersFor = <Column extends string>(columns: readonly Column[], row:
         columns.map((column) => [column, sql.placeholder<string>(column + row)]),
     ) as Record<Column, Placeholder>;
 
-const replacing = <Key extends string>(
-    keys: readonly Key[],
-    table: Record<Key, { name: string }>,
-) => Object.fromEntries(keys.map((key) => [key, sql`excluded.${sql.identifier(table[key].name)}`]));
+const replacing = (columns: readonly string[]) =>
+    Object.fromEntries(columns.map((column) => [column, sql`excluded.${sql.identifier(column)}`]));
 
 /** These run every second, and building them costs more than running them. */
 function prepareWrites(db: Queries) {
     const upsertRun = db
         .insert(workoutTable)
-        .values(placeholdersFor([...FIXED_AT_START, ...TOTALS], ''))
-        .onConflictDoUpdate({ target: workoutTable.id, set: replacing(TOTALS, workoutTable) })
+        .values(placeholdersFor(FACT_COLUMNS, ''))
+        .onConflictDoUpdate({ target: workoutTable.id, set: replacing(TOTAL_COLUMNS) })
         .prepare();
     const prepareSamples = (length: number) =>
         db
@@ -53,7 +32,7 @@ function prepareWrites(db: Queries) {
             .values(Array.from({ length }, (_, row) => placeholdersFor(SAMPLE_COLUMNS, row)))
             .onConflictDoUpdate({
                 target: [sampleTable.workoutId, sampleTable.tMs],
-                set: replacing(SAMPLE_COLUMNS, sampleTable),
+                set: replacing(SAMPLE_COLUMNS),
             })
             .prepare();
     const byRowCount: ReturnType<typeof prepareSamples>[] = [];
@@ -66,7 +45,7 @@ function prepareWrites(db: Queries) {
 const prepared = new WeakMap<Queries, ReturnType<typeof prepareWrites>>();
 
 /** Creates or updates a run's row, with its new and revised samples. Repeating it is harmless. */
-export async function writeProgress(db: Queries, run: RecordedRun, samples: readonly PodSample[]) {
+export async function writeProgress(db: Queries, run: RunFacts, samples: readonly PodSample[]) {
     const writes = prepared.get(db) ?? prepareWrites(db);
     prepared.set(db, writes);
     await writes.upsertRun.run({ ...run });

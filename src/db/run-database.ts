@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { migrate } from './migrate';
-import { inTransaction, type SqlConnection } from './sql-connection';
+import { inTransaction, openMarked, type SqlConnection } from './sql-connection';
 
 export type Queries = SqliteRemoteDatabase;
 
@@ -34,7 +34,7 @@ export class RunDatabase {
     }
 
     private async open(): Promise<Opened> {
-        const connection = await this.connect();
+        const connection = await openMarked(this.connect);
         try {
             // First, so that a database that is damaged or too new is never written to.
             await migrate(connection);

@@ -1,32 +1,87 @@
-import { and, between, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql } from 'drizzle-orm';
 import { USUAL_RUNS } from '@/running/summary/pace-bands';
-import type { SavedRun } from '@/running/summary/summarise';
-import type { PodSample, Workout } from '@/running/types';
+import { CACHE_VERSION, type RunAnalysis } from '@/running/summary/summarise';
+import type { PodSample, RunFacts, Workout } from '@/running/types';
 import type { Units } from '@/running/units';
 import type { Queries } from './run-database';
-import { analysisTable, paceBandTable, sampleTable, workoutTable } from './schema';
+import { FACT_COLUMNS, analysisTable, paceBandTable, sampleTable, workoutTable } from './schema';
 
-const { isFinished, ...workoutColumns } = getTableColumns(workoutTable);
+const { isFinished, isBackedUp, cacheVersion, ...workoutColumns } = getTableColumns(workoutTable);
+const factColumns = Object.fromEntries(
+    FACT_COLUMNS.map((name) => [name, workoutTable[name]]),
+) as Pick<typeof workoutColumns, keyof RunFacts>;
 const { workoutId: sampleOwner, ...sampleColumns } = getTableColumns(sampleTable);
-const { id, name, startedAt, utcOffsetMin, isDemo, distanceM, activeMs, avgSpeedMps } =
+const { id, name, startedAt, utcOffsetMin, isDemo, distanceM, activeMs, avgSpeedMps, description } =
     workoutTable;
-const listColumns = { id, name, startedAt, utcOffsetMin, isDemo, distanceM, activeMs, avgSpeedMps };
+const listColumns = {
+    id,
+    name,
+    startedAt,
+    utcOffsetMin,
+    isDemo,
+    distanceM,
+    activeMs,
+    avgSpeedMps,
+    description,
+};
 const finished = eq(isFinished, true);
 
+const stale = and(finished, ne(cacheVersion, CACHE_VERSION));
+const olderThan = (run: RunPlace | null) =>
+    run ? sql`(${startedAt}, ${id}) < (${run.startedAt}, ${run.id})` : undefined;
+
+/** Where a run stands in the order of all runs. */
+export type RunPlace = Pick<Workout, 'id' | 'startedAt'>;
 export type ListedRun = Pick<Workout, keyof typeof listColumns>;
 
-export async function readUnfinishedRun(db: Queries): Promise<Workout | null> {
-    const rows = db.select(workoutColumns).from(workoutTable).where(eq(isFinished, false));
+/** A saved run. Its analysis is null while its cache is from another version, or not yet built. */
+export interface StoredRun {
+    workout: Workout;
+    analysis: RunAnalysis | null;
+}
+
+export async function readUnfinishedRun(db: Queries): Promise<RunFacts | null> {
+    const rows = db.select(factColumns).from(workoutTable).where(eq(isFinished, false));
     return (await rows.orderBy(desc(startedAt)).limit(1))[0] ?? null;
 }
 
-export async function readSavedRun(db: Queries, runId: string): Promise<SavedRun | null> {
+export async function readFacts(db: Queries, runId: string): Promise<RunFacts | null> {
+    return (await db.select(factColumns).from(workoutTable).where(eq(id, runId)))[0] ?? null;
+}
+
+export async function readStoredRun(db: Queries, runId: string): Promise<StoredRun | null> {
     const [run] = await db
         .select({ workout: workoutColumns, analysis: analysisTable.figures })
         .from(workoutTable)
-        .innerJoin(analysisTable, eq(analysisTable.workoutId, id))
-        .where(eq(id, runId));
+        .leftJoin(
+            analysisTable,
+            and(eq(analysisTable.workoutId, id), eq(cacheVersion, CACHE_VERSION)),
+        )
+        .where(and(eq(id, runId), finished));
     return run ?? null;
+}
+
+export async function readIsStale(db: Queries, runId: string): Promise<boolean> {
+    return (
+        (
+            await db
+                .select({ id })
+                .from(workoutTable)
+                .where(and(eq(id, runId), stale))
+        ).length > 0
+    );
+}
+
+/** The newest run, of those older than `after`, whose cache needs rebuilding. */
+export async function readNextStaleRun(
+    db: Queries,
+    after: RunPlace | null,
+): Promise<RunPlace | null> {
+    const rows = db
+        .select({ id, startedAt })
+        .from(workoutTable)
+        .where(and(stale, olderThan(after)));
+    return (await rows.orderBy(desc(startedAt), desc(id)).limit(1))[0] ?? null;
 }
 
 export async function readSamples(db: Queries, runId: string): Promise<PodSample[]> {
@@ -35,11 +90,11 @@ export async function readSamples(db: Queries, runId: string): Promise<PodSample
 }
 
 /** Newest first. Paging on from the last run seen costs the same however deep it goes. */
-export async function readRunPage(db: Queries, count: number, after: ListedRun | null) {
-    const older = after
-        ? sql`(${startedAt}, ${id}) < (${after.startedAt}, ${after.id})`
-        : undefined;
-    const rows = db.select(listColumns).from(workoutTable).where(and(finished, older));
+export async function readRunPage(db: Queries, count: number, after: RunPlace | null) {
+    const rows = db
+        .select(listColumns)
+        .from(workoutTable)
+        .where(and(finished, olderThan(after)));
     return rows.orderBy(desc(startedAt), desc(id)).limit(count);
 }
 

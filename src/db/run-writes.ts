@@ -1,16 +1,29 @@
 import { eq } from 'drizzle-orm';
-import type { SavedRun } from '@/running/summary/summarise';
+import { CACHE_VERSION, type RunAnalysis } from '@/running/summary/summarise';
+import type { RunEdits, RunFacts, RunFigures } from '@/running/types';
 import { UNIT_SYSTEMS } from '@/running/units';
 import type { Queries } from './run-database';
 import { analysisTable, paceBandTable, workoutTable } from './schema';
 
-/** Marks a run as finished and stores what was worked out from it, replacing any earlier figures. */
-export async function writeSummary(db: Queries, { workout, analysis }: SavedRun) {
-    const { id: workoutId, ...figures } = workout;
-    const { startedAt, isDemo } = workout;
+/** Lists a run with its totals. The rest of its cache is still to be built. */
+export async function writeFinished(db: Queries, id: string, totals: RunFigures) {
     await db
         .update(workoutTable)
-        .set({ ...figures, isFinished: true })
+        .set({ ...totals, isFinished: true, cacheVersion: 0 })
+        .where(eq(workoutTable.id, id));
+}
+
+/** Replaces all that was worked out from a run's facts. */
+export async function writeCache(
+    db: Queries,
+    facts: RunFacts,
+    figures: RunFigures,
+    analysis: RunAnalysis,
+) {
+    const { id: workoutId, startedAt, isDemo } = facts;
+    await db
+        .update(workoutTable)
+        .set({ ...figures, cacheVersion: CACHE_VERSION })
         .where(eq(workoutTable.id, workoutId));
     await db.delete(analysisTable).where(eq(analysisTable.workoutId, workoutId));
     await db.insert(analysisTable).values({ workoutId, figures: analysis });
@@ -23,8 +36,8 @@ export async function writeSummary(db: Queries, { workout, analysis }: SavedRun)
     }
 }
 
-export async function writeName(db: Queries, id: string, name: string) {
-    await db.update(workoutTable).set({ name }).where(eq(workoutTable.id, id));
+export async function writeEdits(db: Queries, id: string, edits: Partial<RunEdits>) {
+    await db.update(workoutTable).set(edits).where(eq(workoutTable.id, id));
 }
 
 /** Its samples and figures go with it, through their foreign keys. */

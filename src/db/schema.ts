@@ -1,6 +1,15 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { RunDescription } from '../running/intervals/types';
 import type { RunAnalysis } from '../running/summary/summarise';
-import type { Strike, StrikeShares, ZoneSetup, ZoneTimes } from '../running/types';
+import type {
+    MatchBasis,
+    RunEdits,
+    Strike,
+    StrikeShares,
+    TimerEvent,
+    ZoneSetup,
+    ZoneTimes,
+} from '../running/types';
 import type { Units } from '../running/units';
 
 const flag = () => integer({ mode: 'boolean' }).notNull();
@@ -10,38 +19,72 @@ const workoutId = () =>
         .notNull()
         .references(() => workoutTable.id, { onDelete: 'cascade' });
 
-/** A row exists from Start. Its figures are filled in when the run is saved. */
+const headerColumns = {
+    id: text().primaryKey(),
+    startedAt: integer().notNull(),
+    utcOffsetMin: integer().notNull(),
+    isDemo: flag(),
+    zoneSetup: json<ZoneSetup>().notNull(),
+    podId: text().notNull(),
+    podFactor: real().notNull(),
+};
+
+const totalColumns = {
+    stoppedAt: integer().notNull(),
+    recordedMs: integer().notNull(),
+    recordedZoneMs: json<ZoneTimes>().notNull(),
+    podDistanceM: real().notNull(),
+    podUnmeasuredMs: integer().notNull(),
+    podPausedM: real(),
+    events: json<readonly TimerEvent[]>().notNull().default([]),
+};
+
+const editColumns = {
+    name: text().notNull(),
+    treadmillDistanceM: real(),
+    factorChange: json<RunEdits['factorChange']>(),
+    isTrimmed: flag().default(false),
+};
+
+const namesOf = <Columns extends object>(columns: Columns) =>
+    Object.keys(columns) as (keyof Columns)[];
+
+export const TOTAL_COLUMNS = namesOf(totalColumns);
+export const FACT_COLUMNS = namesOf({ ...headerColumns, ...totalColumns, ...editColumns });
+
+/** A run's facts, from Start on. Its figures are a cache, filled in when it is saved. */
 export const workoutTable = sqliteTable(
     'workout',
     {
-        id: text().primaryKey(),
-        name: text().notNull(),
-        startedAt: integer().notNull(),
-        utcOffsetMin: integer().notNull(),
-        endedAt: integer().notNull(),
+        ...headerColumns,
+        ...totalColumns,
+        ...editColumns,
         isFinished: flag().default(false),
-        isDemo: flag(),
-        zoneSetup: json<ZoneSetup>().notNull(),
-        podId: text().notNull(),
-        podFactor: real().notNull(),
-        activeMs: integer().notNull(),
-        podDistanceM: real().notNull(),
-        podUnmeasuredMs: integer().notNull(),
-        zoneMs: json<ZoneTimes>().notNull(),
-        movedWhilePaused: flag(),
-        treadmillDistanceM: real(),
+        isBackedUp: flag().default(false),
+        /** The `CACHE_VERSION` that its figures, `analysis` and `form_points` were built by. */
+        cacheVersion: integer().notNull().default(0),
+        endedAt: integer().notNull().default(0),
+        activeMs: integer().notNull().default(0),
+        zoneMs: json<ZoneTimes>().notNull().default([0, 0, 0, 0, 0]),
         distanceM: real().notNull().default(0),
+        unmeasuredM: real().notNull().default(0),
         unmeasuredMs: integer().notNull().default(0),
+        movedUntilMs: integer().notNull().default(0),
+        description: json<RunDescription>(),
+        matchBasis: json<MatchBasis>(),
         avgSpeedMps: real().notNull().default(0),
         avgCadenceSpm: real(),
         avgHr: real(),
-        peakHr: integer('maxHr'),
+        peakHr: integer(),
         avgStrideCm: real(),
         avgGctMs: real(),
         footStrike: json<StrikeShares>(),
         avgLegSwingMs: real(),
     },
-    (table) => [index('workout_by_start').on(table.isFinished, table.startedAt, table.id)],
+    (table) => [
+        index('workout_by_start').on(table.isFinished, table.startedAt, table.id),
+        index('workout_by_backup').on(table.isBackedUp, table.isDemo, table.isFinished),
+    ],
 );
 
 /**
@@ -53,12 +96,12 @@ export const sampleTable = sqliteTable(
     {
         workoutId: workoutId(),
         tMs: integer().notNull(),
-        podDistanceM: real('distanceM').notNull(),
+        podDistanceM: real().notNull(),
         unmeasuredMs: integer().notNull(),
-        podSpeedMps: real('speedMps'),
+        podSpeedMps: real(),
         cadenceSpm: integer(),
         hr: integer(),
-        podStrideCm: real('strideCm'),
+        podStrideCm: real(),
         gctMs: integer(),
         strike: text().$type<Strike>(),
         legSwingMs: integer(),

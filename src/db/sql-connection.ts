@@ -10,6 +10,24 @@ export interface SqlConnection {
     close(): Promise<void>;
 }
 
+/** An error from SQLite or its file, as against one from the app's own code. */
+export class SqliteError extends Error {}
+
+function asSqliteError(error: unknown): never {
+    throw new SqliteError(error instanceof Error ? error.message : String(error));
+}
+
+/** Opens a connection whose every failure is an `SqliteError`. */
+export async function openMarked(connect: () => Promise<SqlConnection>): Promise<SqlConnection> {
+    const connection = await connect().catch(asSqliteError);
+    return {
+        exec: (sql) => connection.exec(sql).catch(asSqliteError),
+        run: (sql, values) => connection.run(sql, values).catch(asSqliteError),
+        rows: (sql, values) => connection.rows(sql, values).catch(asSqliteError),
+        close: () => connection.close().catch(asSqliteError),
+    };
+}
+
 export async function inTransaction<Result>(
     connection: SqlConnection,
     work: () => Promise<Result>,

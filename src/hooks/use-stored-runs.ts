@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { ListedRun } from '@/db/run-reads';
 import { runtime } from '@/runtime';
 import { useSetting } from './use-stores';
@@ -32,8 +33,20 @@ export function useAllRuns() {
     });
 }
 
+/** Its totals come first. If its analysis has to be built, that starts once they are on screen. */
 export function useSavedRun(id: string) {
-    return useQuery({ queryKey: ['run', id], queryFn: () => library.open(id) });
+    const run = useQuery({ queryKey: ['run', id], queryFn: () => library.peek(id) });
+    const isStale = run.data?.analysis === null;
+    const [triedId, setTriedId] = useState<string | null>(null);
+    useEffect(() => {
+        if (!isStale) return;
+        const frame = requestAnimationFrame(() => {
+            void library.rebuildStale([id]).then((isRebuilt) => isRebuilt || setTriedId(id));
+        });
+        return () => cancelAnimationFrame(frame);
+    }, [id, isStale]);
+    const { data, error, refetch, isPending } = run;
+    return { data, error, refetch, isPending, hasAnalysisFailed: isStale && triedId === id };
 }
 
 /** Which runs make up "usual": those that started before a moment, in the units shown. */

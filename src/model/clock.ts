@@ -4,6 +4,8 @@ export type Cancel = () => void;
 export interface Clock {
     /** Whole milliseconds that never go back. Only differences mean anything. */
     now(): number;
+    /** Milliseconds that setting the clock cannot change, but which stop while the phone sleeps. */
+    uptime(): number;
     /** The date and time as the phone has it, for labelling runs. */
     wallTime(): number;
     after(delayMs: number, task: () => void): Cancel;

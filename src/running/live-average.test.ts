@@ -1,10 +1,9 @@
-import { beat, command, eachSecond, form, motion, summaryOf } from '@test/run-events';
+import { HEADER, beat, command, eachSecond, form, motion, summaryOf } from '@test/run-events';
 import { paceSeconds } from './gait';
 import { LiveRun } from './live-run';
-import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 
 function averages(events) {
-    const run = new LiveRun(0, { zoneSetup: DEFAULT_ZONE_SETUP, podFactor: 1 });
+    const run = new LiveRun({ ...HEADER, podFactor: 1 });
     return events.map((event) => {
         run.apply(event);
         return run.view().avgSpeedMps;

@@ -1,10 +1,9 @@
-import { command, eachSecond, form, motion } from '@test/run-events';
+import { HEADER, command, eachSecond, form, motion } from '@test/run-events';
 import { seededRandom } from '@test/seeded-random';
 import { LiveRun } from './live-run';
-import { DEFAULT_ZONE_SETUP } from '@/model/settings';
 
 function watch(events, podFactor = 1) {
-    const run = new LiveRun(0, { zoneSetup: DEFAULT_ZONE_SETUP, podFactor });
+    const run = new LiveRun({ ...HEADER, podFactor });
     return events.map((event) => {
         run.apply(event);
         return run.view();

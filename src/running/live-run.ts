@@ -1,11 +1,24 @@
 import { CHANNELS, CHANNEL_NAMES, perChannel } from './channels';
-import { isMoving, isRunning } from './gait';
-import { LiveAverage, averageOf } from './live-average';
+import { averageSpeed, isMoving, isRunning } from './gait';
+import { LiveIntervals } from './intervals/live-intervals';
+import type { LiveInterval } from './intervals/types';
+import { HR_HELD_MS } from './limits';
+import { LiveAverage } from './live-average';
+import { stillTailMs } from './movement-end';
 import { RunRecorder } from './run-recorder';
 import { SteadyValue } from './steady-value';
 import { StrikeVote } from './strike-vote';
 import { applyFactor } from './treadmill-factor';
-import type { Readings, RunEvent, RunHeader, RunTotals, Sample, Zone } from './types';
+import type {
+    HrReading,
+    PodReading,
+    Readings,
+    RunEvent,
+    RunHeader,
+    RunTotals,
+    Sample,
+    Zone,
+} from './types';
 import { zoneOf, zonePosition } from './zones';
 
 /** What the tiles and the notification show: steadied, and with the pod's factor applied. */
@@ -13,11 +26,19 @@ export interface LiveView extends Readings {
     activeMs: number;
     distanceM: number;
     avgSpeedMps: number;
+    /** The heart rate is no longer fresh, but its monitor is linked and may send only changes. */
+    isHrHeld: boolean;
     zone: Zone | null;
     /** From 0 to 1 across the five zones. */
     zonePosition: number | null;
     isWalking: boolean;
     isPodLost: boolean;
+    interval: LiveInterval;
+    /** How long this pause has lasted. */
+    pausedMs: number;
+    isSelfPaused: boolean;
+    /** How long there has been no movement, once that is long enough for Stop to ask about. */
+    stillTailMs: number | null;
 }
 
 const STEADIED = CHANNEL_NAMES.filter((channel) => CHANNELS[channel].isSteadied);
@@ -25,60 +46,89 @@ const STEADIED = CHANNEL_NAMES.filter((channel) => CHANNELS[channel].isSteadied)
 /** A run being recorded, with the calm view of it that the runner watches. */
 export class LiveRun {
     readonly recorder: RunRecorder;
-    private readonly average: LiveAverage;
+    private readonly average = new LiveAverage();
     private readonly strike = new StrikeVote();
     private readonly steady = perChannel(() => new SteadyValue());
+    private readonly intervals: LiveIntervals;
+    private heldHr: { hr: number; untilMs: number } | null = null;
 
-    constructor(
-        startMs: number,
-        private readonly setup: Pick<RunHeader, 'zoneSetup' | 'podFactor'>,
-        earlier?: RunTotals,
-    ) {
-        this.recorder = new RunRecorder(startMs, setup.zoneSetup, earlier);
-        this.average = new LiveAverage(this.recorder.totals());
+    constructor(private readonly run: Pick<RunHeader, 'zoneSetup' | 'podFactor'> & RunTotals) {
+        this.recorder = new RunRecorder(run, run.zoneSetup, (sample) =>
+            this.takeSecond(applyFactor(sample, run.podFactor)),
+        );
+        this.intervals = new LiveIntervals(this.now());
     }
 
     apply(event: RunEvent): void {
-        if (event.kind !== 'motion' && event.kind !== 'form') return this.recorder.apply(event);
+        // Seconds end, and readings go stale, before the event counts.
         this.recorder.apply({ kind: 'tick', tMs: event.tMs });
-        const before = this.now();
-        this.recorder.apply(event);
-        const now = this.now();
-        const { elapsedMs } = this.recorder;
-        for (const channel of STEADIED) {
-            if (before[channel] === null) this.steady[channel].forget();
-            if (CHANNELS[channel].from === event.kind)
-                this.steady[channel].add(now[channel], elapsedMs);
+        switch (event.kind) {
+            case 'motion':
+            case 'form':
+                return this.takePodReading(event);
+            case 'hr':
+                return this.takeHeartRate(event);
+            case 'resume':
+                if (this.recorder.isPaused) this.intervals.resume(this.recorder.pausedMs);
+                break;
+            case 'strapLost':
+                this.heldHr = null;
         }
-        if (event.kind === 'form') this.strike.add(now.strike, elapsedMs);
-        else if (event.podSpeedMps !== null)
-            this.average.take(event.podSpeedMps, this.recorder.totals());
+        this.recorder.apply(event);
     }
 
     view(): LiveView {
-        const { zoneSetup, podFactor } = this.setup;
+        const { recorder, heldHr } = this;
+        const { zoneSetup } = this.run;
         const now = this.now();
-        const { hr } = now;
-        // While paused it is the figure that would be saved.
-        const avgSpeedMps = this.recorder.isPaused
-            ? averageOf(this.recorder.totals())
-            : this.average.speedMps;
+        const hr = now.hr ?? (heldHr && recorder.elapsedMs < heldHr.untilMs ? heldHr.hr : null);
+        const steadied = perChannel((channel) =>
+            now[channel] === null ? null : (this.steady[channel].value ?? now[channel]),
+        );
+        const heldAverage = recorder.isPaused ? null : this.average.speedMps;
         return {
-            ...perChannel((channel) =>
-                now[channel] === null ? null : (this.steady[channel].value ?? now[channel]),
-            ),
+            ...steadied,
             activeMs: now.tMs,
             distanceM: now.distanceM,
-            avgSpeedMps: avgSpeedMps * podFactor,
+            avgSpeedMps: heldAverage ?? averageSpeed(now.distanceM, now.tMs, now.unmeasuredMs),
             strike: now.gctMs === null ? null : this.strike.value,
+            hr,
+            isHrHeld: hr !== now.hr,
             zone: hr === null ? null : zoneOf(hr, zoneSetup),
             zonePosition: hr === null ? null : zonePosition(hr, zoneSetup),
             isWalking: isMoving(now) && !isRunning(now),
-            isPodLost: this.recorder.isPodLost,
+            isPodLost: recorder.isPodLost,
+            interval: this.intervals.current,
+            pausedMs: recorder.pausedMs,
+            isSelfPaused: recorder.isSelfPaused,
+            stillTailMs: stillTailMs(now.tMs, recorder.movedUntilMs),
         };
     }
 
+    private takeSecond(sample: Sample): void {
+        this.intervals.add(sample);
+    }
+
+    private takePodReading(reading: PodReading): void {
+        const before = this.now();
+        this.recorder.apply(reading);
+        const now = this.now();
+        const { elapsedMs } = this.recorder;
+        for (const channel of STEADIED) {
+            const steady = this.steady[channel];
+            if (before[channel] === null) steady.forget();
+            if (CHANNELS[channel].from === reading.kind) steady.add(now[channel], elapsedMs);
+        }
+        if (reading.kind === 'form') this.strike.add(now.strike, elapsedMs);
+        else if (now.speedMps !== null) this.average.take(now.speedMps, now);
+    }
+
+    private takeHeartRate(reading: HrReading): void {
+        this.recorder.apply(reading);
+        this.heldHr = { hr: reading.hr, untilMs: this.recorder.elapsedMs + HR_HELD_MS };
+    }
+
     private now(): Sample {
-        return applyFactor(this.recorder.current(), this.setup.podFactor);
+        return applyFactor(this.recorder.current(), this.run.podFactor);
     }
 }

@@ -13,15 +13,15 @@ describe('for any order of events', () => {
 
     test('distance and time never fall, and zone time never exceeds active time', () =>
         holds((events) => {
-            let before = { activeMs: 0, podDistanceM: 0 };
+            let before = { recordedMs: 0, podDistanceM: 0 };
             play(events, (recorder) => {
                 const now = recorder.totals();
                 const isSound =
-                    now.activeMs >= before.activeMs &&
+                    now.recordedMs >= before.recordedMs &&
                     now.podDistanceM >= before.podDistanceM &&
-                    sum(now.zoneMs) <= now.activeMs &&
+                    sum(now.recordedZoneMs) <= now.recordedMs &&
                     now.podUnmeasuredMs >= 0 &&
-                    now.podUnmeasuredMs <= now.activeMs;
+                    now.podUnmeasuredMs <= now.recordedMs;
                 if (!isSound) throw new Error(JSON.stringify({ before, now }));
                 before = now;
             });
@@ -34,11 +34,11 @@ describe('for any order of events', () => {
 
     test('there is one sample a second, and the samples climb to the totals', () =>
         holds((events) => {
-            const { samples, activeMs, podDistanceM, podUnmeasuredMs } = play(events);
-            expect(samples).toHaveLength(Math.floor(activeMs / 1000));
+            const { samples, recordedMs, podDistanceM, podUnmeasuredMs } = play(events);
+            expect(samples).toHaveLength(Math.floor(recordedMs / 1000));
             const end = {
-                tMs: activeMs,
-                podDistanceM: podDistanceM,
+                tMs: recordedMs,
+                podDistanceM,
                 unmeasuredMs: podUnmeasuredMs,
             };
             const wrong = samples.filter((sample, index) => {
@@ -76,7 +76,7 @@ describe('distance and unmeasured time', () => {
             'a total that stood still through the dropout does not',
             [...withTotal(0, 10), ...withTotal(70, 80, 320)],
             60,
-            55_000,
+            60_000,
         ],
         [
             'a reset during a dropout earns five seconds of speed',
@@ -128,8 +128,63 @@ describe('distance and unmeasured time', () => {
         ],
         ['a gap of up to 10 s is credited whole', [motion(0), motion(10_000)], 30, 0],
         ['a longer one earns 5 s', [motion(0), motion(10_001)], 15, 5001],
-        ['silence after standing is standing', [motion(0, 0), motion(60_000)], 0, 0],
-        ['silence counts from Start', withTotal(20, 30), 30, 15_000],
+        ['silence after standing is unmeasured', [motion(0, 0), motion(60_000)], 0, 55_000],
+        ['unless a total proves it', [motion(0, 0, 9), motion(60_000, 3, 9)], 0, 0],
+        [
+            'the time after the last total is unmeasured',
+            [...withTotal(0, 10), command('tick', 12_500)],
+            30,
+            2500,
+        ],
+        [
+            'a total that stopped partway measures only its share',
+            [...withTotal(0, 10), ...withTotal(70, 80, 380)],
+            120,
+            40_000,
+        ],
+        [
+            'a runner who slowed on both sides is believed',
+            [motion(0, 3, 0), motion(60_000, 1.5, 100)],
+            100,
+            0,
+        ],
+        [
+            'a pod that wakes after Resume is capped by its new speed',
+            [motion(0, 0, 0), ...pausedFor60, motion(80_000, 3, 500)],
+            60,
+            0,
+        ],
+        [
+            'half an hour of silence earns nothing',
+            [motion(0, 3, 0), motion(1_900_000, 3, 5700)],
+            0,
+            1_900_000,
+        ],
+        [
+            'packets in a burst belong to the gap before',
+            [...withTotal(0, 10), ...eachSecond(11, 70, (_, s) => motion(70_000, 3, 500 + 3 * s))],
+            210,
+            0,
+        ],
+        ...[0.1, 0.3048, 3.28, 10].map((unit) => [
+            `a total ${unit} times too large is credited from speed`,
+            eachSecond(0, 90, (tMs, s) => motion(tMs, 3, 3 * s * unit)),
+            270,
+            0,
+        ]),
+        [
+            'a total in steps of 100 m is followed, once it has shown that',
+            eachSecond(0, 1000, (tMs, s) => motion(tMs, 2.6, 100 * Math.floor(s / 40))),
+            2504,
+            0,
+        ],
+        [
+            'a speed that trails a sudden walk leaves the total believed',
+            eachSecond(0, 30, (tMs, s) => motion(tMs, s < 10 ? 4 : 1.5, 1.5 * s)),
+            45,
+            0,
+        ],
+        ['silence counts from Start', withTotal(20, 30), 30, 20_000],
         [
             'an implausible speed leaves the last one in force',
             [...withoutTotal(0, 4), motion(5000, null), ...withoutTotal(6, 10)],
@@ -163,23 +218,29 @@ describe('distance and unmeasured time', () => {
         expect(samples[39].podDistanceM).toBeCloseTo(120);
     });
 
-    test('movement during a pause is noticed, whether the pod was heard or not', () => {
-        const moved = (...events) => play([...withTotal(0, 10), ...events]).movedWhilePaused;
-        expect(moved(pausedFor60[0], motion(11_000, 3, 533))).toBe(true);
-        expect(moved(...pausedFor60, ...withTotal(71, 72))).toBe(true);
+    test('movement during a pause is counted apart, whether the pod was heard or not', () => {
+        const moved = (...events) => play([...withTotal(0, 10), ...events]).podPausedM;
+        expect(moved(pausedFor60[0], motion(11_000, 3, 533))).toBe(3);
+        expect(moved(...pausedFor60, ...withTotal(71, 72))).toBe(180);
         expect(
             moved(pausedFor60[0], motion(11_000, 0, 530), pausedFor60[1], motion(71_000, 3, 533)),
-        ).toBe(false);
+        ).toBe(0);
+        expect(play([motion(0), command('pause', 0), ...withoutTotal(1, 20)]).podPausedM).toBe(60);
     });
 });
 
 describe('samples and zones', () => {
     test('pod readings are fresh for under 5 s, and heart rate for under 3 s', () => {
-        const { samples, zoneMs } = play([motion(0), form(0), beat(0, 150), command('tick', 6000)]);
+        const { samples, recordedZoneMs } = play([
+            motion(0),
+            form(0),
+            beat(0, 150),
+            command('tick', 6000),
+        ]);
         expect(samples.map((sample) => sample.podSpeedMps)).toEqual([3, 3, 3, 3, null, null]);
         expect(samples.map((sample) => sample.gctMs)).toEqual([250, 250, 250, 250, null, null]);
         expect(samples.map((sample) => sample.hr)).toEqual([150, 150, null, null, null, null]);
-        expect(zoneMs).toEqual([0, 0, 3000, 0, 0]);
+        expect(recordedZoneMs).toEqual([0, 0, 3000, 0, 0]);
     });
 
     test('form counts only while running', () => {
@@ -199,14 +260,16 @@ describe('samples and zones', () => {
             command('pause', 2500),
             beat(3000, 171),
         ];
-        expect(play([...events, command('tick', 9000)]).zoneMs).toEqual([1000, 1000, 0, 0, 500]);
+        expect(play([...events, command('tick', 9000)]).recordedZoneMs).toEqual([
+            1000, 1000, 0, 0, 500,
+        ]);
     });
 });
 
 describe('a clock that is set back', () => {
     test('removes no time from a run', () => {
         const events = [...withoutTotal(0, 60), ...withoutTotal(10, 70)];
-        expect(play(events)).toMatchObject({ activeMs: 120_000, podDistanceM: 360 });
+        expect(play(events)).toMatchObject({ recordedMs: 120_000, podDistanceM: 360 });
     });
 
     test('is bridged by the uptime, while a sleep that the uptime missed still counts', () => {

@@ -1,4 +1,5 @@
 import type { ChannelValues, PodChannel } from './channels';
+import type { RunDescription } from './intervals/types';
 
 export const STRIKES = ['heel', 'mid', 'fore'] as const;
 export type Strike = (typeof STRIKES)[number];
@@ -47,7 +48,7 @@ export interface HrReading {
 
 export interface RunCommand {
     /** A tick only moves time on. A new pod's total has nothing to do with the old one's. */
-    kind: 'pause' | 'resume' | 'tick' | 'newPod';
+    kind: 'pause' | 'resume' | 'tick' | 'newPod' | 'strapLost';
     tMs: number;
 }
 
@@ -90,7 +91,7 @@ export interface Pause {
     durationMs: number;
 }
 
-/** What a run's analysis starts from. */
+/** What a run's analysis starts from. Its distances are measured ones, with no `unmeasuredM`. */
 export interface CorrectedRun {
     samples: readonly Sample[];
     end: Progress;
@@ -99,20 +100,30 @@ export interface CorrectedRun {
     factor: number;
 }
 
+/** A pause or resume, or the app's last commit before it was killed and its return. */
+export interface TimerEvent {
+    kind: 'pause' | 'resume' | 'kill' | 'restart';
+    activeMs: number;
+    wallTime: number;
+}
+
 /** What a run adds up as it goes: with its samples, all that is needed to save or resume it. */
 export interface RunTotals {
-    activeMs: number;
+    /** The wall time up to which it has been recorded. */
+    stoppedAt: number;
+    /** Active time, and time in each zone, before any trim. */
+    recordedMs: number;
+    recordedZoneMs: ZoneTimes;
     podDistanceM: number;
     podUnmeasuredMs: number;
-    zoneMs: ZoneTimes;
-    /** The treadmill's console then counted distance that the run did not. */
-    movedWhilePaused: boolean;
+    /** How far the belt moved while paused. Null where format 1 noted only that it did. */
+    podPausedM: number | null;
+    events: readonly TimerEvent[];
 }
 
 /** What is fixed about a run at Start. */
 export interface RunHeader {
     id: string;
-    name: string;
     startedAt: number;
     /** The phone's offset at Start, so that the run keeps its local day wherever it is read. */
     utcOffsetMin: number;
@@ -123,10 +134,44 @@ export interface RunHeader {
     podFactor: number;
 }
 
-/** What is worked out from a run's totals and samples, with any correction applied. */
+/** What the runner has said about a run. */
+export interface RunEdits {
+    /** Empty until the runner names it. */
+    name: string;
+    /** The console's distance, if the runner matched the run to it. */
+    treadmillDistanceM: number | null;
+    /** The pod's factor before and after that match set it. */
+    factorChange: { from: number; to: number } | null;
+    /** Whether it ends where its movement ended, and not at Stop. */
+    isTrimmed: boolean;
+}
+
+/** With its samples, all that is known of a run. Everything else is worked out from these. */
+export type RunFacts = RunHeader & RunTotals & RunEdits;
+
+/** What a treadmill's console may have counted, with the pod's factor applied and no match. */
+export interface MatchBasis {
+    measuredM: number;
+    /** The most that the belt can have moved while paused, unmeasured or with the app dead. */
+    gapsM: number;
+    /** The most that it can have moved while the runner stood on the rails. */
+    standingM: number;
+}
+
+/** What is worked out from a run's facts, with any correction applied. */
 export interface RunFigures {
+    endedAt: number;
+    activeMs: number;
+    zoneMs: ZoneTimes;
     distanceM: number;
+    /** The part of a matched distance that the pod did not see. It changes no pace. */
+    unmeasuredM: number;
     unmeasuredMs: number;
+    /** Where the movement ended, in active time. */
+    movedUntilMs: number;
+    /** Null until the samples have been read. */
+    matchBasis: MatchBasis | null;
+    description: RunDescription | null;
     avgSpeedMps: number;
     avgCadenceSpm: number | null;
     avgHr: number | null;
@@ -137,8 +182,4 @@ export interface RunFigures {
     avgLegSwingMs: number | null;
 }
 
-export interface Workout extends RunHeader, RunTotals, RunFigures {
-    endedAt: number;
-    /** The console's distance, if the runner matched the run to it. */
-    treadmillDistanceM: number | null;
-}
+export type Workout = RunFacts & RunFigures;

@@ -4,6 +4,10 @@ export type Units = (typeof UNIT_SYSTEMS)[number];
 export const METRES_PER: Record<Units, number> = { km: 1000, mi: 1609.344 };
 export const SECOND_MS = 1000;
 
+export function metresAt(speedMps: number, durationMs: number): number {
+    return (speedMps * durationMs) / SECOND_MS;
+}
+
 export function perUnitSystem<Value>(work: (units: Units) => Value): Record<Units, Value> {
     return { km: work('km'), mi: work('mi') };
 }

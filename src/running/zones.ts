@@ -1,5 +1,6 @@
 import { clampTo } from './limits';
-import { ZONES, type Zone, type ZoneSetup } from './types';
+import { ZONES, type Sample, type Zone, type ZoneSetup, type ZoneTimes } from './types';
+import { SECOND_MS } from './units';
 
 /** Zone 1 has no lower bound, so gauges give it this many percent of max heart rate. */
 const FIRST_ZONE_SPAN = 10;
@@ -7,6 +8,12 @@ const FIRST_ZONE_SPAN = 10;
 /** A rate exactly on a bound is in the higher zone. */
 export function zoneOf(hr: number, { maxHr, zoneBounds }: ZoneSetup): Zone {
     return ZONES[zoneBounds.filter((bound) => hr * 100 >= bound * maxHr).length] ?? 5;
+}
+
+export function zoneTimesOf(samples: readonly Sample[], setup: ZoneSetup): ZoneTimes {
+    const timeIn = (zone: Zone) =>
+        samples.filter(({ hr }) => hr !== null && zoneOf(hr, setup) === zone).length * SECOND_MS;
+    return [timeIn(1), timeIn(2), timeIn(3), timeIn(4), timeIn(5)];
 }
 
 /** Where a rate lies on a gauge of five equal zones, from 0 to 1. */

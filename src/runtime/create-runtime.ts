@@ -13,8 +13,10 @@ import { FirmwareUpdater } from '@/services/firmware/firmware-updater';
 import { mirrorRun } from '@/services/notifier/mirror-run';
 import type { WorkoutNotifier } from '@/services/notifier/workout-notifier';
 import { Preferences } from '@/services/preferences';
+import { BackgroundRebuild } from '@/services/workout/background-rebuild';
 import { RunLibrary } from '@/services/workout/run-library';
 import { RunStarter } from '@/services/workout/run-starter';
+import { TreadmillMatch } from '@/services/workout/treadmill-match';
 import { WorkoutSession } from '@/services/workout/workout-session';
 import { savedErrorsIn } from '@/storage/saved-errors';
 import { savedTrialsIn } from '@/storage/saved-trials';
@@ -47,7 +49,6 @@ export function createRuntime(platform: PlatformParts) {
 
     const language = () => stores.settings.getState().language ?? platform.phoneLanguage();
     const i18n = createTranslator(language());
-    const { t } = i18n;
     const followLanguage = () => {
         if (i18n.language !== language()) void i18n.changeLanguage(language());
     };
@@ -60,6 +61,12 @@ export function createRuntime(platform: PlatformParts) {
     const { queries, refreshQueries } = createQueries(stores.app);
     const database = new RunDatabase(platform.connectDatabase);
     const library = new RunLibrary(database, refreshQueries);
+    const rebuild = new BackgroundRebuild(clock, library, refreshQueries);
+    stores.run.subscribe(({ phase }, before) => {
+        if (phase !== 'idle') rebuild.stop();
+        else if (before.phase !== 'idle') rebuild.start();
+    });
+    rebuild.start();
 
     const realSetup = (): RadioSetup => ({
         radio: platform.radio,
@@ -80,7 +87,16 @@ export function createRuntime(platform: PlatformParts) {
     );
 
     const session = new WorkoutSession(clock, stores, library, sensors.sources);
-    const starter = new RunStarter({ clock, stores, library, session, t, newId: platform.newId });
+    const treadmill = new TreadmillMatch(library, {
+        factorOf: (id) => {
+            const { pod } = stores.devices.getState().paired;
+            return pod?.id === id ? pod.factor : 1;
+        },
+        setFactor: (id, factor) => {
+            if (stores.devices.getState().paired.pod?.id === id) sensors.amend('pod', { factor });
+        },
+    });
+    const starter = new RunStarter({ clock, stores, library, session, newId: platform.newId });
     mirrorRun(notifier, session, stores, i18n);
     void starter.launch();
 
@@ -91,12 +107,14 @@ export function createRuntime(platform: PlatformParts) {
         preferences,
         i18n,
         queries,
+        refreshQueries,
         library,
         sensors,
         demo,
         firmware,
         session,
         starter,
+        treadmill,
         notifier,
     };
 }

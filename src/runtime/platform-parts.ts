@@ -16,9 +16,11 @@ const ID_LENGTH = 10;
 
 function systemClock(): Clock {
     const wallTime = () => Date.now();
+    const uptime = () => performance.now();
     return {
         wallTime,
-        now: forwardOnlyTime(wallTime, () => performance.now()),
+        uptime,
+        now: forwardOnlyTime(wallTime, uptime),
         after(delayMs, task) {
             const timer = setTimeout(task, delayMs);
             return () => clearTimeout(timer);

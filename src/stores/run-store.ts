@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { LiveView } from '@/running/live-run';
 import type { StorageFault } from '@/model/storage-fault';
-import type { RunHeader, Workout } from '@/running/types';
+import type { RunFacts, RunHeader } from '@/running/types';
 
 export type RunPhase = 'idle' | 'running' | 'paused' | 'saving';
+
+export interface InterruptedRun extends Pick<LiveView, 'distanceM' | 'stillTailMs'> {
+    facts: RunFacts;
+}
 
 export interface RunState {
     phase: RunPhase;
@@ -15,7 +19,7 @@ export interface RunState {
     /** Set while writes are failing and being retried. */
     writeFault: StorageFault | null;
     /** A run that the app was killed in, waiting for Resume, Save or Discard. */
-    interrupted: Workout | null;
+    interrupted: InterruptedRun | null;
 }
 
 export const createRunStore = () =>

@@ -53,7 +53,9 @@ describe('what 1.0.0 stored', () => {
             avgGctMs: 250,
             zoneMs: [0, 0, 0, 73_000, 29_000],
         });
-        expect(analysis.splits.mi).toMatchObject([{ distanceM: 420, activeMs: 125_000 }]);
+        // The console's other 79 m fit in the 21 s that the pod was silent for.
+        expect(workout).toMatchObject({ distanceM: 420, unmeasuredM: 79, events: [] });
+        expect(analysis.splits.mi).toMatchObject([{ distanceM: 341, activeMs: 125_000 }]);
         expect(analysis.paceBands.km).toMatchObject([{ seconds: 74, gctMs: 250 }]);
         expect(analysis.charts.series.hr.points).toHaveLength(125);
 

@@ -52,6 +52,7 @@ export const common = {
         newer: 'They were saved by a newer version of this app. Update the app to open them.',
         inUse: 'The app is open in another tab or window. Close that one first.',
         other: 'The phone’s storage did not answer.',
+        bug: 'Something went wrong in the app. The error log in About says what.',
     },
     crash: {
         title: 'This screen ran into a problem',

@@ -1,5 +1,6 @@
 export { about } from './about';
 export { common } from './common';
+export { corrections } from './corrections';
 export { devices } from './devices';
 export { firmware } from './firmware';
 export { history } from './history';

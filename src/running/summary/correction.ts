@@ -1,82 +1,76 @@
-import { POD_FACTOR_RANGE, clampTo, isWithin, type Range } from '../limits';
-import { applyFactor } from '../treadmill-factor';
-import type { MotionReading, PodSample, Workout } from '../types';
+import { averageSpeed, hasSpeed } from '../gait';
+import { MovementEnd } from '../movement-end';
+import { ascending, quantile } from '../statistics';
+import { deadMsOf, pausesOf } from '../timer-events';
+import { applyFactor, correctedDistance } from '../treadmill-factor';
+import type { CorrectedRun, MatchBasis, PodProgress, PodSample, RunFacts } from '../types';
+import { SECOND_MS, metresAt } from '../units';
+import { matchedFactor } from './match';
 
-/** The pod's own values, and what the runner has said about them. */
-export type Correctable = Pick<
-    Workout,
-    'activeMs' | 'podDistanceM' | 'podUnmeasuredMs' | 'podFactor' | 'treadmillDistanceM'
->;
+/** Nobody knows the belt's speed in a gap, but it is unlikely to pass this share of the run's. */
+const FAST_QUANTILE = 0.95;
 
-/** The console's distance may be this share of the pod's. */
-const MATCH_SHARE: Range = { min: 0.5, max: 2 };
-/** Less shows as no distance, and there is nothing to scale. */
-const SHORTEST_MATCH_M = 10;
-/** The console's rounding weighs too much in a shorter run. */
-const SHORTEST_CALIBRATION_M = 1000;
+/** Applies what the runner said: where the run ended, and what the console showed. */
+export function correct(
+    facts: RunFacts,
+    podSamples: readonly PodSample[],
+): CorrectedRun & { basis: MatchBasis; movedUntilMs: number } {
+    const movement = new MovementEnd();
+    for (const sample of podSamples) movement.take(sample);
+    const movedUntilMs = movement.atMs;
+    const isTrimmed = facts.isTrimmed && movedUntilMs > 0;
+    const kept = isTrimmed ? podSamples.filter(({ tMs }) => tMs <= movedUntilMs) : podSamples;
+    const end: PodProgress = (isTrimmed ? kept.at(-1) : null) ?? {
+        tMs: facts.recordedMs,
+        podDistanceM: facts.podDistanceM,
+        unmeasuredMs: facts.podUnmeasuredMs,
+    };
 
-export function canMatch({ podDistanceM }: Correctable): boolean {
-    return podDistanceM >= SHORTEST_MATCH_M;
-}
-
-export function matchableDistanceM({ podDistanceM }: Correctable): Range {
-    return { min: podDistanceM * MATCH_SHARE.min, max: podDistanceM * MATCH_SHARE.max };
-}
-
-export function scaleMotion(motion: MotionReading, scale: number): MotionReading {
-    const { podSpeedMps, podStrideCm, podTotalM } = motion;
+    const basis = matchBasis(facts, kept, end);
+    const { treadmillDistanceM: consoleM } = facts;
+    const factor =
+        consoleM === null ? facts.podFactor : matchedFactor({ ...facts, ...basis }, consoleM);
     return {
-        ...motion,
-        podSpeedMps: podSpeedMps && podSpeedMps * scale,
-        podStrideCm: podStrideCm && podStrideCm * scale,
-        podTotalM: podTotalM && podTotalM * scale,
+        samples: kept.map((sample) => applyFactor(sample, factor)),
+        end: {
+            tMs: end.tMs,
+            distanceM: correctedDistance(end.podDistanceM, factor),
+            unmeasuredMs: end.unmeasuredMs,
+        },
+        pauses: pausesOf(facts.events, end.tMs),
+        factor,
+        basis,
+        movedUntilMs,
     };
 }
 
-/**
- * A pod that is silent from Start may be asleep on a foot that has not moved yet. The wait counts
- * as running only as far as the console's distance exceeds what the rest of the run accounts for.
- */
-function waitBeforeRunningMs(run: Correctable, matchedM: number, samples: readonly PodSample[]) {
-    const silentMs = samples.find((sample) => sample.podSpeedMps !== null)?.unmeasuredMs ?? 0;
-    const msPerMetre = (run.activeMs - run.podUnmeasuredMs) / (run.podDistanceM * run.podFactor);
-    return clampTo(run.activeMs - matchedM * msPerMetre, { min: 0, max: silentMs });
-}
-
-/**
- * Applies the treadmill's distance, or else the pod's factor. It always starts from the pod's own
- * values, so corrections never compound. The console counts through dropouts, so in a matched run
- * unmeasured time first takes its share of the distance, and then the rest is scaled.
- */
-export function correct(run: Correctable, podSamples: readonly PodSample[]) {
-    const { treadmillDistanceM: matchedM, podDistanceM, podUnmeasuredMs } = run;
-    const isMatched = matchedM !== null;
-    const waitMs = isMatched ? waitBeforeRunningMs(run, matchedM, podSamples) : 0;
-    const gapMetresPerMs = isMatched ? matchedM / (run.activeMs - waitMs) : 0;
-    const gapShareM = (unmeasuredMs: number) => Math.max(0, unmeasuredMs - waitMs) * gapMetresPerMs;
-    const scale = isMatched
-        ? (matchedM - gapShareM(podUnmeasuredMs)) / podDistanceM
-        : run.podFactor;
+function matchBasis(facts: RunFacts, samples: readonly PodSample[], end: PodProgress): MatchBasis {
+    const speeds = samples.map((sample) => sample.podSpeedMps);
+    const moving = speeds.filter(hasSpeed);
+    const gapSpeedMps = Math.max(
+        averageSpeed(end.podDistanceM, end.tMs, end.unmeasuredMs),
+        moving.length > 0 ? quantile(ascending(moving), FAST_QUANTILE) : 0,
+    );
+    // A trimmed run's end is the runner's word that the belt had stopped by then.
+    const events = facts.events.filter(({ activeMs }) => !facts.isTrimmed || activeMs < end.tMs);
+    const unknownMs = end.unmeasuredMs + deadMsOf(events);
+    const corrected = (podM: number) => correctedDistance(podM, facts.podFactor);
     return {
-        factor: scale,
-        distanceM: matchedM ?? podDistanceM * scale,
-        unmeasuredMs: isMatched ? 0 : podUnmeasuredMs,
-        samples: podSamples.map((sample) => ({
-            ...applyFactor(sample, scale),
-            distanceM: sample.podDistanceM * scale + gapShareM(sample.unmeasuredMs),
-            unmeasuredMs: isMatched ? 0 : sample.unmeasuredMs,
-        })),
+        measuredM: corrected(end.podDistanceM),
+        gapsM: corrected((facts.podPausedM ?? 0) + metresAt(gapSpeedMps, unknownMs)),
+        standingM: corrected(metresAt(gapSpeedMps, standingMidRunMs(samples))),
     };
 }
 
-/** The factor that a matched run suggests for its pod, if the run was clean enough to trust. */
-export function suggestedPodFactor(
-    run: Correctable & Pick<Workout, 'movedWhilePaused'>,
-): number | null {
-    if (run.treadmillDistanceM === null || run.treadmillDistanceM < SHORTEST_CALIBRATION_M) {
-        return null;
-    }
-    const factor = run.treadmillDistanceM / run.podDistanceM;
-    const isClean = run.podUnmeasuredMs === 0 && !run.movedWhilePaused;
-    return isClean && isWithin(factor, POD_FACTOR_RANGE) ? factor : null;
+/** Measured time with no distance, between the first movement and the last. */
+function standingMidRunMs(samples: readonly PodSample[]): number {
+    let [standingMs, sinceMovingMs, hasMoved] = [0, 0, false];
+    samples.forEach((sample, index) => {
+        const before = samples[index - 1] ?? { podDistanceM: 0, unmeasuredMs: 0 };
+        if (hasSpeed(sample.podSpeedMps ?? sample.podDistanceM - before.podDistanceM)) {
+            if (hasMoved) standingMs += sinceMovingMs;
+            [sinceMovingMs, hasMoved] = [0, true];
+        } else sinceMovingMs += SECOND_MS - (sample.unmeasuredMs - before.unmeasuredMs);
+    });
+    return standingMs;
 }

@@ -1,9 +1,17 @@
-import { averageSpeed } from '../gait';
 import { analyseForm, type FormAnalysis } from '../form/form-analysis';
-import type { PodSample, RunFigures, RunHeader, RunTotals, Workout } from '../types';
+import { averageSpeed } from '../gait';
+import { sum } from '../statistics';
+import type { PodSample, RunFacts, RunFigures, Workout } from '../types';
+import { zoneTimesOf } from '../zones';
 import { averagesOf, peakHrOf, strikeShares } from './averages';
 import { correct } from './correction';
 import { analysePace, type PaceAnalysis } from './pace-analysis';
+
+/** Raise this when `summarise` would give a stored run anything new. Old runs are then rebuilt. */
+export const CACHE_VERSION = 1;
+
+/** Less than this between two distances is floating point's doing. */
+const ROUNDING_M = 1e-6;
 
 /** All that a summary shows beyond the totals. It is stored, so opening a run reads no samples. */
 export type RunAnalysis = PaceAnalysis & FormAnalysis;
@@ -13,16 +21,42 @@ export interface SavedRun {
     analysis: RunAnalysis;
 }
 
-export type RecordedRun = RunHeader & RunTotals & Pick<Workout, 'endedAt' | 'treadmillDistanceM'>;
+/** Works out everything that is not a fact. */
+export function summarise(facts: RunFacts, podSamples: readonly PodSample[]) {
+    const run = correct(facts, podSamples);
+    const pace = analysePace(run);
+    const analysis: RunAnalysis = { ...pace, ...analyseForm(run, pace.intervals) };
+    return {
+        figures: {
+            ...figuresOf(facts, run),
+            matchBasis: run.basis,
+            description: analysis.description,
+        },
+        analysis,
+    };
+}
 
-/** Works out a run's figures from the pod's own totals and samples. */
-export function summarise(run: RecordedRun, podSamples: readonly PodSample[]): SavedRun {
-    const { samples, factor, distanceM, unmeasuredMs } = correct(run, podSamples);
+/** Time, distance and pace alone. They need no samples, so a run can be listed at once. */
+export function totalsOf(facts: RunFacts): RunFigures {
+    return { ...figuresOf(facts, correct(facts, [])), matchBasis: null, description: null };
+}
+
+function figuresOf(facts: RunFacts, run: ReturnType<typeof correct>) {
+    const { samples, end, pauses } = run;
     const averages = averagesOf(samples);
-    const figures: RunFigures = {
+    const isCut = end.tMs < facts.recordedMs;
+    const distanceM = facts.treadmillDistanceM ?? end.distanceM;
+    return {
+        endedAt: isCut
+            ? facts.startedAt + end.tMs + sum(pauses.map((pause) => pause.durationMs))
+            : facts.stoppedAt,
+        activeMs: end.tMs,
+        zoneMs: isCut ? zoneTimesOf(samples, facts.zoneSetup) : facts.recordedZoneMs,
         distanceM,
-        unmeasuredMs,
-        avgSpeedMps: averageSpeed(distanceM, run.activeMs, unmeasuredMs),
+        unmeasuredM: distanceM - end.distanceM > ROUNDING_M ? distanceM - end.distanceM : 0,
+        unmeasuredMs: end.unmeasuredMs,
+        movedUntilMs: run.movedUntilMs,
+        avgSpeedMps: averageSpeed(end.distanceM, end.tMs, end.unmeasuredMs),
         avgCadenceSpm: averages.cadenceSpm,
         avgHr: averages.hr,
         peakHr: peakHrOf(samples),
@@ -30,11 +64,5 @@ export function summarise(run: RecordedRun, podSamples: readonly PodSample[]): S
         avgGctMs: averages.gctMs,
         footStrike: strikeShares(samples),
         avgLegSwingMs: averages.legSwingMs,
-    };
-    const end = { tMs: run.activeMs, distanceM, unmeasuredMs };
-    const corrected = { samples, end, pauses: [], factor };
-    return {
-        workout: { ...run, ...figures },
-        analysis: { ...analysePace(corrected), ...analyseForm(corrected) },
     };
 }

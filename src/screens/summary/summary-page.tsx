@@ -8,7 +8,7 @@ import { Explanation, ReadFailure } from '@/components/explanation';
 import { Page, PageColumn } from '@/components/page';
 import { AppText } from '@/components/primitives/app-text';
 import { useSavedRun } from '@/hooks/use-stored-runs';
-import type { SavedRun } from '@/running/summary/summarise';
+import type { StoredRun } from '@/db/run-reads';
 import { RunCharts } from './charts/run-charts';
 import { RunHeadline } from './components/run-headline';
 import { RunToolbar } from './components/run-toolbar';
@@ -34,7 +34,7 @@ export function SummaryPage({ id }: { id: string }) {
 }
 
 /** Each part leaves itself out when the run has no data for it. */
-function RunSummary({ workout, analysis }: SavedRun) {
+function RunSummary({ workout, analysis }: StoredRun) {
     // What is below the first screenful follows a frame later, so that the totals show at once.
     const isWhole = useDeferredValue(true, false);
     const { t } = useTranslation();
@@ -55,8 +55,8 @@ function RunSummary({ workout, analysis }: SavedRun) {
                 <View style={[styles.sides, styles.details]}>
                     <PageColumn>
                         <RunTotalsPanel workout={workout} />
-                        <FormSection workout={workout} analysis={analysis} />
-                        {isWhole && (
+                        {analysis && <FormSection workout={workout} analysis={analysis} />}
+                        {isWhole && analysis && (
                             <>
                                 <SplitsPanel splits={analysis.splits} />
                                 <RunCharts workout={workout} charts={analysis.charts} />

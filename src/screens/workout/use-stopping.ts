@@ -4,20 +4,25 @@ import { runtime } from '@/runtime';
 
 const HINT_MS = 3000;
 
+type Step =
+    | { name: 'hint' | 'confirm' | 'short' }
+    | { name: 'stillTail'; recordedMs: number; stillTailMs: number };
+
 /** The steps between touching Stop and a run that is saved or discarded. */
 export function useStopping() {
     const { session, stores, clock } = runtime;
-    const [step, setStep] = useState<{ name: 'hint' | 'confirm' | 'short' } | null>(null);
+    const [step, setStep] = useState<Step | null>(null);
     useEffect(() => {
         if (step?.name === 'hint') return clock.after(HINT_MS, () => setStep(null));
     }, [step, clock]);
 
-    const end = (how: 'save' | 'discard') => {
+    const end = (how: 'save' | 'trim' | 'discard') => {
         setStep(null);
-        void session[how]();
+        void (how === 'discard' ? session.discard() : session.save({ isTrimmed: how === 'trim' }));
     };
     return {
         step: step?.name,
+        stillTail: step?.name === 'stillTail' ? step : null,
         hint: () => setStep({ name: 'hint' }),
         confirm: () => setStep({ name: 'confirm' }),
         cancel: () => setStep(null),
@@ -26,7 +31,9 @@ export function useStopping() {
             session.pause();
             const { phase, view } = stores.run.getState();
             if (phase !== 'paused' || !view) return;
-            if (view.activeMs < SHORT_RUN_MS) setStep({ name: 'short' });
+            const { activeMs: recordedMs, stillTailMs } = view;
+            if (recordedMs < SHORT_RUN_MS) setStep({ name: 'short' });
+            else if (stillTailMs !== null) setStep({ name: 'stillTail', recordedMs, stillTailMs });
             else end('save');
         },
     };

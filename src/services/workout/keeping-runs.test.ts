@@ -49,7 +49,7 @@ test('a kill at 200 random moments, saving included, loses a second at most and 
     expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(10);
 });
 
-test('a resumed run goes on from where it was, without the time that the app was dead', async () => {
+test('a run killed while paused comes back paused, and goes on without the time that the app was dead', async () => {
     const phone = await TestPhone.paired();
     phone.start();
     await phone.stride(40);
@@ -62,6 +62,9 @@ test('a resumed run goes on from where it was, without the time that the app was
     phone.app.starter.start();
     expect(phone.run.phase).toBe('idle');
     phone.app.starter.resumeInterrupted();
+    expect(phone.run.phase).toBe('paused');
+    await phone.wait(2000);
+    phone.app.session.resume();
     phone.send();
     await phone.stride(20);
     const { workout } = await phone.finish();
@@ -70,6 +73,19 @@ test('a resumed run goes on from where it was, without the time that the app was
         distanceM: 180,
         zoneMs: [0, 0, 60_400, 0, 0],
     });
+    expect(
+        workout.events.map(({ kind, activeMs, wallTime }) => [
+            kind,
+            activeMs,
+            wallTime - workout.startedAt,
+        ]),
+    ).toEqual([
+        ['pause', 40_400, 40_400],
+        ['kill', 40_400, 40_400],
+        ['restart', 40_400, 340_400],
+        ['resume', 40_400, 342_400],
+        ['pause', 60_400, 362_400],
+    ]);
     expect([phone.disk.count('workout'), phone.disk.count('sample')]).toEqual([1, 60]);
 });
 
@@ -83,7 +99,7 @@ test('a dropout that is made good during a pause survives a kill in that pause',
     phone.podTotalM += 360;
     await phone.stride(30, { speedMps: 0, cadenceSpm: 0 });
     await phone.relaunch();
-    expect(phone.run.interrupted).toMatchObject({ podDistanceM: 540, podUnmeasuredMs: 0 });
+    expect(phone.run.interrupted.facts).toMatchObject({ podDistanceM: 540, podUnmeasuredMs: 0 });
 });
 
 test('an interrupted Demo run cannot be resumed, and Discard leaves nothing', async () => {
@@ -95,7 +111,7 @@ test('an interrupted Demo run cannot be resumed, and Discard leaves nothing', as
     phone.app.starter.resumeInterrupted();
     expect(phone.run).toMatchObject({
         phase: 'idle',
-        interrupted: { isDemo: true, activeMs: 5000 },
+        interrupted: { facts: { isDemo: true, recordedMs: 5000 } },
     });
     await phone.app.starter.settleInterrupted('discard');
     expect([phone.run.interrupted, phone.disk.count('sample')]).toEqual([null, 0]);
@@ -143,10 +159,11 @@ test('writes that fail at random, from the first one on, change nothing that is 
         await phone.app.session.save();
         await phone.wait(300_000, 1000);
         expect(phone.run.phase).toBe('idle');
+        phone.disk.beforeStatement = () => {};
         return {
             faults,
             rows: phone.disk.query('SELECT * FROM sample'),
-            figures: phone.disk.query('SELECT * FROM analysis'),
+            figures: await phone.app.library.open('run-1'),
         };
     }
     const [shaky, sound] = [await record(0.15), await record(0)];

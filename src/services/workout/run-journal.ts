@@ -1,9 +1,10 @@
 import { faultOf } from '@/db/faults';
 import type { Clock } from '@/model/clock';
-import type { RunRecorder } from '@/running/run-recorder';
+import { logError } from '@/model/log-error';
 import type { StorageFault } from '@/model/storage-fault';
-import type { RecordedRun } from '@/running/summary/summarise';
-import type { RunHeader, PodSample } from '@/running/types';
+import type { RunRecorder } from '@/running/run-recorder';
+import type { PodSample, RunFacts, RunTotals } from '@/running/types';
+import { SECOND_MS } from '@/running/units';
 import type { RunLibrary } from './run-library';
 
 export const WRITE_RETRY_MS = 3000;
@@ -11,6 +12,7 @@ export const WRITE_RETRY_MS = 3000;
 /** Commits a run as it goes. Whatever a failed write held stays here until one succeeds. */
 export class RunJournal {
     private readonly unwritten = new Map<number, PodSample>();
+    private asked: RunTotals | null = null;
     private isWriting = false;
     private isDue = false;
     private isClosed = false;
@@ -18,23 +20,21 @@ export class RunJournal {
     private writing: Promise<void> = Promise.resolve();
 
     constructor(
-        private readonly header: RunHeader,
+        private readonly facts: RunFacts,
         private readonly recorder: RunRecorder,
         private readonly library: RunLibrary,
         private readonly clock: Clock,
         private readonly onFault: (fault: StorageFault | null) => void,
     ) {}
 
-    /** Asks for the run so far to be committed. */
-    commit(): void {
-        this.isDue = true;
-        this.proceed();
-    }
-
-    /** Starts a write that is due, unless one is under way or a failed one is resting. */
-    proceed(): void {
-        if (!this.isDue || this.isWriting || this.isClosed) return;
-        if (this.clock.now() >= this.retryAtMs) this.writing = this.writeOrReport();
+    /** Commits the run if it has moved on by a second, or been paused or resumed. */
+    keepUp(): void {
+        const totals = this.recorder.totals();
+        if (!this.asked || hasMovedOn(this.asked, totals, this.recorder.isPaused)) {
+            this.asked = totals;
+            this.isDue = true;
+        }
+        this.writeIfDue();
     }
 
     /** Ends the writes that happen by themselves. */
@@ -43,23 +43,19 @@ export class RunJournal {
         return this.writing;
     }
 
-    /** Commits all that is left, and gives the run as it is stored. */
-    async write(): Promise<RecordedRun> {
+    /** Commits all that is left. */
+    async write(): Promise<void> {
         for (const sample of this.recorder.drainSamples()) this.unwritten.set(sample.tMs, sample);
-        const run = {
-            ...this.header,
-            ...this.recorder.totals(),
-            treadmillDistanceM: null,
-            // Never before its own start, even if the phone's clock was set back.
-            endedAt: Math.max(this.clock.wallTime(), this.header.startedAt + this.activeMs),
-        };
-        await this.library.record(run, [...this.unwritten.values()]);
+        await this.library.record({ ...this.facts, ...this.recorder.totals() }, [
+            ...this.unwritten.values(),
+        ]);
         this.unwritten.clear();
-        return run;
     }
 
-    private get activeMs(): number {
-        return this.recorder.totals().activeMs;
+    /** One write at a time, and a failed one rests before the next. */
+    private writeIfDue(): void {
+        if (!this.isDue || this.isWriting || this.isClosed) return;
+        if (this.clock.now() >= this.retryAtMs) this.writing = this.writeOrReport();
     }
 
     private async writeOrReport(): Promise<void> {
@@ -69,11 +65,24 @@ export class RunJournal {
             await this.write();
             this.onFault(null);
         } catch (error) {
+            logError('recording a run', error);
             this.isDue = true;
             this.retryAtMs = this.clock.now() + WRITE_RETRY_MS;
             this.onFault(faultOf(error));
         }
         this.isWriting = false;
-        this.proceed();
+        this.writeIfDue();
     }
+}
+
+function hasMovedOn(before: RunTotals, now: RunTotals, isPaused: boolean): boolean {
+    const secondOf = (totals: RunTotals) => Math.floor(totals.recordedMs / SECOND_MS);
+    if (secondOf(now) !== secondOf(before) || now.events !== before.events) return true;
+    if (!isPaused) return false;
+    // In a pause no next second comes, but a pod can bring back a dropout, and the belt can move.
+    const isSecondLater = now.stoppedAt - before.stoppedAt >= SECOND_MS;
+    return (
+        now.podDistanceM !== before.podDistanceM ||
+        (isSecondLater && now.podPausedM !== before.podPausedM)
+    );
 }

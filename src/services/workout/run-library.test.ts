@@ -1,4 +1,3 @@
-import { suggestedPodFactor } from '@/running/summary/correction';
 import { TestPhone } from '@test/test-phone';
 
 test('matching the treadmill moves the week, never compounds, and can be undone', async () => {
@@ -29,7 +28,9 @@ test('a pod’s factor applies to later runs, and matching one of those starts f
     const { workout } = await phone.record(400);
     expect(phone.run.view.distanceM).toBe(workout.distanceM);
     expect(workout.distanceM).toBeCloseTo(1320);
-    expect(suggestedPodFactor({ ...workout, treadmillDistanceM: 1320 })).toBe(1.1);
+    expect(workout.matchBasis.measuredM).toBe(workout.distanceM);
+    const { factor } = await phone.app.treadmill.match(workout.id, 1260);
+    expect(factor).toBeCloseTo(1.05);
 });
 
 test('“usual” is the range of the last ten earlier runs at that pace, from three on', async () => {
@@ -91,7 +92,7 @@ test('no screen’s query reads samples, scans a table or sorts one', async () =
     const steps = phone.disk.statements.flatMap((sql) =>
         phone.disk.query(`EXPLAIN QUERY PLAN ${sql}`),
     );
-    expect(steps).toHaveLength(10);
+    expect(steps).toHaveLength(11);
     expect(steps.map((step) => step[3]).filter((step) => !/^SEARCH (?!sample)/.test(step))).toEqual(
         [],
     );

@@ -1,21 +1,39 @@
+import { faultOf } from '@/db/faults';
 import { writeProgress } from '@/db/progress-writes';
-import type { RunDatabase } from '@/db/run-database';
+import type { Queries, RunDatabase } from '@/db/run-database';
 import {
+    readFacts,
     readFormAtPace,
+    readIsStale,
     readNextPace,
+    readNextStaleRun,
     readRunPage,
     readRunsStarted,
     readSamples,
-    readSavedRun,
+    readStoredRun,
     readUnfinishedRun,
-    type ListedRun,
+    type RunPlace,
+    type StoredRun,
     type UsualQuery,
 } from '@/db/run-reads';
-import { eraseRun, writeName, writeSummary } from '@/db/run-writes';
+import { eraseRun, writeCache, writeEdits, writeFinished } from '@/db/run-writes';
 import { weekOf, weekSpan } from '@/model/calendar';
+import { logError } from '@/model/log-error';
 import { usualForm, type UsualForm } from '@/running/summary/pace-bands';
-import { summarise, type RecordedRun } from '@/running/summary/summarise';
-import type { PodSample } from '@/running/types';
+import { summarise, totalsOf } from '@/running/summary/summarise';
+import type { PodSample, RunEdits, RunFacts } from '@/running/types';
+
+/** The one way in which a run's cache is built: on save, match, trim, restore and upgrade. */
+async function rebuild(
+    db: Queries,
+    id: string,
+    samplesAtHand?: readonly PodSample[],
+): Promise<void> {
+    const facts = await readFacts(db, id);
+    if (!facts) return;
+    const { figures, analysis } = summarise(facts, samplesAtHand ?? (await readSamples(db, id)));
+    await writeCache(db, facts, figures, analysis);
+}
 
 /** The stored runs. `onChange` is called after each write that a list or summary would show. */
 export class RunLibrary {
@@ -28,11 +46,25 @@ export class RunLibrary {
         return this.database.read(readUnfinishedRun);
     }
 
-    open(id: string) {
-        return this.database.read((db) => readSavedRun(db, id));
+    facts(id: string) {
+        return this.database.read(async (db) => {
+            const facts = await readFacts(db, id);
+            return facts && { facts, samples: await readSamples(db, id) };
+        });
     }
 
-    page(count: number, after: ListedRun | null) {
+    /** A run as it is stored, at once. */
+    peek(id: string): Promise<StoredRun | null> {
+        return this.database.read((db) => readStoredRun(db, id));
+    }
+
+    /** A run with its cache up to date. If that cannot be built, it still has its totals. */
+    async open(id: string): Promise<StoredRun | null> {
+        await this.rebuildStale([id]);
+        return this.peek(id);
+    }
+
+    page(count: number, after: RunPlace | null) {
         return this.database.read((db) => readRunPage(db, count, after));
     }
 
@@ -56,33 +88,90 @@ export class RunLibrary {
         return byPace;
     }
 
-    record(run: RecordedRun, samples: readonly PodSample[]): Promise<void> {
-        return this.database.write((db) => writeProgress(db, run, samples));
+    record(facts: RunFacts, samples: readonly PodSample[]): Promise<void> {
+        return this.database.write((db) => writeProgress(db, facts, samples));
     }
 
-    /** Works out a recorded run's figures and lists it. Doing it twice makes one workout. */
-    finish(run: RecordedRun): Promise<void> {
-        return this.change(async (db) =>
-            writeSummary(db, summarise(run, await readSamples(db, run.id))),
-        );
+    /**
+     * Lists a recorded run, and leaves its cache to whoever first needs it, so that neither a long
+     * run nor a fault in the maths holds up its saving. Doing it twice makes one workout.
+     */
+    async finish(id: string, isTrimmed = false): Promise<void> {
+        await this.database.write(async (db) => {
+            if (isTrimmed) await writeEdits(db, id, { isTrimmed });
+            const facts = await readFacts(db, id);
+            if (facts) await writeFinished(db, id, totalsOf(facts));
+        });
+        // Only its samples tell where a trimmed run ends.
+        if (isTrimmed) await this.rebuildIfStale(id);
+        this.onChange();
+    }
+
+    /** Adds a whole run unless it is here already, and says whether it did. It tells no screen. */
+    restore(facts: RunFacts, samples: readonly PodSample[]): Promise<boolean> {
+        return this.database.write(async (db) => {
+            if (await readFacts(db, facts.id)) return false;
+            await writeProgress(db, facts, samples);
+            await writeFinished(db, facts.id, totalsOf(facts));
+            await rebuild(db, facts.id, samples).catch((error: unknown) => {
+                if (faultOf(error) !== 'bug') throw error;
+                logError('rebuilding a restored run', error);
+            });
+            return true;
+        });
+    }
+
+    nextStale(after: RunPlace | null) {
+        return this.database.read((db) => readNextStaleRun(db, after));
+    }
+
+    /** Brings these runs' caches up to date, and says whether any changed. */
+    async rebuildStale(ids: readonly string[]): Promise<boolean> {
+        let hasChanged = false;
+        for (const id of ids) hasChanged = (await this.rebuildIfStale(id)) || hasChanged;
+        if (hasChanged) this.onChange();
+        return hasChanged;
+    }
+
+    /** Says whether it did. A run that cannot be rebuilt stays as it was. It tells no screen. */
+    async rebuildIfStale(id: string): Promise<boolean> {
+        try {
+            if (!(await this.database.read((db) => readIsStale(db, id)))) return false;
+            // Asked again, since another caller may have had its turn in between.
+            await this.database.write(async (db) => (await readIsStale(db, id)) && rebuild(db, id));
+            return true;
+        } catch (error) {
+            logError('rebuilding a run', error);
+            return false;
+        }
     }
 
     /** Null goes back to the pod's distance. */
     matchTreadmill(id: string, treadmillDistanceM: number | null): Promise<void> {
-        return this.change(async (db) => {
-            const saved = await readSavedRun(db, id);
-            if (!saved) return;
-            const run = { ...saved.workout, treadmillDistanceM };
-            await writeSummary(db, summarise(run, await readSamples(db, id)));
-        });
+        return this.correct(id, { treadmillDistanceM });
+    }
+
+    trim(id: string, isTrimmed: boolean): Promise<void> {
+        return this.correct(id, { isTrimmed });
+    }
+
+    noteFactorChange(id: string, factorChange: RunEdits['factorChange']): Promise<void> {
+        return this.change((db) => writeEdits(db, id, { factorChange }));
     }
 
     rename(id: string, name: string): Promise<void> {
-        return this.change((db) => writeName(db, id, name));
+        return this.change((db) => writeEdits(db, id, { name }));
     }
 
     remove(id: string): Promise<void> {
         return this.change((db) => eraseRun(db, id));
+    }
+
+    private correct(id: string, edits: Partial<RunEdits>): Promise<void> {
+        return this.change(async (db) => {
+            await writeEdits(db, id, edits);
+            await rebuild(db, id);
+        });
     }
 
     private async change(work: Parameters<RunDatabase['write']>[0]): Promise<void> {

@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
-import type { TFunction } from 'i18next';
 import { faultOf } from '@/db/faults';
-import { dateText } from '@/format/dates';
-import { localStart } from '@/model/calendar';
 import type { Clock } from '@/model/clock';
+import { logError } from '@/model/log-error';
+import { stillTailMs } from '@/running/movement-end';
+import { totalsAtStart } from '@/running/run-recorder';
+import { correct } from '@/running/summary/correction';
+import { withRestart } from '@/running/timer-events';
 import type { Stores } from '@/stores';
 import type { RunLibrary } from './run-library';
 import type { WorkoutSession } from './workout-session';
@@ -13,7 +15,6 @@ export interface RunStarterParts {
     stores: Stores;
     library: RunLibrary;
     session: WorkoutSession;
-    t: TFunction;
     newId: () => string;
 }
 
@@ -28,22 +29,27 @@ export class RunStarter {
             await this.findInterrupted();
             stores.app.setState({ database: 'open' });
         } catch (error) {
+            logError('opening the database', error);
             stores.app.setState({ database: faultOf(error) });
         }
     }
 
     /** Does nothing without a pod. A pod that is asleep will do, since running wakes it. */
     start(): void {
-        const { clock, stores, session, t, newId } = this.parts;
+        const { clock, stores, session, newId } = this.parts;
         const { pod } = stores.devices.getState().paired;
         if (!pod || stores.run.getState().interrupted) return;
         const { maxHr, zoneBounds, demoMode } = stores.settings.getState();
         const startedAt = clock.wallTime();
-        const start = { startedAt, utcOffsetMin: dayjs(startedAt).utcOffset() };
         session.begin({
-            ...start,
+            ...totalsAtStart(startedAt),
             id: newId(),
-            name: t('common:defaultRunName', { date: dateText(localStart(start), 'short', t) }),
+            name: '',
+            treadmillDistanceM: null,
+            factorChange: null,
+            isTrimmed: false,
+            startedAt,
+            utcOffsetMin: dayjs(startedAt).utcOffset(),
             isDemo: demoMode,
             zoneSetup: { maxHr, zoneBounds },
             podId: pod.id,
@@ -51,26 +57,42 @@ export class RunStarter {
         });
     }
 
-    /** The demo pod is gone after a launch, so a Demo run cannot go on. */
+    /** A run that was paused comes back paused. The demo pod is gone, so a Demo run cannot go on. */
     resumeInterrupted(): void {
-        const { stores, session } = this.parts;
-        const { interrupted } = stores.run.getState();
-        if (!interrupted || interrupted.isDemo) return;
-        // The belt may have run on while the app was dead, as it can during a pause.
-        session.begin(interrupted, { ...interrupted, movedWhilePaused: true });
+        const { clock, stores, session } = this.parts;
+        const facts = stores.run.getState().interrupted?.facts;
+        if (!facts || facts.isDemo) return;
+        session.begin(withRestart(facts, clock.wallTime()));
         stores.run.setState({ interrupted: null });
     }
 
-    async settleInterrupted(choice: 'save' | 'discard'): Promise<void> {
-        const { stores, library } = this.parts;
-        const { interrupted } = stores.run.getState();
-        if (!interrupted) return;
-        await (choice === 'save' ? library.finish(interrupted) : library.remove(interrupted.id));
+    /** `trim` saves it up to where its movement ended. */
+    async settleInterrupted(choice: 'save' | 'trim' | 'discard'): Promise<void> {
+        const { clock, stores, library } = this.parts;
+        const facts = stores.run.getState().interrupted?.facts;
+        if (!facts) return;
+        if (choice === 'discard') await library.remove(facts.id);
+        else {
+            // The belt may have run on while the app was dead, which matching has to know.
+            await library.record(withRestart(facts, clock.wallTime()), []);
+            await library.finish(facts.id, choice === 'trim');
+        }
         await this.findInterrupted();
     }
 
     private async findInterrupted(): Promise<void> {
         const { stores, library } = this.parts;
-        stores.run.setState({ interrupted: await library.unfinished() });
+        const unfinished = await library.unfinished();
+        const run = unfinished && (await library.facts(unfinished.id));
+        if (!run) return stores.run.setState({ interrupted: null });
+        const { facts, samples } = run;
+        const { end, movedUntilMs } = correct(facts, samples);
+        stores.run.setState({
+            interrupted: {
+                facts,
+                distanceM: end.distanceM,
+                stillTailMs: stillTailMs(end.tMs, movedUntilMs),
+            },
+        });
     }
 }

@@ -21,7 +21,7 @@ test('a run goes from idle to saved, and its totals after a relaunch are the liv
 
     expect([...phases]).toEqual(['running', 'paused', 'saving', 'idle']);
     expect(saved.workout).toMatchObject({
-        name: 'Treadmill run 6 Jan 2027',
+        name: '',
         activeMs: 150_000,
         distanceM: 500,
     });
@@ -42,7 +42,7 @@ test('a run is committed every second from Start, and stays out of lists until i
     await settle();
     expect(phone.disk.count('workout')).toBe(1);
     await phone.stride(7);
-    expect(phone.disk.query('SELECT activeMs FROM workout')).toEqual([[7000]]);
+    expect(phone.disk.query('SELECT recordedMs FROM workout')).toEqual([[7000]]);
     expect(phone.disk.count('sample')).toBe(7);
     expect(await phone.app.library.page(5, null)).toEqual([]);
     expect((await phone.app.library.week('2027-01-06', false)).runCount).toBe(0);
@@ -70,7 +70,7 @@ test('the pod counts as lost at 5 s exactly, and recovers with its next packet',
     await phone.wait(300);
     phone.send();
     await phone.wait(4999);
-    expect(phone.run.view).toMatchObject({ isPodLost: false, hr: null });
+    expect(phone.run.view).toMatchObject({ isPodLost: false, isHrHeld: true });
     await phone.wait(1);
     expect(phone.run.view).toMatchObject({ isPodLost: true, speedMps: null });
     phone.send();

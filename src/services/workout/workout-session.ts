@@ -1,26 +1,28 @@
 import { faultOf } from '@/db/faults';
 import type { Cancel, Clock } from '@/model/clock';
-import { LiveRun } from '@/running/live-run';
+import { logError } from '@/model/log-error';
 import type { StorageFault } from '@/model/storage-fault';
-import { scaleMotion } from '@/running/summary/correction';
-import type { PodReading, RunCommand, RunEvent, RunHeader, RunTotals } from '@/running/types';
-import { SECOND_MS } from '@/running/units';
+import { LiveRun } from '@/running/live-run';
+import { RunTime, type Clocks } from '@/running/run-time';
+import { asFirstPod } from '@/running/treadmill-factor';
+import type { RunEvent, RunFacts } from '@/running/types';
 import type { Stores } from '@/stores';
-import type { RunPhase } from '@/stores/run-store';
 import type { PairedSensors } from '../devices/paired-sensors';
 import { RunJournal, WRITE_RETRY_MS } from './run-journal';
 import type { RunLibrary } from './run-library';
 
 interface ActiveRun {
-    header: RunHeader;
+    facts: RunFacts;
+    time: RunTime;
     live: LiveRun;
     journal: RunJournal;
-    committedSecond: number;
 }
 
 /** The workout's states: idle → running ⇄ paused → saving → idle. It needs no screen. */
 export class WorkoutSession {
     private run: ActiveRun | null = null;
+    private isEnding = false;
+    private writeFault: StorageFault | null = null;
     private cancelTick: Cancel | null = null;
 
     constructor(
@@ -29,113 +31,133 @@ export class WorkoutSession {
         private readonly library: RunLibrary,
         sources: PairedSensors['sources'],
     ) {
-        sources.pod.readings.add((reading) => this.apply(this.onRunScale(reading)));
-        sources.hr.readings.add((reading) => this.apply(reading));
+        sources.pod.readings.add((reading) => this.take(reading));
+        sources.hr.readings.add((reading) => this.take(reading));
+        sources.hr.connected.add((isConnected) => {
+            if (!isConnected) this.take({ kind: 'strapLost', tMs: clock.now() });
+        });
         stores.devices.subscribe(({ paired }, before) => {
-            if (paired.pod?.id !== before.paired.pod?.id) this.command('newPod');
+            if (paired.pod?.id !== before.paired.pod?.id)
+                this.take({ kind: 'newPod', tMs: clock.now() });
         });
     }
 
-    /** `earlier` carries on an interrupted run. */
-    begin(header: RunHeader, earlier?: RunTotals): void {
-        if (this.phase !== 'idle') return;
-        const live = new LiveRun(this.clock.now(), header, earlier);
-        const journal = new RunJournal(header, live.recorder, this.library, this.clock, (fault) =>
+    /** Carries on from these facts, which are a new run's or an interrupted one's. */
+    begin(facts: RunFacts): void {
+        if (this.run || this.isEnding) return;
+        const live = new LiveRun(facts);
+        const journal = new RunJournal(facts, live.recorder, this.library, this.clock, (fault) =>
             this.showFault(fault),
         );
-        this.run = { header, live, journal, committedSecond: -1 };
-        this.stores.run.setState({ phase: 'running', header, view: live.view(), isSaved: false });
+        this.run = { facts, time: new RunTime(facts.stoppedAt, this.clocks()), live, journal };
+        this.stores.run.setState({ header: facts, isSaved: false, ...shownOf(live) });
         this.tick();
     }
 
     pause(): void {
-        if (this.phase !== 'running') return;
-        this.command('pause');
-        this.run?.journal.commit();
+        this.switchTimer('pause');
     }
 
     resume(): void {
-        if (this.phase !== 'paused') return;
-        this.command('resume');
-        this.tick();
+        this.switchTimer('resume');
     }
 
-    /** Resolves after the first try. If that fails, it goes on trying. */
-    save(): Promise<void> {
-        return this.end(true, async ({ journal }) => this.library.finish(await journal.write()));
+    /** Resolves after the first try. If storage fails, it goes on trying. */
+    save({ isTrimmed = false } = {}): Promise<void> {
+        return this.end(true, async ({ facts, journal }) => {
+            // If a bug stops the last write, the run is saved up to the one before.
+            await journal.write().catch((error: unknown) => {
+                if (faultOf(error) !== 'bug') throw error;
+                logError('recording a run', error);
+            });
+            await this.library.finish(facts.id, isTrimmed);
+        });
     }
 
     discard(): Promise<void> {
-        return this.end(false, ({ header }) => this.library.remove(header.id));
+        return this.end(false, ({ facts }) => this.library.remove(facts.id));
     }
 
-    private get phase(): RunPhase {
-        return this.stores.run.getState().phase;
-    }
-
-    /** A run has one treadmill factor, so a spare pod paired mid-run is brought to the first one's. */
-    private onRunScale(reading: PodReading): PodReading {
-        const { pod } = this.stores.devices.getState().paired;
-        const header = this.run?.header;
-        if (!pod || !header || pod.id === header.podId || reading.kind !== 'motion') return reading;
-        return scaleMotion(reading, pod.factor / header.podFactor);
-    }
-
-    private command(kind: RunCommand['kind']): void {
-        this.apply({ kind, tMs: this.clock.now() });
+    private clocks(): Clocks {
+        return { nowMs: this.clock.now(), uptimeMs: this.clock.uptime() };
     }
 
     /** Every packet moves the run on too, since timers can stall while the screen is locked. */
-    private apply(event: RunEvent): void {
+    private take(event: RunEvent): void {
         const { run } = this;
         if (!run) return;
-        const shownM = this.stores.run.getState().view?.distanceM;
-        run.live.apply(event);
-        const view = run.live.view();
-        this.stores.run.setState({
-            view,
-            phase: run.live.recorder.isPaused ? 'paused' : 'running',
-        });
-
-        const second = Math.floor(view.activeMs / SECOND_MS);
-        // A pod that is woken in a pause brings back its dropout, and no next second is coming.
-        const grewInPause = run.live.recorder.isPaused && view.distanceM !== shownM;
-        if (second === run.committedSecond && !grewInPause) return run.journal.proceed();
-        run.committedSecond = second;
-        run.journal.commit();
+        if (event.kind !== 'motion')
+            return this.apply(run, { ...event, tMs: run.time.at(this.clocks()) });
+        const { pod } = this.stores.devices.getState().paired;
+        const isSpare = pod !== null && pod.id !== run.facts.podId;
+        const reading = isSpare ? asFirstPod(event, pod.factor, run.facts.podFactor) : event;
+        this.apply(run, { ...reading, tMs: run.time.at(this.clocks(), reading) });
     }
 
-    /** Aims at each whole second of active time, so that the clock neither skips nor repeats one. */
+    private switchTimer(kind: 'pause' | 'resume'): void {
+        const { run } = this;
+        if (!run) return;
+        this.apply(run, { kind, tMs: run.time.decidedAt(this.clocks()) });
+        this.scheduleTick();
+    }
+
+    private apply({ live, journal }: ActiveRun, event: RunEvent): void {
+        live.apply(event);
+        this.stores.run.setState(shownOf(live));
+        journal.keepUp();
+    }
+
     private tick(): void {
+        this.take({ kind: 'tick', tMs: this.clock.now() });
+        this.scheduleTick();
+    }
+
+    /** Aims at each whole second on screen, so that the clock neither skips nor repeats one. */
+    private scheduleTick(): void {
         this.cancelTick?.();
-        this.command('tick');
-        if (!this.run) return;
-        this.cancelTick = this.clock.after(this.run.live.recorder.msUntilChange, () => this.tick());
+        this.cancelTick =
+            this.run && this.clock.after(this.run.live.recorder.msUntilChange, () => this.tick());
     }
 
     private async end(isSaved: boolean, store: (run: ActiveRun) => Promise<void>): Promise<void> {
         const { run } = this;
         if (!run) return;
-        this.command('pause');
+        this.pause();
         this.cancelTick?.();
         this.run = null;
+        this.isEnding = true;
         this.stores.run.setState({ phase: 'saving' });
         await run.journal.close();
 
         const attempt = async () => {
             try {
                 await store(run);
-                this.stores.run.setState({ phase: 'idle', isSaved, writeFault: null });
+                this.becomeIdle(isSaved);
             } catch (error) {
-                this.showFault(faultOf(error));
+                logError('ending a run', error);
+                const fault = faultOf(error);
+                // The run stays stored as an unfinished one, which the next launch offers again.
+                if (fault === 'bug') return this.becomeIdle(false);
+                this.showFault(fault);
                 this.clock.after(WRITE_RETRY_MS, () => void attempt());
             }
         };
         await attempt();
     }
 
+    private becomeIdle(isSaved: boolean): void {
+        this.isEnding = false;
+        this.writeFault = null;
+        this.stores.run.setState({ phase: 'idle', isSaved, writeFault: null });
+    }
+
     private showFault(writeFault: StorageFault | null): void {
-        if (writeFault === this.stores.run.getState().writeFault) return;
+        if (writeFault === this.writeFault) return;
+        this.writeFault = writeFault;
         this.stores.run.setState({ writeFault });
     }
+}
+
+function shownOf(live: LiveRun) {
+    return { view: live.view(), phase: live.recorder.isPaused ? 'paused' : 'running' } as const;
 }

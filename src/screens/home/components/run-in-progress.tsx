@@ -10,29 +10,38 @@ import { useRunState } from '@/hooks/use-stores';
 import { useWhileFocused } from '@/hooks/use-while-focused';
 import { readMetrics } from '@/format/metric-table';
 import { runtime } from '@/runtime';
+import type { RunState } from '@/stores/run-store';
+
+function statusOf({ phase, view }: RunState) {
+    if (phase === 'saving') return 'corrections:inProgress.waiting';
+    if (phase === 'paused')
+        return view?.isSelfPaused ? 'corrections:inProgress.selfPaused' : 'workout:paused';
+    return view?.isPodLost ? 'workout:podLost' : 'home:inProgress';
+}
 
 export function RunInProgress() {
     const display = useDisplay();
     const { t } = display;
-    const isRunning = useRunState(({ phase }) => phase === 'running');
+    const status = useRunState(statusOf);
+    const writeFault = useRunState((run) => run.writeFault);
     const progress = useWhileFocused(runtime.stores.run, ({ view }) =>
         view ? readMetrics(['time', 'distance'], view, display) : '',
     );
     return (
         <Tappable
             testID="run-in-progress"
-            style={styles.card(isRunning)}
+            style={styles.card(status === 'home:inProgress')}
             onPress={() => router.navigate('/workout')}
         >
             <View style={styles.words}>
                 <AppText variant="label" color="onFill">
-                    {t(isRunning ? 'home:inProgress' : 'workout:paused')}
+                    {t(status)}
                 </AppText>
                 <AppText variant="figure" color="onFill" style={{ fontVariant: ['tabular-nums'] }}>
                     {progress}
                 </AppText>
                 <AppText variant="note" color="onFill">
-                    {t('home:backToRun')}
+                    {t(writeFault ? `common:storage.${writeFault}` : 'home:backToRun')}
                 </AppText>
             </View>
             <Icon icon={ChevronRight} color="onFill" size={28} />

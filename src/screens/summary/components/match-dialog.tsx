@@ -6,64 +6,56 @@ import { z } from 'zod';
 import { Dialog, type Answer } from '@/components/overlays/dialog';
 import { AppText } from '@/components/primitives/app-text';
 import { TextField } from '@/components/primitives/text-field';
-import { useDisplay } from '@/hooks/use-display';
-import { useDevices } from '@/hooks/use-stores';
-import { factorText } from '@/format/device-text';
 import { METRICS, textOf, textWithUnit, unitOf } from '@/format/metric-table';
 import { treadmillDistanceSchema } from '@/format/typed-input';
-import { matchableDistanceM, suggestedPodFactor } from '@/running/summary/correction';
-import type { Workout } from '@/running/types';
+import { useDisplay } from '@/hooks/use-display';
+import { matchableDistanceM } from '@/running/summary/match';
+import type { MatchBasis, Workout } from '@/running/types';
 import { runtime } from '@/runtime';
+import type { FactorQuestion } from '@/services/workout/treadmill-match';
+import { useFactorDialog } from './match-factor-dialog';
 
-/** Asks for the console's distance, and then whether a clean run should calibrate its pod. */
-export function MatchDialog({ workout, onClose }: { workout: Workout; onClose: () => void }) {
-    const { treadmillDistanceM: matchedM } = workout;
-    const isSamePod = useDevices(({ paired }) => paired.pod?.id === workout.podId);
-    const [factor, setFactor] = useState<number | null>(null);
+/** Asks for the console's distance, and then about the pod's factor. */
+export function MatchDialog({ run, onClose }: { run: Workout & MatchBasis; onClose: () => void }) {
+    const { treadmillDistanceM: matchedM } = run;
+    const [question, setQuestion] = useState<FactorQuestion | null>(null);
     const display = useDisplay();
     const { t } = display;
-    const distance = treadmillDistanceSchema(matchableDistanceM(workout), display);
+    const distance = treadmillDistanceSchema(matchableDistanceM(run), display);
+    const shown = matchedM === null ? '' : textOf(METRICS.distance, matchedM, display);
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(z.object({ distance })),
-        defaultValues: { distance: matchedM ? textOf(METRICS.distance, matchedM, display) : '' },
+        defaultValues: { distance: shown },
     });
     const matching = useMutation({
-        mutationFn: (distanceM: number | null) =>
-            runtime.library.matchTreadmill(workout.id, distanceM),
-        onSuccess(_, treadmillDistanceM) {
-            const suggested = suggestedPodFactor({ ...workout, treadmillDistanceM });
-            if (isSamePod && suggested !== null) setFactor(suggested);
-            else onClose();
-        },
+        mutationFn: (distanceM: number | null) => runtime.treadmill.match(run.id, distanceM),
+        onSuccess: (next) => (next ? setQuestion(next) : onClose()),
     });
 
-    // Both steps are one dialog, since iOS cannot open one while it closes another.
-    if (factor !== null) {
-        const accept = () => {
-            runtime.sensors.amend('pod', { factor });
-            onClose();
-        };
-        return (
-            <Dialog
-                title={t('summary:match.offerTitle')}
-                body={t('summary:match.offerBody', { factor: factorText(factor) })}
-                answers={[
-                    { label: t('summary:match.offerYes'), look: 'accent', onPress: accept },
-                    { label: t('summary:match.offerNo'), onPress: onClose },
-                ]}
-            />
-        );
-    }
+    const submit = handleSubmit((typed) => {
+        // The field holds the match rounded, perhaps in other units. Confirming it is no new figure.
+        const isUnchanged = typed.distance === distance.safeParse(shown).data;
+        matching.mutate(isUnchanged ? matchedM : typed.distance);
+    });
+    const followUp = useFactorDialog(run.id, question, onClose);
+    const apply: Answer = { label: t('corrections:match.apply'), look: 'accent', onPress: submit };
+    const undo: Answer = {
+        label: t('corrections:match.undo'),
+        onPress: () => matching.mutate(null),
+    };
 
-    const submit = handleSubmit((typed) => matching.mutate(typed.distance));
-    const apply: Answer = { label: t('summary:match.apply'), look: 'accent', onPress: submit };
-    const undo: Answer = { label: t('summary:match.undo'), onPress: () => matching.mutate(null) };
+    // Both steps are one dialog, since iOS cannot open one while it closes another.
+    if (followUp) return <Dialog {...followUp} />;
     return (
         <Dialog
-            title={t('summary:match.action')}
-            body={t('summary:match.body', {
-                distance: textWithUnit(METRICS.distance, workout.podDistanceM, display),
-            })}
+            title={t('corrections:match.action')}
+            body={
+                run.measuredM > 0
+                    ? t('corrections:match.body', {
+                          distance: textWithUnit(METRICS.distance, run.measuredM, display),
+                      })
+                    : t('corrections:match.bodyNoPod')
+            }
             answers={matchedM === null ? [apply] : [apply, undo]}
             onCancel={onClose}
             write={matching}
@@ -71,7 +63,7 @@ export function MatchDialog({ workout, onClose }: { workout: Workout; onClose: (
             <TextField
                 control={control}
                 name="distance"
-                label={t('summary:match.field', { unit: unitOf(METRICS.distance, display) })}
+                label={t('corrections:match.field', { unit: unitOf(METRICS.distance, display) })}
                 inputMode="decimal"
                 autoFocus
                 onSubmitEditing={() => submit()}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/overlays/dialog';
+import { stillTailDialog } from '@/components/overlays/still-tail-dialog';
 import type { Stopping } from '../use-stopping';
 
-export function StopDialogs({ step, stop, end, cancel }: Stopping) {
+export function StopDialogs({ step, stillTail, stop, end, cancel }: Stopping) {
     const { t } = useTranslation();
     if (step === 'confirm') {
         return (
@@ -12,6 +13,10 @@ export function StopDialogs({ step, stop, end, cancel }: Stopping) {
                 onCancel={cancel}
             />
         );
+    }
+    if (stillTail) {
+        const answer = (isTrimmed: boolean) => end(isTrimmed ? 'trim' : 'save');
+        return <Dialog {...stillTailDialog(stillTail, answer, t)} onCancel={cancel} />;
     }
     if (step !== 'short') return null;
     return (

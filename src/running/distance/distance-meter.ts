@@ -1,0 +1,192 @@
+import { hasSpeed } from '../gait';
+import { POD_FRESH_MS } from '../limits';
+import type { MotionReading, PodProgress, RunTotals } from '../types';
+import { metresAt } from '../units';
+import {
+    agreesWithSpeed,
+    classifyGap,
+    creditFor,
+    type Credit,
+    type Gap,
+    type GapCase,
+} from './gap';
+import { PodTotal } from './pod-total';
+
+/** A wait for a packet up to this long is a slow pod, and its last speed covers all of it. */
+const BRIDGED_WAIT_MS = 10_000;
+/** Packets this close together were held back somewhere, and delivered at once. */
+const TOGETHER_MS = 200;
+/** For this long after a silence ends, a packet can still belong to it. */
+const CATCH_UP_MS = 10_000;
+
+/** The time since the last packet. */
+interface Wait {
+    elapsedMs: number;
+    activeMs: number;
+    /** The active time in which the last packet was fresh. */
+    freshMs: number;
+}
+
+interface OpenGap {
+    gap: Gap;
+    gapCase: GapCase;
+    credit: Credit;
+    /** Time since the packet that ended its silence. */
+    sinceReturnMs: number;
+    /** How far the run had come at its last packet. */
+    progress: PodProgress;
+}
+
+/** Told how far the run had come at a packet. If that is not settled, it may yet be told more. */
+export type ProgressListener = (progress: PodProgress, isSettled: boolean) => void;
+
+/** Cuts a run into gaps between packets, and adds up what each one earns. */
+export class DistanceMeter {
+    private settled: PodProgress;
+    private settledPausedM: number;
+    private open: OpenGap | null = null;
+    private wait: Wait = { elapsedMs: 0, activeMs: 0, freshMs: 0 };
+    private speedMps: number | null = null;
+    private total = new PodTotal();
+    /** A gap can end up earning less than it showed. Distance then holds still, and never falls. */
+    private shownM = 0;
+
+    constructor(
+        earlier: RunTotals,
+        private readonly onProgress: ProgressListener,
+    ) {
+        const { recordedMs: tMs, podDistanceM, podUnmeasuredMs: unmeasuredMs } = earlier;
+        this.settled = { tMs, podDistanceM, unmeasuredMs };
+        this.settledPausedM = earlier.podPausedM ?? 0;
+    }
+
+    /** A total accounts for nothing until the next packet. Speed does, while it is fresh. */
+    get progress(): PodProgress {
+        const { gap, credit } = this.open ?? {};
+        const coveredMs = this.speedMps === null || this.total.isBelieved ? 0 : this.wait.freshMs;
+        const activeMs = (gap?.activeMs ?? 0) + this.wait.activeMs;
+        const distanceM = (credit?.distanceM ?? 0) + metresAt(this.speedMps ?? 0, coveredMs);
+        return {
+            tMs: this.settled.tMs + activeMs,
+            podDistanceM: Math.max(this.shownM, this.settled.podDistanceM + distanceM),
+            unmeasuredMs:
+                this.settled.unmeasuredMs + activeMs - (credit?.measuredMs ?? 0) - coveredMs,
+        };
+    }
+
+    /** Where the pod has been silent in a pause, the most that the belt is likely to have moved. */
+    get pausedM(): number {
+        const { elapsedMs, activeMs } = this.wait;
+        const silentMs = elapsedMs > BRIDGED_WAIT_MS ? elapsedMs - activeMs : 0;
+        return (
+            this.settledPausedM +
+            (this.open?.credit.pausedM ?? 0) +
+            metresAt(this.speedMps ?? 0, silentMs)
+        );
+    }
+
+    /** Whole milliseconds keep the result free of tick timing. */
+    pass(durationMs: number, isPaused: boolean): void {
+        const { wait } = this;
+        if (!isPaused) {
+            wait.activeMs += durationMs;
+            wait.freshMs += Math.max(0, Math.min(durationMs, POD_FRESH_MS - wait.elapsedMs));
+        }
+        wait.elapsedMs += durationMs;
+    }
+
+    /** A new pod's total has nothing to do with the old one's. */
+    forgetTotal(): void {
+        this.total = new PodTotal();
+    }
+
+    take(reading: MotionReading, isPaused: boolean): void {
+        if (reading.podSpeedMps === null && reading.podTotalM === null) return;
+        this.shownM = this.progress.podDistanceM;
+        const latest = this.gapEndedBy(reading, isPaused);
+        if (this.open && !continues(this.open, latest)) this.settle(this.open);
+
+        const { open: before } = this;
+        const gap = before ? joined(before.gap, latest) : latest;
+        const gapCase = classifyGap(gap, this.total.fairStretchM);
+        const sinceReturnMs = before?.gap.hasSilence ? before.sinceReturnMs + latest.elapsedMs : 0;
+        this.open = {
+            gap,
+            gapCase,
+            credit: creditFor(gapCase, gap),
+            sinceReturnMs,
+            progress: this.settled,
+        };
+        this.wait = { elapsedMs: 0, activeMs: 0, freshMs: 0 };
+        this.speedMps = reading.podSpeedMps ?? this.speedMps;
+        this.total.take(
+            reading.podTotalM,
+            latest.hasSilence ? 0 : latest.fromSpeedM + latest.pausedFromSpeedM,
+        );
+        if (gapCase === 'wrongTotal') this.total.distrust();
+
+        this.open.progress = this.progress;
+        if (gapCase === 'undecided' || gap.hasSilence) this.onProgress(this.open.progress, false);
+        else this.settle(this.open);
+    }
+
+    private gapEndedBy(reading: MotionReading, isPaused: boolean): Gap {
+        const { elapsedMs, activeMs, freshMs } = this.wait;
+        const speedBeforeMps = this.speedMps ?? 0;
+        const speedAfterMps = reading.podSpeedMps ?? speedBeforeMps;
+        const isBridged = elapsedMs <= BRIDGED_WAIT_MS;
+        const coveredMs = this.speedMps === null ? 0 : isBridged ? activeMs : freshMs;
+        const pausedMps = isBridged ? speedBeforeMps : Math.max(speedBeforeMps, speedAfterMps);
+        return {
+            elapsedMs,
+            activeMs,
+            coveredMs,
+            fromSpeedM: metresAt(speedBeforeMps, coveredMs),
+            pausedFromSpeedM: metresAt(pausedMps, elapsedMs - activeMs),
+            increaseM: this.total.increaseTo(reading.podTotalM),
+            speedBeforeMps,
+            speedAfterMps,
+            isStepping: hasSpeed(speedAfterMps) && reading.cadenceSpm !== 0,
+            hasSilence: elapsedMs >= POD_FRESH_MS,
+            hasPause: isPaused || activeMs < elapsedMs,
+        };
+    }
+
+    private settle({ gap, credit, progress }: OpenGap): void {
+        this.settled = {
+            tMs: this.settled.tMs + gap.activeMs,
+            podDistanceM: this.settled.podDistanceM + credit.distanceM,
+            unmeasuredMs: this.settled.unmeasuredMs + gap.activeMs - credit.measuredMs,
+        };
+        this.settledPausedM += credit.pausedM;
+        this.open = null;
+        this.onProgress(progress, true);
+    }
+}
+
+/** Whether a packet adds to the gap before it: by coming in its burst, or with its late total. */
+function continues({ gap, gapCase, sinceReturnMs }: OpenGap, latest: Gap): boolean {
+    if (gapCase === 'undecided') return true;
+    if (gap.increaseM === null || sinceReturnMs + latest.elapsedMs > CATCH_UP_MS) return false;
+    if (gapCase === 'brokenTotal' || latest.hasSilence) return false;
+    const expectedM = latest.fromSpeedM + latest.pausedFromSpeedM;
+    const increaseM = latest.increaseM ?? -1;
+    return (
+        increaseM >= 0 && (latest.elapsedMs < TOGETHER_MS || !agreesWithSpeed(increaseM, expectedM))
+    );
+}
+
+function joined(first: Gap, second: Gap): Gap {
+    return {
+        ...second,
+        elapsedMs: first.elapsedMs + second.elapsedMs,
+        activeMs: first.activeMs + second.activeMs,
+        coveredMs: first.coveredMs + second.coveredMs,
+        fromSpeedM: first.fromSpeedM + second.fromSpeedM,
+        pausedFromSpeedM: first.pausedFromSpeedM + second.pausedFromSpeedM,
+        increaseM: second.increaseM === null ? null : (first.increaseM ?? 0) + second.increaseM,
+        speedBeforeMps: first.speedBeforeMps,
+        hasSilence: first.hasSilence || second.hasSilence,
+        hasPause: first.hasPause || second.hasPause,
+    };
+}

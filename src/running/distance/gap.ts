@@ -1,0 +1,120 @@
+import { hasSpeed } from '../gait';
+import { PLAUSIBLE } from '../limits';
+import { SECOND_MS, metresAt } from '../units';
+
+/** Allowed on top of the fastest plausible speed, since totals move in coarse steps. */
+const LEAP_SLACK_M = 10;
+/** A total that moves a stride at a time runs ahead or behind by up to this much. */
+const STRIDE_SLACK_M = 5;
+/** Past this much silence, the pod may have been anywhere. */
+const LONGEST_SILENCE_MS = 30 * 60_000;
+/** An increase under this share of the slower speed × the time is too small for a moving runner. */
+const WELL_SHORT = 0.8;
+/** A total agrees with the pod's speed if neither gives more than this many times the other. */
+const WIDEST_RATIO = 2;
+/** A pod's speed can trail a sudden walk for seconds, so a total that moves gets longer to agree. */
+const FAIR_STRETCH_MS = { stuck: 10_000, moving: 20_000 };
+
+/** The time since distance was last settled. From a pod in good order, it is one packet long. */
+export interface Gap {
+    /** Pauses included. */
+    elapsedMs: number;
+    activeMs: number;
+    /** The active time that a packet's speed stands for, and the distance that this gives. */
+    coveredMs: number;
+    fromSpeedM: number;
+    /** The distance that speed gives for the paused time. */
+    pausedFromSpeedM: number;
+    /** How much the pod's total grew. Null if there is no total to believe at both ends. */
+    increaseM: number | null;
+    speedBeforeMps: number;
+    speedAfterMps: number;
+    /** Whether the last packet shows a runner whose total ought to be growing. */
+    isStepping: boolean;
+    hasSilence: boolean;
+    hasPause: boolean;
+}
+
+export interface Credit {
+    distanceM: number;
+    /** The rest of the gap's active time is unmeasured. */
+    measuredMs: number;
+    /** Distance that the belt covered while the run was paused. */
+    pausedM: number;
+}
+
+/** The rows of the table in docs/numbers.md, in the order in which they are tried. */
+export type GapCase =
+    | 'noTotal'
+    | 'brokenTotal'
+    | 'tooLong'
+    | 'undecided'
+    | 'wrongTotal'
+    | 'stoppedCounting'
+    | 'acrossPause'
+    | 'counted';
+
+export function agreesWithSpeed(increaseM: number, fromSpeedM: number): boolean {
+    return increaseM * WIDEST_RATIO >= fromSpeedM && increaseM <= fromSpeedM * WIDEST_RATIO;
+}
+
+/** `fairStretchM` is how far the runner must go before a total can be called wrong. */
+export function classifyGap(gap: Gap, fairStretchM: number): GapCase {
+    const { increaseM } = gap;
+    if (increaseM === null) return 'noTotal';
+    const mostM = metresAt(PLAUSIBLE.speedMps.max, gap.elapsedMs) + LEAP_SLACK_M;
+    if (increaseM < 0 || increaseM > mostM) return 'brokenTotal';
+    if (gap.activeMs - gap.coveredMs > LONGEST_SILENCE_MS) return 'tooLong';
+    if (!gap.hasSilence && !gap.hasPause) {
+        if (!gap.isStepping || agreesWithSpeed(increaseM, gap.fromSpeedM)) return 'counted';
+        const fairMs = increaseM === 0 ? FAIR_STRETCH_MS.stuck : FAIR_STRETCH_MS.moving;
+        const isFair = gap.fromSpeedM >= fairStretchM && gap.activeMs >= fairMs;
+        return isFair ? 'wrongTotal' : 'undecided';
+    }
+    const leastM = WELL_SHORT * metresAt(slowerSpeed(gap), gap.activeMs) - STRIDE_SLACK_M;
+    if (hasSpeed(slowerSpeed(gap)) && increaseM < leastM) return 'stoppedCounting';
+    return gap.hasPause ? 'acrossPause' : 'counted';
+}
+
+export function creditFor(gapCase: GapCase, gap: Gap): Credit {
+    const { activeMs, fromSpeedM } = gap;
+    const increaseM = gap.increaseM ?? 0;
+    switch (gapCase) {
+        case 'noTotal':
+        case 'brokenTotal':
+        case 'wrongTotal':
+            return {
+                distanceM: fromSpeedM,
+                measuredMs: gap.coveredMs,
+                pausedM: gap.pausedFromSpeedM,
+            };
+        case 'tooLong':
+            return { distanceM: 0, measuredMs: 0, pausedM: gap.pausedFromSpeedM };
+        case 'undecided': {
+            const distanceM = Math.min(increaseM, fromSpeedM + STRIDE_SLACK_M);
+            const share = distanceM < fromSpeedM ? distanceM / fromSpeedM : 1;
+            return { distanceM, measuredMs: Math.round(activeMs * share), pausedM: 0 };
+        }
+        case 'stoppedCounting': {
+            const measuredMs = Math.round((increaseM * SECOND_MS) / slowerSpeed(gap));
+            return { distanceM: increaseM, measuredMs, pausedM: gap.pausedFromSpeedM };
+        }
+        case 'acrossPause': {
+            const fasterMps = Math.max(gap.speedBeforeMps, gap.speedAfterMps);
+            const distanceM = Math.min(increaseM, metresAt(fasterMps, activeMs));
+            // Standing at both ends says nothing of when a total that grew did so.
+            const isUnknown = !hasSpeed(fasterMps) && increaseM > STRIDE_SLACK_M;
+            return {
+                distanceM,
+                measuredMs: isUnknown ? gap.coveredMs : activeMs,
+                pausedM: increaseM - distanceM,
+            };
+        }
+        case 'counted':
+            return { distanceM: increaseM, measuredMs: activeMs, pausedM: 0 };
+    }
+}
+
+function slowerSpeed(gap: Gap): number {
+    return Math.min(gap.speedBeforeMps, gap.speedAfterMps);
+}
