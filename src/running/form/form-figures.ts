@@ -81,8 +81,8 @@ export type VsUsual = Record<FormFigure, Comparison | null>;
 
 export const NOT_COMPARED: VsUsual = perFigure(() => null);
 
-/** A change must be this many standard errors. Chance alone gets there once in 80 times. */
-const CLEAR_ERRORS = 2.5;
+/** A change must be this many standard errors. Chance alone gets there once in 36 times. */
+const CLEAR_ERRORS = 2.2;
 
 /** How large a share a change must be to stand clear of its standard error. */
 export function marginOf(figure: FormFigure, error: number): number {

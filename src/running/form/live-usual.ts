@@ -1,4 +1,4 @@
-import { ascending, sum } from '../statistics';
+import { ascending } from '../statistics';
 import type { Sample } from '../types';
 import {
     FIGURE_RULES,
@@ -11,6 +11,7 @@ import {
     type FormFigure,
     type VsUsual,
 } from './form-figures';
+import { meanOfAll } from './scatter';
 import { SteadyRunning, type RunningSecond } from './steady-running';
 import { STRETCH_SECONDS } from './stretches';
 import { usualAt, type Curve, type UsualForm } from './usual';
@@ -93,6 +94,5 @@ class LiveComparison {
 
 function trimmedMean(values: readonly number[]): number {
     const trimmed = Math.floor(values.length * TRIMMED_SHARE);
-    const middle = ascending(values).slice(trimmed, values.length - trimmed);
-    return sum(middle) / middle.length;
+    return meanOfAll(ascending(values).slice(trimmed, values.length - trimmed));
 }

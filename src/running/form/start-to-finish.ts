@@ -1,4 +1,3 @@
-import { sum } from '../statistics';
 import { CurveFit, UNKNOWN, errorOf } from './curve-fit';
 import {
     FIGURE_RULES,
@@ -9,14 +8,8 @@ import {
     type FormFigure,
 } from './form-figures';
 import { averageForm, groupBySpeed, valuesAt } from './held-speeds';
-import {
-    STRETCH_SECONDS,
-    meanOverTime,
-    meanSpeedOf,
-    type SteadyForm,
-    type SteadyInterval,
-    type Stretch,
-} from './stretches';
+import { scatterWithin, withoutOdd } from './scatter';
+import { meanSpeedOf, type SteadyForm, type SteadyInterval, type Stretch } from './stretches';
 
 /** The verdict "usual" means here that the figure held. */
 export interface EndsComparison extends Comparison {
@@ -40,8 +33,6 @@ const FEWEST_SECONDS = { reps: 15, thirds: 60 };
 const LARGEST_BRIDGE_ERROR = 0.003;
 /** With a larger error, a real change of 3% would too often be reported as none. */
 const LARGEST_ERROR = 0.009;
-/** A typical runner's scatter weighs as much as this many of the run's own stretches. */
-const TYPICAL_STRETCH_COUNT = 3;
 
 /** How form changed within a run, like with like, or null if that cannot be told. */
 export function startToFinishOf(intervals: readonly SteadyInterval[]): StartToFinish | null {
@@ -127,18 +118,12 @@ function compareEnds(
 
 /** How far this run's stretches lie from their intervals: little on a belt, more on a road. */
 function stretchScatterOf(intervals: readonly SteadyInterval[], figure: FormFigure): number {
-    let squares = TYPICAL_STRETCH_COUNT * FIGURE_RULES[figure].stretchScatter ** 2;
-    let count = TYPICAL_STRETCH_COUNT;
-    for (const { stretches } of intervals) {
-        const values = valuesAt(meanSpeedOf(stretches), stretches, figure);
-        const mean = meanOverTime(values, ({ value }) => value);
-        if (mean === null) continue;
-        squares += sum(
-            values.map(
-                ({ value, seconds }) => (Math.log(value / mean) ** 2 * seconds) / STRETCH_SECONDS,
-            ),
-        );
-        count += values.length - 1;
-    }
-    return Math.sqrt(squares / count);
+    const groups = intervals.map(({ stretches }) =>
+        valuesAt(meanSpeedOf(stretches), stretches, figure).map(({ value }) => Math.log(value)),
+    );
+    const typical = FIGURE_RULES[figure].stretchScatter;
+    return scatterWithin(
+        withoutOdd(groups, (value) => value, typical),
+        typical,
+    );
 }

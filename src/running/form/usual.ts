@@ -1,5 +1,4 @@
 import { isWithin, type Range } from '../limits';
-import { median, sum } from '../statistics';
 import { CurveFit, UNKNOWN, type Estimate } from './curve-fit';
 import {
     FIGURE_RULES,
@@ -10,6 +9,7 @@ import {
     type FormFigure,
     type VsUsual,
 } from './form-figures';
+import { ODD_SCATTERS, scatterWithin, withoutOdd } from './scatter';
 import { meanOverTime, meanSpeedOf, secondsOf, type SteadyForm } from './stretches';
 
 /** One run's form at each speed that it held. */
@@ -30,12 +30,6 @@ export type UsualForm = Record<FormFigure, Curve | null>;
 export const USUAL_RUN_COUNT = 10;
 /** A curve reaches this many times above its fastest speed, and as far below its slowest. */
 const REACH = 1.12;
-/** A typical runner's scatter weighs as much as this many of the runner's own runs. */
-const TYPICAL_RUN_COUNT = 4;
-/** A run this many scatters from the middle one is odd, and is left out of the curve. */
-const ODD_SCATTERS = 3;
-/** Turns the median distance from the middle into a standard deviation. */
-const MEDIAN_TO_DEVIATION = 1.48;
 const SHORTEST_COMPARED_SECONDS = 60;
 
 /** The runs must all be under one factor. */
@@ -43,7 +37,7 @@ export function usualFormOf(earlierRuns: readonly RunForm[]): UsualForm {
     return perFigure((figure) => curveOf(earlierRuns, figure));
 }
 
-export function curveOf(allRuns: readonly RunForm[], figure: FormFigure): Curve | null {
+function curveOf(allRuns: readonly RunForm[], figure: FormFigure): Curve | null {
     const known = allRuns.map((run) => run.filter((point) => point[figure] !== null));
     const { runs, runScatter } = withoutOddRuns(
         known.filter((run) => run.length > 0),
@@ -63,26 +57,21 @@ function fitOf(runs: readonly RunForm[], figure: FormFigure, runScatter: number)
     return runs.reduce((fit, run) => fit.with(run, runScatter), start);
 }
 
+/** Lets runs differ widely, so that its slope comes mostly from within them and none can tilt it. */
+export function looseFitOf(runs: readonly RunForm[], figure: FormFigure): CurveFit {
+    return fitOf(runs, figure, ODD_SCATTERS * FIGURE_RULES[figure].runScatter);
+}
+
 /** The runs that agree with each other, and how closely they do. */
 function withoutOddRuns(runs: readonly RunForm[], figure: FormFigure) {
     const typical = FIGURE_RULES[figure].runScatter;
-    if (runs.length < 2) return { runs, runScatter: typical };
-    // A loose fit takes its slope mostly from within runs, so an odd run cannot tilt it its way.
-    const loose = fitOf(runs, figure, ODD_SCATTERS * typical);
-    const offsets = runs.map((run) => ({ run, offset: offsetFrom(loose, run, figure) }));
-    const middle = median(offsets.map(({ offset }) => offset));
-    const spread =
-        MEDIAN_TO_DEVIATION * median(offsets.map(({ offset }) => Math.abs(offset - middle)));
-    const reach = ODD_SCATTERS * Math.max(typical, spread);
-    // Of two runs that disagree, either may be the odd one.
-    const kept = offsets.filter(
-        ({ offset }) => runs.length === 2 || Math.abs(offset - middle) <= reach,
-    );
-    const mean = sum(kept.map(({ offset }) => offset)) / kept.length;
-    const squares = sum(kept.map(({ offset }) => (offset - mean) ** 2));
-    const variance =
-        (squares + TYPICAL_RUN_COUNT * typical ** 2) / (kept.length - 1 + TYPICAL_RUN_COUNT);
-    return { runs: kept.map(({ run }) => run), runScatter: Math.sqrt(variance) };
+    const loose = looseFitOf(runs, figure);
+    const all = runs.map((run) => ({ run, offset: offsetFrom(loose, run, figure) }));
+    const [kept = []] = withoutOdd([all], ({ offset }) => offset, typical);
+    return {
+        runs: kept.map(({ run }) => run),
+        runScatter: scatterWithin([kept.map(({ offset }) => offset)], typical),
+    };
 }
 
 /** By what share some running lies off a curve, on average over its time. */
