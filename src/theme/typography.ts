@@ -19,3 +19,9 @@ export const TEXT_STYLES = {
 } satisfies Record<string, { size: number; weight: Weight; most: number }>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** A style's size at the phone's text scale. Large styles stop growing sooner than small ones. */
+export function fontSizeOf(variant: TextVariant, fontScale: number): number {
+    const { size, most } = TEXT_STYLES[variant];
+    return size * Math.min(fontScale, most);
+}

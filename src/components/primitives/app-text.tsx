@@ -4,7 +4,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useFontScale } from '@/hooks/use-font-scale';
 import type { ColorName } from '@/theme/tokens';
 import { LEADING, scriptOf } from '@/model/scripts';
-import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { FONT_FAMILIES, TEXT_STYLES, fontSizeOf, type TextVariant } from '@/theme/typography';
 
 export interface AppTextProps extends Omit<TextProps, 'style'> {
     /** A plain style, not one from a Unistyles sheet. */
@@ -21,8 +21,8 @@ export function AppText({
     style,
     ...rest
 }: AppTextProps) {
-    const { size, weight, most } = TEXT_STYLES[variant];
-    const fontSize = size * Math.min(useFontScale(), most);
+    const { weight } = TEXT_STYLES[variant];
+    const fontSize = fontSizeOf(variant, useFontScale());
     const words = Children.toArray(rest.children).filter((child) => typeof child === 'string');
     const script = scriptOf(words.join(''));
     const font: TextStyle = {

@@ -3,8 +3,9 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { View, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { scriptOf } from '@/model/scripts';
-import { FONT_FAMILIES } from '@/theme/typography';
+import { FONT_FAMILIES, fontSizeOf } from '@/theme/typography';
 import { AppText } from './app-text';
 import { CanFocusContext, ReportFieldContext } from './field-contexts';
 import { KeepInViewContext } from './form-scroll';
@@ -31,6 +32,7 @@ export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldPro
         formState: { submitCount },
     } = useController({ control, name });
     const { theme } = useUnistyles();
+    const fontSize = fontSizeOf('body', useFontScale());
     const whole = useRef<View>(null);
     const input = useRef<NativeInput>(null);
     const keepInView = use(KeepInViewContext);
@@ -64,6 +66,8 @@ export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldPro
                 selectTextOnFocus
                 returnKeyType="done"
                 keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+                allowFontScaling={false}
+                style={{ fontSize }}
                 outlineStyle={{ borderRadius: theme.corner.small }}
                 contentStyle={{ fontFamily: FONT_FAMILIES[scriptOf(field.value)].regular }}
                 onFocus={() => keepInView(whole.current)}

@@ -21,7 +21,7 @@ export const settings = {
         title: 'Max heart rate',
         age: 'Age (optional)',
         field: 'Max heart rate (bpm)',
-        note: 'Your heart rate zones are based on it. Until you set your own, it is estimated as 220 − age.',
+        note: 'Your heart rate zones are based on it. Until you set your own, it is estimated as 220\u00a0−\u00a0age.',
         useEstimate: 'Use the estimate, {{estimate}} bpm',
     },
     zones: {

@@ -7,6 +7,7 @@ import { AppText } from '@/components/primitives/app-text';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { Panel } from '@/components/primitives/panel';
 import { TextField } from '@/components/primitives/text-field';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useSetting } from '@/hooks/use-stores';
 import { zoneBoundsSchema } from '@/format/typed-settings';
 import { ZONES, type ZoneSetup } from '@/running/types';
@@ -22,6 +23,7 @@ export function ZonesPage() {
     const { t } = useTranslation();
     const maxHr = useSetting((settings) => settings.maxHr);
     const zoneBounds = useSetting((settings) => settings.zoneBounds);
+    const fontScale = useFontScale();
     const schema = z.object({ zoneBounds: zoneBoundsSchema(t) });
     const shown = { zoneBounds: zoneBounds.map(String) } as z.input<typeof schema>;
     const form = useSettingForm(schema, shown, (changes) => runtime.preferences.change(changes));
@@ -30,7 +32,7 @@ export function ZonesPage() {
             <Panel>
                 <View style={styles.fields}>
                     {BOUND_PLACES.map((place) => (
-                        <View key={place} style={styles.field}>
+                        <View key={place} style={styles.field(fontScale)}>
                             <TextField
                                 {...form.fields}
                                 name={`zoneBounds.${place}`}
@@ -75,7 +77,8 @@ function ZoneRates(setup: ZoneSetup) {
 
 const styles = StyleSheet.create((theme) => ({
     fields: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.gap(3) },
-    field: { flexGrow: 1, flexBasis: '40%' },
+    // Two to a row, or one when the text is large.
+    field: (fontScale: number) => ({ flexGrow: 1, flexBasis: `${40 * fontScale}%` as const }),
     swatch: (place: number) => ({
         width: theme.gap(10),
         height: theme.gap(3),

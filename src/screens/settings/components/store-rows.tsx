@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 import { Dialog } from '@/components/overlays/dialog';
 import { AppText } from '@/components/primitives/app-text';
 import { ListRow } from '@/components/primitives/list-row';
+import { logError } from '@/model/log-error';
 import { shareText } from '../share-text';
 
 export function ShareRow() {
@@ -16,12 +17,16 @@ export function ShareRow() {
     const message = [t('settings:share.message', { name: t('common:appName') }), storeUrl()]
         .filter(Boolean)
         .join('\n');
+    const fail = (error: unknown) => {
+        logError('sharing the app', error);
+        setHasFailed(true);
+    };
     return (
         <>
             <ListRow
                 icon={Share2}
                 title={t('settings:share.title')}
-                onPress={() => shareText(message).catch(() => setHasFailed(true))}
+                onPress={() => shareText(message).catch(fail)}
             />
             {hasFailed && (
                 <Dialog
@@ -41,10 +46,14 @@ export function ShareRow() {
 export function RateRow() {
     const { t } = useTranslation();
     const [problem, setProblem] = useState<'noPage' | 'failed' | null>(null);
+    const fail = (error: unknown) => {
+        logError('opening the store page', error);
+        setProblem('failed');
+    };
     // The stores forbid calling their review prompt from a button.
     const openStorePage = () => {
         const url = storeUrl();
-        if (url) Linking.openURL(url).catch(() => setProblem('failed'));
+        if (url) Linking.openURL(url).catch(fail);
         else setProblem('noPage');
     };
     return (
