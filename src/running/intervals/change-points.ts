@@ -9,7 +9,14 @@ export interface Piece extends Level {
 /** Each round allows joins that add this much squared error, so the likest neighbours go first. */
 const JOIN_COSTS = [0.002, 0.008, 0.03, 0.1, 0.3, 1, 3, Infinity];
 /** A piece between a slower and a faster one is a ramp if it is brief, or short and sloping. */
-const RAMP = { briefS: 10, shortS: 30, leastSlope: 0.3 };
+const RAMP = {
+    briefS: 10,
+    shortS: 30,
+    /** Its second half gains this share of the steps to its neighbours. An even ramp gains half. */
+    leastRiseShare: 0.3,
+    /** No belt changes speed more slowly. */
+    leastMps2: 0.03,
+};
 
 /**
  * Cuts speeds, one a second, where the belt changed. It joins neighbours from single seconds
@@ -57,7 +64,8 @@ function isRamp(pieces: readonly Piece[], index: number, speeds: readonly number
     if (seconds < (before && after ? RAMP.briefS : 2)) return true;
     const middle = Math.floor((from + to) / 2);
     const riseMps = meanSpeed(speeds, middle, to) - meanSpeed(speeds, from, middle);
-    return riseMps / stepMps >= RAMP.leastSlope;
+    const isSteep = Math.abs(riseMps) >= (RAMP.leastMps2 * seconds) / 2;
+    return isSteep && riseMps / stepMps >= RAMP.leastRiseShare;
 }
 
 /** Gives every second to a piece. Neighbours meet where the speed passes halfway between them. */

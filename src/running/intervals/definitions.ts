@@ -11,8 +11,8 @@ export const SMALL_CHANGE_HELD_S = 20;
 /** A small change is two thirds of half a km/h, so that a pod which under-reads still shows it. */
 export const LEAST_CHANGE_MPS = { small: 0.095, large: 0.3 };
 const ENDING_PAUSE_MS = 20_000;
-/** For a sensor with no cadence: most people break into a run at about this speed. */
-const RUNNING_SPEED_MPS = 2;
+/** Most people break into a run at about the first speed, and nobody walks at the second. */
+const RUNNING_SPEED_MPS = { usual: 2, certain: 2.8 };
 
 /** A change must exceed the pod's noise this many times: always, and more the briefer it is. */
 const NOISE_MARGIN = { always: 1.5, brief: 4 };
@@ -45,8 +45,9 @@ export function shortestIntervalS(speedMps: number): number {
 
 export function movementOf({ speedMps, cadenceSpm }: Gait): Movement {
     if (!hasSpeed(speedMps)) return 'standing';
-    const runs = cadenceSpm ? cadenceSpm >= RUNNING_CADENCE_SPM : speedMps >= RUNNING_SPEED_MPS;
-    return runs ? 'running' : 'walking';
+    const { usual, certain } = RUNNING_SPEED_MPS;
+    const runs = cadenceSpm ? cadenceSpm >= RUNNING_CADENCE_SPM : speedMps >= usual;
+    return runs || speedMps >= certain ? 'running' : 'walking';
 }
 
 /** Null in a dropout, unless the pod's total has since shown that the runner stood through it. */

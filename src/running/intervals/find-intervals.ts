@@ -4,7 +4,8 @@ import type { CorrectedRun, Sample } from '../types';
 import { SECOND_MS } from '../units';
 import { piecesOf } from './change-points';
 import { endsInterval, knownSpeed, meanSpeed, movementOf, noiseOf } from './definitions';
-import { FEWEST_REPS, pausedStretch, repsAmong, type Stretch } from './reps';
+import type { Stretch } from './peaks';
+import { FEWEST_REPS, pausedStretch, repsAmong } from './reps';
 import type { Interval } from './types';
 
 /** The seconds whose speed is known. Dropouts are left out, so they end nothing. */

@@ -1,44 +1,24 @@
-import { ascending, quantile } from '../statistics';
+import { ascending, median, quantile, sum } from '../statistics';
 import { SECOND_MS } from '../units';
-import { LEAST_CHANGE_MPS, joinLevels, type Level } from './definitions';
-import type { Movement } from './types';
-
-/** An interval or a long pause, as far as telling reps goes. */
-export interface Stretch extends Level {
-    movement: Movement | 'paused';
-}
-
-/** Stretches `first` to `last`, at much the same effort. A rep may fade, or be nudged faster. */
-export interface Effort extends Level {
-    first: number;
-    last: number;
-}
-
-/** An effort that is clearly faster than its sides. It has no side where the run starts or ends. */
-interface Peak extends Effort {
-    before: Stretch | undefined;
-    after: Stretch | undefined;
-}
+import type { Level } from './definitions';
+import { clearlyFaster, isStop, peaksOf, type Effort, type Peak, type Stretch } from './peaks';
 
 /** One fast stretch alone is not a set of reps. */
 export const FEWEST_REPS = 2;
 const SHORTEST_REP_S = 10;
-/** A rep is compared with the slowest of this long on either side. */
-const SIDE_S = 30;
-/** "Clearly faster" is this share faster, or more with a noisy pod. */
-const CLEARLY = { leastShare: 0.095, mostShare: 0.22, timesNoise: 12 };
-/** A slower spell that is brief, and this small a share of the running around it, ends no rep. */
-const DIP = { longestS: 30, mostShare: 0.1 };
 /** Lengths are alike within this share, or these seconds. */
-const ALIKE = { share: 0.08, seconds: 4 };
+const ALIKE = { share: 0.08, seconds: 5 };
 /** A stop that is shorter than this share of the running beside it is a drink, not a recovery. */
 const LEAST_REST_SHARE = 0.25;
+/** A walk or a jog is a recovery from this long, however long the rep. */
+const MOVING_REST_S = 25;
 /** Running that is no rep shows the run's easy speed if it lasts this long. */
 const EASY_RUNNING_S = 60;
 /** The reps' usual speed is taken high among the peaks, since some may be a warm-up. */
 const REP_SPEED_QUANTILE = 0.75;
 /** A run's first or last stretch is no rep if it outlasts every rep by this much. */
 const LONGEST_END_REP = 1.5;
+const SURGE = { leastSet: 3, timesFurther: 3, lengthShare: 0.5 };
 
 export function pausedStretch(durationMs: number): Stretch {
     return { movement: 'paused', speedMps: 0, seconds: durationMs / SECOND_MS };
@@ -53,29 +33,30 @@ export function isAlikeInDistance(a: Level, b: Level): boolean {
 }
 
 /**
- * The efforts that are reps, however few. Being faster than both sides is not enough, since any
- * easy running is faster than the stops around it.
+ * The efforts that are reps, however few. Being faster than both sides is not enough, since a
+ * warm-up or a steady run is faster than the stops in it.
  */
 export function repsAmong(stretches: readonly Stretch[], noise: number): Effort[] {
-    const share = Math.min(
-        CLEARLY.mostShare,
-        Math.max(CLEARLY.leastShare, noise * CLEARLY.timesNoise),
-    );
-    const isFaster: IsFaster = (a, b) => a - b >= Math.max(LEAST_CHANGE_MPS.large, b * share);
-
-    const peaks = peaksOf(stretches, isFaster);
+    const isFaster = clearlyFaster(noise);
+    const all = peaksOf(stretches, isFaster).filter((peak) => peak.seconds >= SHORTEST_REP_S);
+    const running = all.filter((peak) => stretches[peak.first]?.movement === 'running');
+    const peaks = running.length > 0 ? running : all;
     const inner = peaks.filter(({ before, after }) => before && after);
-    const easyMps = easySpeed(stretches, inner);
     const repMps = quantile(ascending(inner.map((peak) => peak.speedMps)), REP_SPEED_QUANTILE);
+    const easyMps = lastingSpeeds(stretches, inner)
+        .filter((speedMps) => isFaster(repMps, speedMps))
+        .at(-1);
 
     const reps = peaks.filter((peak, index) => {
-        if (!peak.before || !peak.after) return false;
-        if (easyMps !== null && isFaster(peak.speedMps, easyMps)) return true;
-        const sides = [peak.before.movement, peak.after.movement];
-        const isInSet = repeats(peak, [peaks[index - 1], peaks[index + 1]]);
-        if (isFaster(repMps, peak.speedMps)) return isInSet && !sides.includes('paused');
-        if (sides.includes('running') || sides.every((side) => side === 'walking')) return true;
-        return !sides.includes('paused') && (isInSet || hasEvenRests(peak));
+        const { before, after, speedMps } = peak;
+        if (!before || !after) return false;
+        const beatsEasy = (times: number) => !!easyMps && isFaster(speedMps, easyMps, times);
+        const isInSet = repeats(peak, peaks[index - 1], peaks[index + 1]);
+        // Well short of the other reps' speed, it takes more to be one of them.
+        if (isFaster(repMps, speedMps))
+            return beatsEasy(2) || (isInSet && (beatsEasy(1) || !easyMps));
+        if (beatsEasy(1) || isInSet) return true;
+        return hasMovingRests(peak, [before, after]) || hasEvenRests(peak, before, after);
     });
 
     // A run may start or end on a rep, which is then known by its likeness to the others.
@@ -84,98 +65,44 @@ export function repsAmong(stretches: readonly Stretch[], noise: number): Effort[
         reps.some((rep) => !isFaster(rep.speedMps, peak.speedMps)) &&
         reps.some((rep) => peak.seconds <= rep.seconds * LONGEST_END_REP) &&
         (reps.length >= FEWEST_REPS || reps.some((rep) => isAlikeInTime(peak, rep)));
-    return [...reps, ...peaks.filter(isEndRep)].sort((a, b) => a.first - b.first);
+    const inOrder = [...reps, ...peaks.filter(isEndRep)].sort((a, b) => a.first - b.first);
+    return withoutSurges(inOrder, stretches, (rep) => isFaster(rep.speedMps, repMps));
 }
 
-type IsFaster = (aMps: number, bMps: number) => boolean;
-
-function peaksOf(stretches: readonly Stretch[], isFaster: IsFaster): Peak[] {
-    // Standing before the belt starts, or after it stops, is no recovery.
-    const start = stretches.findIndex((stretch) => !isStop(stretch));
-    let end = stretches.length;
-    while (end > 0 && isStop(stretches[end - 1])) end -= 1;
-
-    /** The slowest stretch that is near, short of any that is as fast as the effort. */
-    const sideOf = (effort: Effort, from: number, step: number) => {
-        let slowest: Stretch | undefined;
-        for (
-            let [at, seconds] = [from, 0];
-            at >= start && at < end && seconds < SIDE_S;
-            at += step
-        ) {
-            const stretch = stretches[at];
-            if (!stretch) break;
-            if (!slowest || stretch.speedMps < slowest.speedMps) slowest = stretch;
-            if (stretch.speedMps >= effort.speedMps) break;
-            seconds += stretch.seconds;
-        }
-        return slowest;
-    };
-    return bridgeDips(effortsOf(stretches, isFaster), stretches, isFaster)
-        .filter((effort) => effort.seconds >= SHORTEST_REP_S && !isStop(stretches[effort.first]))
-        .map((effort) => ({
-            ...effort,
-            before: sideOf(effort, effort.first - 1, -1),
-            after: sideOf(effort, effort.last + 1, 1),
-        }))
-        .filter(({ speedMps, before, after }) =>
-            [before, after].every((side) => !side || isFaster(speedMps, side.speedMps)),
-        );
+/** A brief surge far from the set, and no faster than it, is not one of its reps. */
+function withoutSurges(
+    reps: Peak[],
+    stretches: readonly Stretch[],
+    standsOut: (rep: Peak) => boolean,
+) {
+    if (reps.length <= SURGE.leastSet) return reps;
+    const gapsS = reps.slice(1).map((rep, index) => {
+        const between = stretches.slice((reps[index]?.last ?? 0) + 1, rep.first);
+        return sum(between.map((stretch) => stretch.seconds));
+    });
+    const farS = median(gapsS) * SURGE.timesFurther;
+    const briefS = median(reps.map((rep) => rep.seconds)) * SURGE.lengthShare;
+    return reps.filter(
+        (rep, index) =>
+            rep.seconds >= briefS ||
+            standsOut(rep) ||
+            Math.min(gapsS[index - 1] ?? Infinity, gapsS[index] ?? Infinity) <= farS,
+    );
 }
 
-/** From the fastest stretch down, each takes in the neighbours that are not clearly slower. */
-function effortsOf(stretches: readonly Stretch[], isFaster: IsFaster): Effort[] {
-    const free = new Map(stretches.entries());
-    const efforts: Effort[] = [];
-    for (const [index, seed] of [...free].sort(([, a], [, b]) => b.speedMps - a.speedMps)) {
-        if (!free.delete(index)) continue;
-        let effort: Effort = { ...joinLevels([seed]), first: index, last: index };
-        const takeIn = (at: number) => {
-            const next = free.get(at);
-            if (!next || isFaster(effort.speedMps, next.speedMps)) return false;
-            const [first, last] = [Math.min(effort.first, at), Math.max(effort.last, at)];
-            effort = { ...joinLevels([effort, next]), first, last };
-            return free.delete(at);
-        };
-        while (takeIn(effort.first - 1) || takeIn(effort.last + 1));
-        efforts.push(effort);
-    }
-    return efforts.sort((a, b) => a.first - b.first);
-}
-
-function bridgeDips(efforts: Effort[], stretches: readonly Stretch[], isFaster: IsFaster) {
-    const bridged: Effort[] = [];
-    for (const effort of efforts) {
-        const [before, dip] = [bridged.at(-2), bridged.at(-1)];
-        const isDip =
-            before &&
-            dip &&
-            stretches[dip.first]?.movement === 'running' &&
-            dip.seconds <
-                Math.min(DIP.longestS, DIP.mostShare * (before.seconds + effort.seconds)) &&
-            !isFaster(before.speedMps, effort.speedMps) &&
-            !isFaster(effort.speedMps, before.speedMps);
-        if (!isDip) bridged.push(effort);
-        else {
-            const whole = joinLevels([before, dip, effort]);
-            bridged.splice(-2, 2, { ...whole, first: before.first, last: effort.last });
-        }
-    }
-    return bridged;
-}
-
-/** The fastest that the runner kept up outside the peaks: as a rule, the warm-up. */
-function easySpeed(stretches: readonly Stretch[], peaks: readonly Peak[]): number | null {
+/** The speeds that the runner kept up outside the peaks, slowest first. */
+function lastingSpeeds(stretches: readonly Stretch[], peaks: readonly Peak[]): number[] {
     const isInPeak = stretches.map(() => false);
     for (const { first, last } of peaks) isInPeak.fill(true, first, last + 1);
-    const speeds = stretches
-        .filter((s, at) => !isInPeak[at] && s.movement === 'running' && s.seconds >= EASY_RUNNING_S)
-        .map((stretch) => stretch.speedMps);
-    return ascending(speeds).at(-1) ?? null;
+    const lasting = stretches.filter(
+        ({ movement, seconds }, at) =>
+            !isInPeak[at] && movement === 'running' && seconds >= EASY_RUNNING_S,
+    );
+    return ascending(lasting.map((stretch) => stretch.speedMps));
 }
 
 /** Whether the peak before or after it is as long, with a real rest in between. */
-function repeats(peak: Peak, [previous, next]: (Peak | undefined)[]): boolean {
+function repeats(peak: Peak, previous: Peak | undefined, next: Peak | undefined): boolean {
     const isTwin = (other: Peak | undefined, rest: Stretch | undefined) =>
         !!other &&
         isRestFrom(peak, rest) &&
@@ -183,16 +110,20 @@ function repeats(peak: Peak, [previous, next]: (Peak | undefined)[]): boolean {
     return isTwin(previous, peak.before) || isTwin(next, peak.after);
 }
 
+/** Nobody slows the belt for this long by chance, as they may step off it. */
+function hasMovingRests(peak: Peak, sides: Stretch[]): boolean {
+    return (
+        sides.every((side) => side.seconds >= MOVING_REST_S || isRestFrom(peak, side)) &&
+        (!sides.some(isStop) || sides.some((side) => side.movement === 'running'))
+    );
+}
+
 /** The steps of a pyramid differ in length, but its rests are timed. */
-function hasEvenRests(peak: Peak): boolean {
-    const { before, after } = peak;
-    return !!before && isRestFrom(peak, after) && isAlikeInTime(before, after);
+function hasEvenRests(peak: Peak, before: Stretch, after: Stretch): boolean {
+    return isRestFrom(peak, after) && isAlikeInTime(before, after);
 }
 
-function isRestFrom(peak: Peak, rest: Stretch | undefined): rest is Stretch {
-    return !!rest && rest.seconds >= peak.seconds * LEAST_REST_SHARE;
-}
-
-function isStop(stretch: Stretch | undefined): boolean {
-    return stretch?.movement === 'standing' || stretch?.movement === 'paused';
+/** A pause says nothing either way: it may be a recovery, or the doorbell. */
+function isRestFrom(peak: Peak, rest: Stretch | undefined): boolean {
+    return !!rest && rest.movement !== 'paused' && rest.seconds >= peak.seconds * LEAST_REST_SHARE;
 }
