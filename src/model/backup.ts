@@ -23,3 +23,35 @@ export const BACKUP_LIMITS = {
 
 /** History mentions backing up once this many runs are in no backup. */
 export const REMIND_FROM_RUNS = 10;
+
+export const BACKUP_EXTENSION = '.jsonl.gz';
+
+/** Why a file could not be made or restored, in terms that the runner can act on. */
+export type BackupFault = FileFault | 'full' | 'other';
+
+/** What can differ between a backup's settings and the phone's. */
+export type SettingsGroup = 'units' | 'language' | 'theme' | 'heartRate' | 'layouts' | 'pods';
+
+export interface RestoreReport {
+    added: number;
+    /** Runs that the phone had already, which are left as they are. */
+    present: number;
+    /** Pods whose factor or cadence choice the phone lacked. */
+    pods: number;
+    isComplete: boolean;
+    /** Null if they were the same, or the restore stopped before them. */
+    settings: 'replaced' | 'kept' | null;
+    /** What stopped it, unless the runner did. */
+    fault: BackupFault | null;
+}
+
+export type BackupTask = 'writing' | 'checking' | 'adding';
+
+/** Where a backup or a restore has got to, as its dialog shows it. */
+export type BackupStep =
+    | { kind: 'working'; task: BackupTask; percent: number }
+    | { kind: 'askIfSaved' }
+    | { kind: 'askAboutSettings'; madeAt: number; differences: SettingsGroup[] }
+    | { kind: 'backedUp'; runCount: number }
+    | { kind: 'restored'; report: RestoreReport }
+    | { kind: 'failed'; job: 'backUp' | 'restore'; fault: BackupFault };

@@ -67,7 +67,7 @@ export function SettingsPage() {
                 <RateRow />
                 <ListRow
                     icon={Info}
-                    title={t('settings:about.title')}
+                    title={t('about:title')}
                     onPress={() => router.navigate('/settings/about')}
                 />
             </RowGroup>

@@ -1,22 +1,12 @@
 import { FitWriter } from '@markw65/fit-file-writer';
-import { peakHrOf, type Averages } from '@/running/summary/averages';
-import type { CorrectedRun, Sample, Workout } from '@/running/types';
-import { SECOND_MS } from '@/running/units';
+import { averageSpeed } from '@/running/gait';
+import { averagesOf, peakHrOf } from '@/running/summary/averages';
+import type { CorrectedRun, Workout } from '@/running/types';
 import { bodyFields, metres, metresPerSecond, seconds, wholeNumber } from './fit-fields';
-import { pausedBefore, secondsSinceStart, spansOf, type TimedSpan } from './fit-timeline';
+import type { FitLap } from './fit-laps';
+import { FitTimeline, secondsSinceStart, type TimedSpan } from './fit-timeline';
 
-/** A lap, or the whole run. */
-interface Figures extends Averages {
-    activeMs: number;
-    distanceM: number;
-    speedMps: number;
-}
-
-/** Laps follow each other with no gap, from Start to the end. */
-export interface FitLap extends Figures {
-    trigger: 'distance' | 'manual' | 'session_end';
-    intensity: 'active' | 'recovery' | 'rest';
-}
+type ExportedRun = Pick<Workout, 'startedAt' | 'utcOffsetMin' | 'distanceM'>;
 
 /** The library writes one byte for each character and no closing zero, so only ASCII will do. */
 const PRODUCT_NAME = 'Treadmill Companion\0';
@@ -26,30 +16,29 @@ const SPORT = { sport: 'running', sub_sport: 'treadmill' } as const;
 const MINUTE_S = 60;
 
 /** A run as a FIT activity file. The same run always gives the same bytes. */
-export function encodeFit(workout: Workout, run: CorrectedRun, laps: readonly FitLap[]) {
+export function encodeFit(workout: ExportedRun, run: CorrectedRun, laps: readonly FitLap[]) {
     return new FitActivity(workout, run).encode(laps);
 }
 
 class FitActivity {
     private readonly writer = new FitWriter();
     private readonly start: number;
-    private readonly spans: TimedSpan[];
+    private readonly timeline: FitTimeline;
 
     constructor(
-        private readonly workout: Workout,
+        private readonly workout: ExportedRun,
         private readonly run: CorrectedRun,
     ) {
         this.start = this.writer.time(workout.startedAt);
-        this.spans = spansOf(run);
+        this.timeline = new FitTimeline(run, workout.distanceM);
     }
 
     encode(laps: readonly FitLap[]): Uint8Array {
         const { writer, start } = this;
-        const whole = this.wholeRun();
+        const { tMs, distanceM } = this.run.end;
+        const whole: FitLap = { activeMs: tMs, distanceM, trigger: 'manual', intensity: 'active' };
         // FIT wants at least one lap, which a run with no distance does not have.
-        const allLaps: readonly FitLap[] = laps.length
-            ? laps
-            : [{ ...whole, trigger: 'session_end', intensity: 'active' }];
+        const allLaps = laps.length > 0 ? laps : [whole];
 
         writer.writeMessage('file_id', { ...CREATOR, type: 'activity', time_created: start });
         writer.writeMessage('device_info', {
@@ -59,7 +48,7 @@ class FitActivity {
             product_name: PRODUCT_NAME,
         });
         writer.writeMessage('sport', SPORT);
-        this.spans.forEach((span) => this.writeSpan(span));
+        this.timeline.spans.forEach((span, index) => this.writeSpan(span, index === 0));
         this.writeLaps(allLaps);
         this.writeTotals(whole, allLaps.length);
 
@@ -67,19 +56,21 @@ class FitActivity {
         return new Uint8Array(buffer, byteOffset, byteLength);
     }
 
-    private writeSpan(span: TimedSpan): void {
-        const { writer, run } = this;
-        const at = (tMs: number) => this.start + secondsSinceStart(tMs, span.pausedMs);
+    private writeSpan({ fromMs, toMs, pausedMs }: TimedSpan, isFirst: boolean): void {
+        const { writer, run, timeline } = this;
+        const at = (tMs: number) => this.start + secondsSinceStart(tMs, pausedMs);
         const timer = { event: 'timer', event_group: 0 } as const;
 
-        writer.writeMessage('event', { ...timer, event_type: 'start', timestamp: at(span.fromMs) });
+        writer.writeMessage('event', { ...timer, event_type: 'start', timestamp: at(fromMs) });
         // Services that measure from the first record would otherwise lose the first second.
-        if (span === this.spans[0])
-            writer.writeMessage('record', { timestamp: at(0), distance: 0 });
-        for (const sample of this.samplesBetween(span.fromMs, span.toMs)) {
+        if (isFirst) writer.writeMessage('record', { timestamp: at(0), distance: 0 });
+        for (const sample of timeline.samplesBetween(fromMs, toMs)) {
             const body = bodyFields(sample);
             // The last record takes in the part of a second that follows it.
-            const { distanceM } = sample === run.samples.at(-1) ? run.end : sample;
+            const distanceM =
+                sample === run.samples.at(-1)
+                    ? this.workout.distanceM
+                    : sample.distanceM + timeline.unmeasuredM({ ...sample, pausedMs });
             writer.writeMessage('record', {
                 timestamp: at(sample.tMs),
                 distance: metres(distanceM),
@@ -91,11 +82,7 @@ class FitActivity {
                 stance_time: body.stanceTime,
             });
         }
-        writer.writeMessage('event', {
-            ...timer,
-            event_type: 'stop_all',
-            timestamp: at(span.toMs),
-        });
+        writer.writeMessage('event', { ...timer, event_type: 'stop_all', timestamp: at(toMs) });
     }
 
     private writeLaps(laps: readonly FitLap[]): void {
@@ -112,7 +99,7 @@ class FitActivity {
         });
     }
 
-    private writeTotals(whole: Figures, lapCount: number): void {
+    private writeTotals(whole: FitLap, lapCount: number): void {
         const totals = this.summaryFields(whole, 0);
         this.writer.writeMessage('session', {
             ...totals,
@@ -134,45 +121,30 @@ class FitActivity {
     }
 
     /** What a lap and the session both say. */
-    private summaryFields(figures: Figures, fromMs: number) {
-        const toMs = fromMs + figures.activeMs;
-        const pausedFromMs = pausedBefore(this.spans, fromMs);
-        const pausedToMs = pausedBefore(this.spans, toMs);
-        const body = bodyFields(figures);
+    private summaryFields({ activeMs, distanceM }: FitLap, fromMs: number) {
+        const { timeline } = this;
+        const from = timeline.momentAt(fromMs);
+        const to = timeline.momentAt(fromMs + activeMs);
+        const samples = timeline.samplesBetween(from.tMs, to.tMs);
+        const body = bodyFields(averagesOf(samples));
+        const speedMps = averageSpeed(distanceM, activeMs, to.unmeasuredMs - from.unmeasuredMs);
         return {
             ...SPORT,
             event_type: 'stop',
-            start_time: this.start + secondsSinceStart(fromMs, pausedFromMs),
-            timestamp: this.start + secondsSinceStart(toMs, pausedToMs),
-            total_timer_time: seconds(figures.activeMs),
-            total_elapsed_time: seconds(figures.activeMs + pausedToMs - pausedFromMs),
-            total_distance: metres(figures.distanceM),
-            avg_speed: metresPerSecond(figures.speedMps),
+            start_time: this.start + secondsSinceStart(from.tMs, from.pausedMs),
+            timestamp: this.start + secondsSinceStart(to.tMs, to.pausedMs),
+            total_timer_time: seconds(activeMs),
+            total_elapsed_time: seconds(activeMs + to.pausedMs - from.pausedMs),
+            total_distance: metres(
+                distanceM + timeline.unmeasuredM(to) - timeline.unmeasuredM(from),
+            ),
+            avg_speed: metresPerSecond(speedMps),
             avg_cadence: body.cadence,
             avg_fractional_cadence: body.cadenceFraction,
             avg_heart_rate: body.heartRate,
-            max_heart_rate: wholeNumber(peakHrOf(this.samplesBetween(fromMs, toMs))),
+            max_heart_rate: wholeNumber(peakHrOf(samples)),
             avg_step_length: body.stepLength,
             avg_stance_time: body.stanceTime,
         } as const;
-    }
-
-    private wholeRun(): Figures {
-        const { workout, run } = this;
-        return {
-            activeMs: run.end.tMs,
-            distanceM: run.end.distanceM,
-            speedMps: workout.avgSpeedMps,
-            cadenceSpm: workout.avgCadenceSpm,
-            hr: workout.avgHr,
-            strideCm: workout.avgStrideCm,
-            gctMs: workout.avgGctMs,
-            legSwingMs: workout.avgLegSwingMs,
-        };
-    }
-
-    /** There is one sample for each active second, and the first is at 1000 ms. */
-    private samplesBetween(fromMs: number, toMs: number): readonly Sample[] {
-        return this.run.samples.slice(Math.floor(fromMs / SECOND_MS), Math.floor(toMs / SECOND_MS));
     }
 }

@@ -1,5 +1,6 @@
-import type { CorrectedRun } from '@/running/types';
-import { SECOND_MS } from '@/running/units';
+import { averageSpeed } from '@/running/gait';
+import type { CorrectedRun, Sample } from '@/running/types';
+import { SECOND_MS, metresAt } from '@/running/units';
 
 /** Active time between two pauses. */
 export interface TimedSpan {
@@ -9,26 +10,72 @@ export interface TimedSpan {
     pausedMs: number;
 }
 
-/** Cuts a run at its pauses. A pause at the very end leaves no span after it. */
-export function spansOf({ pauses, end }: CorrectedRun): TimedSpan[] {
+/** A moment of active time, and how much time had been paused and unmeasured by then. */
+interface Moment {
+    tMs: number;
+    pausedMs: number;
+    unmeasuredMs: number;
+}
+
+const TIME_KINDS = ['unmeasuredMs', 'pausedMs', 'tMs'] as const;
+
+/** Lays a run out in real time, with the distance that the console counted and the pod did not. */
+export class FitTimeline {
+    readonly spans: TimedSpan[];
+    private readonly metresPerMs: Moment = { tMs: 0, pausedMs: 0, unmeasuredMs: 0 };
+
+    /**
+     * Unmeasured distance goes first to the dropouts and then to the pauses, at no more than the
+     * run's own speed, and the rest is spread over the run. A leap would count as a personal best.
+     */
+    constructor(
+        private readonly run: CorrectedRun,
+        matchedM: number,
+    ) {
+        const { end } = run;
+        this.spans = spansOf(run);
+        const totals = this.momentAt(end.tMs);
+        const speedMps = averageSpeed(end.distanceM, end.tMs, end.unmeasuredMs);
+        let leftM = matchedM - end.distanceM;
+        for (const kind of TIME_KINDS) {
+            const shareM =
+                kind === 'tMs' ? leftM : Math.min(leftM, metresAt(speedMps, totals[kind]));
+            if (totals[kind] === 0) continue;
+            this.metresPerMs[kind] = shareM / totals[kind];
+            leftM -= shareM;
+        }
+    }
+
+    /** A pause at that very moment comes after it. */
+    momentAt(tMs: number): Moment {
+        const { samples, end } = this.run;
+        const progress = tMs >= end.tMs ? end : samples[samplesBy(tMs) - 1];
+        const pausedMs = this.spans.find((span) => tMs <= span.toMs)?.pausedMs ?? 0;
+        return { tMs, pausedMs, unmeasuredMs: progress?.unmeasuredMs ?? 0 };
+    }
+
+    /** The unmeasured distance up to a moment. */
+    unmeasuredM(moment: Moment): number {
+        return TIME_KINDS.reduce((total, kind) => total + this.metresPerMs[kind] * moment[kind], 0);
+    }
+
+    samplesBetween(fromMs: number, toMs: number): readonly Sample[] {
+        return this.run.samples.slice(samplesBy(fromMs), samplesBy(toMs));
+    }
+}
+
+/** There is one sample for each active second, and the first is at 1000 ms. */
+const samplesBy = (tMs: number) => Math.floor(tMs / SECOND_MS);
+
+function spansOf({ pauses, end }: CorrectedRun): TimedSpan[] {
     let span: TimedSpan = { fromMs: 0, toMs: end.tMs, pausedMs: 0 };
     const spans = [span];
     for (const { atMs, durationMs } of pauses) {
-        if (atMs >= end.tMs) break;
-        // A paused run that the app died in has two pauses at one moment.
-        if (atMs > span.fromMs || spans.length === 1) {
-            span.toMs = atMs;
-            span = { fromMs: atMs, toMs: end.tMs, pausedMs: span.pausedMs };
-            spans.push(span);
-        }
-        span.pausedMs += durationMs;
+        span.toMs = atMs;
+        span = { fromMs: atMs, toMs: end.tMs, pausedMs: span.pausedMs + durationMs };
+        spans.push(span);
     }
     return spans;
-}
-
-/** The time paused before a moment of active time. A pause at that very moment comes after it. */
-export function pausedBefore(spans: readonly TimedSpan[], tMs: number): number {
-    return spans.find((span) => tMs <= span.toMs)?.pausedMs ?? 0;
 }
 
 /**
