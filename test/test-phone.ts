@@ -10,6 +10,7 @@ import { GATT } from '@/sensors/protocol/identifiers';
 import { SimulatedRadio } from '@/sensors/simulated/simulated-radio';
 import { VirtualDevice } from '@/sensors/simulated/virtual-device';
 import { ManualClock } from '../scripts/replay/manual-clock';
+import { MemoryFiles } from './memory-files';
 import { RecordingNotifier } from './recording-notifier';
 import { seededRandom } from './seeded-random';
 import { TestDisk } from './test-disk';
@@ -43,6 +44,7 @@ export class TestPhone {
     radio: SimulatedRadio;
     notifier = new RecordingNotifier();
     keyValues = new Map<string, string>();
+    files = new MemoryFiles();
     foreground = new Listeners<boolean>();
     language = 'en';
     vibrations = 0;
@@ -86,6 +88,7 @@ export class TestPhone {
                 getString: (key) => this.keyValues.get(key),
                 set: (key, value) => void this.keyValues.set(key, value),
             },
+            files: this.files,
             connectDatabase: this.disk.connect,
             phoneLanguage: () => this.language,
             watchForeground: (listener) => this.foreground.add(listener),

@@ -1,5 +1,5 @@
 // Replays packet logs and prints one line of JSON for each. The format is in docs/replay.md.
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { sendErrorsTo } from '@/model/log-error';
@@ -7,7 +7,7 @@ import { LogError, parsePacketLog } from './packet-log';
 import { replayLog } from './replay-log';
 import { ReplayPhone } from './replay-phone';
 
-const USAGE = 'Usage: npm run --silent replay -- [--history] LOG.csv...';
+const USAGE = 'Usage: npm run --silent replay -- [--history] [--fit DIR] LOG.csv...';
 const DAY_MS = 86_400_000;
 
 /** npm runs scripts in the project's root, and says where it was called from. */
@@ -15,10 +15,12 @@ const fromCaller = (file: string) => path.resolve(process.env.INIT_CWD ?? '', fi
 
 async function main(): Promise<void> {
     const { values: flags, positionals: files } = parseArgs({
-        options: { history: { type: 'boolean' } },
+        options: { history: { type: 'boolean' }, fit: { type: 'string' } },
         allowPositionals: true,
     });
     if (files.length === 0) throw new Error('Name at least one log.');
+    const fitFolder = flags.fit === undefined ? null : fromCaller(flags.fit);
+    if (fitFolder) mkdirSync(fitFolder, { recursive: true });
 
     const sharedPhone = flags.history ? await ReplayPhone.paired() : null;
     for (const file of files) {
@@ -28,7 +30,13 @@ async function main(): Promise<void> {
             const rows = parsePacketLog(readFileSync(fromCaller(file), 'utf8'));
             const phone = sharedPhone ?? (await ReplayPhone.paired());
             sendErrorsTo((during, error) => warn(`${during}: ${String(error)}`));
-            console.log(JSON.stringify(await replayLog(phone, path.parse(file).name, rows, warn)));
+            const { name } = path.parse(file);
+            const result = await replayLog(phone, name, rows, warn);
+            if (fitFolder) {
+                phone.files.path = path.join(fitFolder, `${name}.fit`);
+                await phone.app.fitExport.share(result.workout.id);
+            }
+            console.log(JSON.stringify(result));
             phone.clock.skip(DAY_MS - (phone.clock.now() % DAY_MS));
         } catch (error) {
             if (!(error instanceof Error)) throw error;

@@ -5,6 +5,7 @@ import { encodeText } from '@/sensors/protocol/encoders';
 import { GATT } from '@/sensors/protocol/identifiers';
 import { SimulatedRadio } from '@/sensors/simulated/simulated-radio';
 import { VirtualDevice } from '@/sensors/simulated/virtual-device';
+import { DiskFiles } from './disk-files';
 import { ManualClock } from './manual-clock';
 import { openMemoryDatabase } from './memory-database';
 
@@ -22,6 +23,7 @@ export class ReplayPhone {
         .offer(GATT.form)
         .offer(GATT.firmware, { read: () => encodeText(FORM_FIRMWARE.join('.')) });
     readonly strap = silentDevice('strap').offer(GATT.heartRate);
+    readonly files = new DiskFiles();
     readonly app: Runtime;
 
     private constructor() {
@@ -41,6 +43,7 @@ export class ReplayPhone {
                 getString: (key) => keyValues.get(key),
                 set: (key, value) => void keyValues.set(key, value),
             },
+            files: this.files,
             connectDatabase: openMemoryDatabase,
             phoneLanguage: () => 'en',
             watchForeground: ignore,

@@ -8,6 +8,8 @@ import type { Radio } from '@/sensors/radio/radio';
 import { DemoMode } from '@/services/devices/demo-mode';
 import { PairedSensors, type RadioSetup } from '@/services/devices/paired-sensors';
 import { ErrorLog } from '@/services/error-log';
+import { FitExport } from '@/services/export/fit-export';
+import type { FileExchange } from '@/services/files/file-exchange';
 import { BUNDLED_IMAGES } from '@/services/firmware/bundled-images';
 import { FirmwareUpdater } from '@/services/firmware/firmware-updater';
 import { mirrorRun } from '@/services/notifier/mirror-run';
@@ -31,6 +33,7 @@ export interface PlatformParts {
     radio: Radio;
     notifier: WorkoutNotifier;
     keyValues: KeyValueStore;
+    files: FileExchange;
     connectDatabase: () => Promise<SqlConnection>;
     phoneLanguage: () => Language;
     watchForeground: (listener: (isInForeground: boolean) => void) => void;
@@ -100,6 +103,9 @@ export function createRuntime(platform: PlatformParts) {
     mirrorRun(notifier, session, stores, i18n);
     void starter.launch();
 
+    platform.files.removeCopies();
+    const fitExport = new FitExport(library, stores, platform.files);
+
     return {
         clock,
         errorLog,
@@ -115,6 +121,7 @@ export function createRuntime(platform: PlatformParts) {
         session,
         starter,
         treadmill,
+        fitExport,
         notifier,
     };
 }

@@ -7,6 +7,7 @@ import { openExpoConnection } from '@/db/expo-connection';
 import { forwardOnlyTime, type Clock } from '@/model/clock';
 import { LANGUAGES, type Language } from '@/model/settings';
 import { createDeviceRadio } from '@/sensors/radio/device-radio';
+import { platformFiles } from '@/services/files/platform-files';
 import { createPlatformNotifier } from '@/services/notifier/platform-notifier';
 import type { PlatformParts } from './create-runtime';
 import { vibrate } from './vibrate';
@@ -42,6 +43,7 @@ export function createPlatformParts(): PlatformParts {
         radio: createDeviceRadio(),
         notifier: createPlatformNotifier(clock),
         keyValues: createMMKV(),
+        files: platformFiles,
         connectDatabase: openExpoConnection,
         phoneLanguage,
         watchForeground: (listener) =>

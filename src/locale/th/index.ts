@@ -1,4 +1,5 @@
 export { about } from './about';
+export { backup } from './backup';
 export { common } from './common';
 export { corrections } from './corrections';
 export { devices } from './devices';
