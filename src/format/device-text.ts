@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { DEMO_IDS } from '@/model/demo';
-import type { DeviceKind } from '@/model/device';
+import { visibleName, type DeviceKind } from '@/model/device';
 
 interface Named {
     id: string;
@@ -11,7 +11,7 @@ interface Named {
 /** Some devices have no name of their own, and the demo's are the app's to translate. */
 export function deviceName({ id, name, kind }: Named, t: TFunction): string {
     if (kind && id === DEMO_IDS[kind]) return t(`devices:demoName.${kind}`);
-    return name || t(`devices:kind.${kind ?? 'unknown'}`);
+    return visibleName(name) ?? t(`devices:kind.${kind ?? 'unknown'}`);
 }
 
 export function batteryText(percent: number | null, t: TFunction): string {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { FEET } from '@/running/feet-detector';
 import { POD_FACTOR_RANGE } from '@/running/limits';
-import { FEET } from '@/running/step-counting';
+import { hasVisibleText } from './visible-text';
 
 export const DEVICE_KINDS = ['pod', 'hr'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
@@ -9,18 +10,57 @@ export type DeviceKind = (typeof DEVICE_KINDS)[number];
 export type BluetoothState = 'unknown' | 'on' | BluetoothTrouble;
 export type BluetoothTrouble = 'off' | 'denied' | 'unsupported';
 
-/** A device heard in a scan. Its kinds are empty if it advertises no service that the app uses. */
-export interface NearbyDevice {
+/** Enough to connect to a device and to name it. */
+export interface DeviceAddress {
     id: string;
     name: string | null;
-    rssi: number | null;
-    kinds: DeviceKind[];
 }
 
-const feetSchema = z.enum(FEET);
+/** Null for a name that would show as a blank. */
+export function visibleName(name: string | null): string | null {
+    return name && hasVisibleText(name) ? name.trim() : null;
+}
+
+/** A device heard in a scan. Its kinds are empty if it advertises no service that the app uses. */
+export interface NearbyDevice extends DeviceAddress {
+    rssi: number | null;
+    kinds: DeviceKind[];
+    /** It is connected to the phone already, through another app, and so sends no adverts. */
+    isHeld: boolean;
+}
+
+const idSchema = z.string().min(1);
+const feetSchema = z.enum(FEET).nullable().catch(null);
+
+/** What stays with a pod's id, through a swap or Forget. */
+const podSettingsSchema = z.object({
+    /** What its packets have settled, and whether they were a runner's. */
+    feetDetected: feetSchema,
+    isDetectedRunning: z.boolean().catch(false),
+    /** What the runner chose instead. */
+    feetChosen: feetSchema,
+    /** Multiplies its speed, distance and stride so that they match the treadmill. */
+    factor: z.number().min(POD_FACTOR_RANGE.min).max(POD_FACTOR_RANGE.max).catch(1),
+});
+export type PodSettings = z.infer<typeof podSettingsSchema>;
+export const NEW_POD_SETTINGS = podSettingsSchema.parse({});
+
+/** Takes the pod's settings out of anything that has them. */
+export const pickPodSettings = (pod: PodSettings): PodSettings => podSettingsSchema.parse(pod);
+
+const formerPodSchema = podSettingsSchema.extend({ id: idSchema });
+export type FormerPod = z.infer<typeof formerPodSchema>;
+
+/** What the runner has set for a pod, as a backup carries it. */
+export const rememberedPodSchema = formerPodSchema.pick({
+    id: true,
+    factor: true,
+    feetChosen: true,
+});
+export type RememberedPod = z.infer<typeof rememberedPodSchema>;
 
 export const deviceSchema = z.object({
-    id: z.string().min(1),
+    id: idSchema,
     kind: z.enum(DEVICE_KINDS),
     name: z.string().catch(''),
     lastSeen: z.number().catch(0),
@@ -30,17 +70,25 @@ export const deviceSchema = z.object({
     model: z.string().nullable().catch(null),
     /** Whether it had the form characteristic when last connected. */
     hasForm: z.boolean().catch(false),
-    /** What its packets have settled, and what the runner chose instead. */
-    feetDetected: feetSchema.nullable().catch(null),
-    feetChosen: feetSchema.nullable().catch(null),
-    /** Multiplies its speed, distance and stride so that they match the treadmill. */
-    factor: z.number().min(POD_FACTOR_RANGE.min).max(POD_FACTOR_RANGE.max).catch(1),
+    /** Whether it had both running speed and heart rate when last connected. */
+    hasBothRoles: z.boolean().catch(false),
+    ...podSettingsSchema.shape,
 });
 export type Device = z.infer<typeof deviceSchema>;
 
+/** A device that holds both roles is in both places. */
+export type PairedDevices = Record<DeviceKind, Device | null>;
+
 const pairedDevice = deviceSchema.nullable().catch(null);
-export const pairedDevicesSchema = z.object({ pod: pairedDevice, hr: pairedDevice });
-export type PairedDevices = z.infer<typeof pairedDevicesSchema>;
+export const savedDevicesSchema = z.object({
+    pod: pairedDevice,
+    hr: pairedDevice,
+    formerPods: z
+        .array(formerPodSchema.nullable().catch(null))
+        .catch([])
+        .transform((pods) => pods.filter((pod) => pod !== null)),
+});
+export type SavedDevices = z.infer<typeof savedDevicesSchema>;
 
 export type Version = readonly [major: number, minor: number, patch: number];
 

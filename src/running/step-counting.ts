@@ -1,57 +1,76 @@
-import { RUNNING_CADENCE_SPM, isMoving, stepLengthCm } from './gait';
-import { PLAUSIBLE, isWithin, orMissing } from './limits';
+import { FeetDetector, type Feet, type FeetFinding } from './feet-detector';
+import { hasSpeed, stepLengthCm } from './gait';
+import { LONGEST_STEP_CM, isTooFastForOneFoot } from './human-cadence';
+import { PLAUSIBLE, orMissing } from './limits';
 
-/** Whose steps a pod's raw cadence counts. */
-export const FEET = ['one', 'both'] as const;
-export type Feet = (typeof FEET)[number];
-
-const PACKETS_TO_SETTLE = 5;
-/** Nobody runs this fast on so few steps, so the pod counts one foot. */
-const ONE_FOOT = { cadence: { min: 1, max: 110 }, speedMps: 2 };
-/** Doubling such a walker's cadence would give steps too short to be real. */
-const WALKING_BOTH_FEET = { cadence: 100, speedMps: 0.5, shortestStepCm: 55 };
+/** A lower count is a placeholder at any speed. */
+const LEAST_RAW_CADENCE = 15;
 /** A pod's own length is believed within this share of what speed and cadence give. */
 const STRIDE_TOLERANCE = 0.35;
 
-/** Works out from a pod's packets whether its cadence counts one foot or both. */
-export class FeetDetector {
-    private hint: Feet | null = null;
-    private streak = 0;
+/** A packet's cadence and length as sent: of one foot and two steps, or both feet and one step. */
+export interface RawSteps {
+    rawCadence: number;
+    rawLengthCm: number | null;
+}
 
-    /** Gives what is settled after this packet. */
-    observe(settled: Feet | null, speedMps: number | null, rawCadence: number): Feet | null {
-        const hint = hintFrom(speedMps ?? 0, rawCadence, settled === null);
-        this.streak = hint === this.hint ? this.streak + 1 : 1;
-        this.hint = hint;
-        return hint !== null && this.streak >= PACKETS_TO_SETTLE ? hint : settled;
+/** Steps a minute on both feet, and the length of one step. */
+export interface Steps {
+    cadenceSpm: number | null;
+    podStrideCm: number | null;
+}
+
+const NO_STEPS: Steps = { cadenceSpm: null, podStrideCm: null };
+
+/** Whether a raw cadence counts steps at all, and is not 0, a placeholder or out of range. */
+export function isStepCount(rawCadence: number): boolean {
+    return rawCadence >= LEAST_RAW_CADENCE && rawCadence <= PLAUSIBLE.cadenceSpm.max;
+}
+
+/** Turns one pod's raw cadence and length into steps. */
+export class StepCounter {
+    /** The runner's choice, which overrules what is detected. */
+    feetChosen: Feet | null = null;
+    private readonly detector: FeetDetector;
+    private hasSentCadence: boolean;
+    private hasMoved = false;
+
+    constructor(saved: FeetFinding) {
+        this.detector = new FeetDetector(saved);
+        this.hasSentCadence = saved.feetDetected !== null;
+    }
+
+    get finding(): FeetFinding {
+        return this.detector.finding;
+    }
+
+    take(tMs: number, speedMps: number | null, raw: RawSteps): Steps {
+        const { rawCadence } = raw;
+        const isStepping = hasSpeed(speedMps) && isStepCount(rawCadence);
+        if (speedMps !== null) this.detector.observe(tMs, speedMps, isStepping ? rawCadence : null);
+        this.hasMoved ||= hasSpeed(speedMps);
+
+        // A sensor that has moved and never counted a step has no cadence to give.
+        if (rawCadence === 0 && (this.hasSentCadence || !this.hasMoved)) {
+            return { cadenceSpm: 0, podStrideCm: null };
+        }
+        const feet = isTooFastForOneFoot(rawCadence)
+            ? 'both'
+            : (this.feetChosen ?? this.detector.feet);
+        if (feet === null || !isStepCount(rawCadence)) return NO_STEPS;
+        const steps = countSteps(feet, speedMps, raw);
+        this.hasSentCadence ||= steps.cadenceSpm !== null;
+        return steps;
     }
 }
 
-function hintFrom(speedMps: number, rawCadence: number, isUnsettled: boolean): Feet | null {
-    if (!isWithin(rawCadence, PLAUSIBLE.cadenceSpm)) return null;
-    if (rawCadence >= RUNNING_CADENCE_SPM) return 'both';
-    if (isWithin(rawCadence, ONE_FOOT.cadence) && speedMps >= ONE_FOOT.speedMps) return 'one';
-    const isWalkingOnBothFeet =
-        rawCadence >= WALKING_BOTH_FEET.cadence &&
-        speedMps >= WALKING_BOTH_FEET.speedMps &&
-        stepLengthCm(speedMps, 2 * rawCadence) < WALKING_BOTH_FEET.shortestStepCm;
-    return isUnsettled && isWalkingOnBothFeet ? 'both' : null;
-}
-
-/** Turns a pod's raw cadence and length into steps a minute and the length of one step. */
-export function countSteps(
-    feet: Feet | null,
-    speedMps: number | null,
-    rawCadence: number,
-    rawLengthCm: number | null,
-): { cadenceSpm: number | null; strideCm: number | null } {
-    const stepsPerCount = feet === 'both' || rawCadence >= RUNNING_CADENCE_SPM ? 1 : 2;
-    const cadenceSpm = orMissing(rawCadence * stepsPerCount, PLAUSIBLE.cadenceSpm);
-    if (speedMps === null || cadenceSpm === null || !isMoving({ speedMps, cadenceSpm })) {
-        return { cadenceSpm, strideCm: null };
-    }
-    const derived = stepLengthCm(speedMps, cadenceSpm);
-    const sent = rawLengthCm === null ? derived : rawLengthCm / stepsPerCount;
-    const isBelievable = Math.abs(sent - derived) <= STRIDE_TOLERANCE * derived;
-    return { cadenceSpm, strideCm: isBelievable ? sent : derived };
+function countSteps(feet: Feet, speedMps: number | null, raw: RawSteps): Steps {
+    const stepsPerCount = feet === 'both' ? 1 : 2;
+    const cadenceSpm = orMissing(raw.rawCadence * stepsPerCount, PLAUSIBLE.cadenceSpm);
+    if (cadenceSpm === null || !hasSpeed(speedMps)) return { cadenceSpm, podStrideCm: null };
+    const derivedCm = stepLengthCm(speedMps, cadenceSpm);
+    if (derivedCm > LONGEST_STEP_CM) return NO_STEPS;
+    const sentCm = raw.rawLengthCm === null ? derivedCm : raw.rawLengthCm / stepsPerCount;
+    const isBelievable = Math.abs(sentCm - derivedCm) <= STRIDE_TOLERANCE * derivedCm;
+    return { cadenceSpm, podStrideCm: isBelievable ? sentCm : derivedCm };
 }

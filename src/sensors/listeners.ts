@@ -1,5 +1,8 @@
 import type { Cancel } from '@/model/clock';
 
+/** Listeners as others see them: only their owner emits. */
+export type Signal<Value = void> = Pick<Listeners<Value>, 'add'>;
+
 export class Listeners<Value = void> {
     private readonly listeners = new Set<(value: Value) => void>();
 

@@ -1,57 +1,64 @@
-import type { Clock } from '@/model/clock';
-import { formSupport, type Device } from '@/model/device';
+import { NEW_POD_SETTINGS, formSupport, type Device } from '@/model/device';
+import type { Feet } from '@/running/feet-detector';
 import { PLAUSIBLE, isWithin, orMissing } from '@/running/limits';
-import { FeetDetector, countSteps } from '@/running/step-counting';
+import { SpeedLeapFilter } from '@/running/speed-leaps';
+import { StepCounter } from '@/running/step-counting';
 import type { PodReading } from '@/running/types';
 import { decodeForm, decodeRunningSpeed } from './protocol/decoders';
 import { GATT } from './protocol/identifiers';
-import { SensorSource, type Feed } from './sensor-source';
-
-type KnownPod = Pick<Device, 'firmware' | 'feetDetected' | 'feetChosen'>;
+import { SensorSource, type DeviceFacts, type Feed } from './sensor-source';
 
 /** Turns a pod's packets into readings: plausible, and in steps of both feet. */
 export class PodSource extends SensorSource<PodReading> {
-    /** `pod` gives what is saved about it, which the `facts` of this source keep up to date. */
-    constructor(
-        clock: Clock,
-        private readonly pod: () => KnownPod | null,
-    ) {
-        super(clock);
+    private speeds = new SpeedLeapFilter();
+    private steps = new StepCounter(NEW_POD_SETTINGS);
+    private firmware: string | null = null;
+
+    startFrom({ feetDetected, isDetectedRunning, firmware }: Device): void {
+        this.speeds = new SpeedLeapFilter();
+        this.steps = new StepCounter({ feetDetected, isDetectedRunning });
+        this.firmware = firmware;
+    }
+
+    /** Null goes back to what is detected. */
+    overruleFeet(feet: Feet | null): void {
+        this.steps.feetChosen = feet;
+    }
+
+    protected override report(facts: DeviceFacts): void {
+        if (facts.firmware !== undefined) this.firmware = facts.firmware;
+        super.report(facts);
     }
 
     protected openFeeds(): [Feed, Feed] {
-        const detector = new FeetDetector();
         return [
-            [GATT.runningSpeed, (bytes) => this.takeMotion(bytes, detector)],
+            [GATT.runningSpeed, (bytes) => this.takeMotion(bytes)],
             [GATT.form, (bytes) => this.takeForm(bytes)],
         ];
     }
 
-    private takeMotion(bytes: Uint8Array, detector: FeetDetector): void {
+    private takeMotion(bytes: Uint8Array): void {
         const packet = decodeRunningSpeed(bytes);
-        const pod = this.pod();
-        if (!packet || !pod) return;
-        const { rawCadence, rawLengthCm } = packet;
-        const speedMps = orMissing(packet.speedMps, PLAUSIBLE.speedMps);
-        const feetDetected = detector.observe(pod.feetDetected, speedMps, rawCadence);
-        if (feetDetected !== pod.feetDetected) this.facts.emit({ feetDetected });
-        const steps = countSteps(pod.feetChosen ?? feetDetected, speedMps, rawCadence, rawLengthCm);
-        this.readings.emit({
+        if (!packet) return;
+        const tMs = this.clock.now();
+        const podSpeedMps = this.speeds.take(tMs, packet);
+        const findingBefore = this.steps.finding;
+        const steps = this.steps.take(tMs, podSpeedMps, packet);
+        if (this.steps.finding !== findingBefore) this.report(this.steps.finding);
+        this.readingListeners.emit({
             kind: 'motion',
-            tMs: this.clock.now(),
-            podSpeedMps: speedMps,
+            tMs,
+            podSpeedMps,
             podTotalM: packet.totalM,
-            cadenceSpm: steps.cadenceSpm,
-            podStrideCm: steps.strideCm,
+            ...steps,
         });
     }
 
     private takeForm(bytes: Uint8Array): void {
         const packet = decodeForm(bytes);
         if (!packet || !isWithin(packet.gctMs, PLAUSIBLE.gctMs)) return;
-        if (formSupport({ firmware: this.pod()?.firmware ?? null, hasForm: true }) !== 'yes')
-            return;
-        this.readings.emit({
+        if (formSupport({ firmware: this.firmware, hasForm: true }) !== 'yes') return;
+        this.readingListeners.emit({
             kind: 'form',
             tMs: this.clock.now(),
             gctMs: packet.gctMs,

@@ -1,23 +1,21 @@
 import type { Cancel, Clock } from '@/model/clock';
 import type { Link, Radio } from './radio/radio';
 
-/** Waits between failed attempts. The last one repeats for as long as the device is paired. */
-const RETRY_DELAYS_MS = [500, 1000, 2000, 5000] as const;
-/** A link that lasted this long was sound, so its drop is retried at once. */
-const SOUND_LINK_MS = 2000;
-
-export interface LinkHandlers {
-    onLink(link: Link): void;
-    onLinkLost(): void;
-}
+/**
+ * The wait after each quick failure in a row; the last repeats for as long as the device is paired.
+ * Timers can stall behind a locked screen, so the first tries use none.
+ */
+const RETRY_DELAYS_MS = [0, 0, 0, 500, 1000, 2000, 5000] as const;
+/** A try or a link that lasted this long is no tight loop, so its end starts the count again. */
+const QUICK_FAILURE_MS = 2000;
 
 /** Keeps one device connected, by its id, through drops and Bluetooth going off and on. */
 export class Reconnector {
-    private link: Link | null = null;
+    private currentLink: Link | null = null;
     private attempt: AbortController | null = null;
-    private cancelRetry: Cancel | null = null;
+    private retry: { dueAtMs: number; cancels: (Cancel | undefined)[] } | null = null;
     private cancelDrop: Cancel | null = null;
-    private failures = 0;
+    private quickFailures = 0;
     private isRadioOn = false;
     private readonly cancelWatch: Cancel;
 
@@ -26,16 +24,25 @@ export class Reconnector {
         private readonly radio: Radio,
         private readonly clock: Clock,
         private readonly id: string,
-        private readonly handlers: LinkHandlers,
+        private readonly onLinkChange: () => void,
         firstLink?: Link,
     ) {
         if (firstLink) this.adopt(firstLink);
         this.cancelWatch = radio.watchState((state) => {
             this.isRadioOn = state === 'on';
-            this.failures = 0;
+            this.quickFailures = 0;
             if (this.isRadioOn) this.connect();
             else this.stopTrying();
         });
+    }
+
+    get link(): Link | null {
+        return this.currentLink;
+    }
+
+    /** Call it on any sign of life, to make a retry whose timer has stalled. */
+    retryIfDue(): void {
+        if (this.retry && this.clock.now() >= this.retry.dueAtMs) this.connect();
     }
 
     close(): void {
@@ -45,8 +52,9 @@ export class Reconnector {
     }
 
     private connect(): void {
-        if (this.link || this.attempt || !this.isRadioOn) return;
-        this.cancelRetry?.();
+        if (this.currentLink || this.attempt || !this.isRadioOn) return;
+        this.cancelRetry();
+        const sinceMs = this.clock.now();
         const attempt = new AbortController();
         this.attempt = attempt;
         this.radio.connect(this.id, attempt.signal).then(
@@ -54,46 +62,57 @@ export class Reconnector {
                 if (attempt.signal.aborted) return link.close();
                 this.attempt = null;
                 this.adopt(link);
+                this.onLinkChange();
             },
+            // Devices refuse and fade all the time, so this is no error to log.
             () => {
                 if (attempt.signal.aborted) return;
                 this.attempt = null;
-                this.retryLater();
+                this.tryAgain(sinceMs);
             },
         );
     }
 
     private adopt(link: Link): void {
         const sinceMs = this.clock.now();
-        this.link = link;
+        this.currentLink = link;
         this.cancelDrop = link.onDrop(() => {
             this.release();
-            if (this.clock.now() - sinceMs < SOUND_LINK_MS) return this.retryLater();
-            // No timer here: they may be stalled while the screen is locked.
-            this.failures = 0;
-            this.connect();
+            this.tryAgain(sinceMs);
+            this.onLinkChange();
         });
-        this.handlers.onLink(link);
     }
 
-    private retryLater(): void {
-        const delayMs = RETRY_DELAYS_MS[Math.min(this.failures, RETRY_DELAYS_MS.length - 1)] ?? 0;
-        this.failures += 1;
-        this.cancelRetry = this.clock.after(delayMs, () => this.connect());
+    private tryAgain(lastBeganMs: number): void {
+        const nowMs = this.clock.now();
+        if (nowMs - lastBeganMs >= QUICK_FAILURE_MS) this.quickFailures = 0;
+        const delayMs = RETRY_DELAYS_MS[Math.min(this.quickFailures, RETRY_DELAYS_MS.length - 1)];
+        this.quickFailures += 1;
+        if (!delayMs) return this.connect();
+        if (!this.isRadioOn) return;
+        this.retry = {
+            dueAtMs: nowMs + delayMs,
+            cancels: [
+                this.clock.after(delayMs, () => this.connect()),
+                this.radio.listenFor?.(this.id, () => this.retryIfDue()),
+            ],
+        };
+    }
+
+    private cancelRetry(): void {
+        this.retry?.cancels.forEach((cancel) => cancel?.());
+        this.retry = null;
     }
 
     private stopTrying(): void {
-        this.cancelRetry?.();
+        this.cancelRetry();
         this.attempt?.abort();
         this.attempt = null;
     }
 
     private release(): void {
-        const { link } = this;
-        if (!link) return;
-        this.link = null;
         this.cancelDrop?.();
-        this.handlers.onLinkLost();
-        link.close();
+        this.currentLink?.close();
+        this.currentLink = null;
     }
 }

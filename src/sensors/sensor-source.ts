@@ -1,28 +1,32 @@
 import type { Cancel, Clock } from '@/model/clock';
-import type { Device } from '@/model/device';
-import { Listeners } from './listeners';
+import { DEVICE_KINDS, type Device } from '@/model/device';
+import { logError } from '@/model/log-error';
+import { Listeners, type Signal } from './listeners';
 import { decodeBattery, decodeText } from './protocol/decoders';
-import { GATT } from './protocol/identifiers';
-import type { Characteristic, Link, Radio } from './radio/radio';
-import { Reconnector } from './reconnector';
+import { GATT, rolesOffered } from './protocol/identifiers';
+import type { Characteristic, Link } from './radio/radio';
 
 /** Longer than the slowest pods take between packets. */
 const RESUBSCRIBE_AFTER_MS = 7000;
 /** Not every battery notifies. */
 const BATTERY_READ_EVERY_MS = 5 * 60_000;
 
-export type DeviceFacts = Partial<Omit<Device, 'id' | 'kind'>>;
+/** What a device tells about itself, as against what the runner sets for it. */
+export type DeviceFacts = Partial<Omit<Device, 'id' | 'kind' | 'name' | 'factor' | 'feetChosen'>>;
 export type Feed = [Characteristic, (bytes: Uint8Array) => void];
 
-/** What pods and heart rate monitors share: a link that is kept up, and what is read over it. */
+/** What pods and heart rate monitors share: subscriptions that are kept alive, and their facts. */
 export abstract class SensorSource<Reading> {
-    readonly readings = new Listeners<Reading>();
-    /** Whatever is worth saving with the device. */
-    readonly facts = new Listeners<DeviceFacts>();
-    /** True comes once the device's information has been read. */
-    readonly connected = new Listeners<boolean>();
+    protected readonly readingListeners = new Listeners<Reading>();
+    private readonly factListeners = new Listeners<DeviceFacts>();
+    private readonly connectedListeners = new Listeners<boolean>();
 
-    private reconnector: Reconnector | null = null;
+    readonly readings: Signal<Reading> = this.readingListeners;
+    /** Whatever is worth saving with the device. */
+    readonly facts: Signal<DeviceFacts> = this.factListeners;
+    /** True comes once the device's information has been read. */
+    readonly connected: Signal<boolean> = this.connectedListeners;
+
     private currentLink: Link | null = null;
     private subscriptions: Cancel[] = [];
     private cancelWatchdog: Cancel | null = null;
@@ -35,23 +39,33 @@ export abstract class SensorSource<Reading> {
         return this.currentLink;
     }
 
-    /** Connects to a paired device, and keeps reconnecting until `release`. */
-    follow(radio: Radio, id: string, firstLink?: Link): void {
-        this.release();
-        const handlers = {
-            onLink: (link: Link) => void this.begin(link),
-            onLinkLost: () => this.end(),
-        };
-        this.reconnector = new Reconnector(radio, this.clock, id, handlers, firstLink);
+    /** Listens on this link from now on, or on none. Whoever gives a link also closes it. */
+    listenOn(link: Link | null): void {
+        if (link === this.currentLink) return;
+        if (this.currentLink) this.end();
+        if (link) this.begin(link).catch((error) => logError('connecting a sensor', error));
     }
 
-    release(): void {
-        this.reconnector?.close();
-        this.reconnector = null;
+    /** Asks the device itself, and reports the answer as a fact too. Null is unknown. */
+    async readBattery(): Promise<number | null> {
+        const link = this.currentLink;
+        if (!link) return null;
+        this.batteryReadAtMs = this.clock.now();
+        const bytes = await this.readOptional(link, GATT.battery);
+        const battery = bytes && decodeBattery(bytes);
+        if (this.currentLink === link) this.report({ battery });
+        return battery;
     }
+
+    /** Starts afresh for another device, from what was saved about it. */
+    abstract startFrom(device: Device): void;
 
     /** What to subscribe to on a new link. Silence on the first means that the link is deaf. */
     protected abstract openFeeds(): [Feed, ...Feed[]];
+
+    protected report(facts: DeviceFacts): void {
+        this.factListeners.emit(facts);
+    }
 
     private async begin(link: Link): Promise<void> {
         this.currentLink = link;
@@ -60,26 +74,28 @@ export abstract class SensorSource<Reading> {
             this.heardAtMs = this.clock.now();
             onMain(bytes);
         };
-        const onBattery = (bytes: Uint8Array) => this.facts.emit({ battery: decodeBattery(bytes) });
+        const onBattery = (bytes: Uint8Array) => this.report({ battery: decodeBattery(bytes) });
         const feeds: Feed[] = [[main, onHeard], ...others, [GATT.battery, onBattery]];
         this.subscribe(link, feeds);
         this.watch(link, feeds);
 
-        const facts = { ...(await this.readInformation(link)), ...(await this.readBattery(link)) };
+        const information = await this.readInformation(link);
+        if (this.currentLink === link) await this.readBattery();
         if (this.currentLink !== link) return;
-        this.facts.emit({
-            ...facts,
+        this.report({
+            ...information,
             hasForm: link.has(GATT.form),
+            hasBothRoles: rolesOffered(link).length === DEVICE_KINDS.length,
             lastSeen: this.clock.wallTime(),
         });
-        this.connected.emit(true);
+        this.connectedListeners.emit(true);
     }
 
     private end(): void {
         this.currentLink = null;
         this.cancelWatchdog?.();
         this.unsubscribe();
-        this.connected.emit(false);
+        this.connectedListeners.emit(false);
     }
 
     private subscribe(link: Link, feeds: Feed[]): void {
@@ -99,11 +115,7 @@ export abstract class SensorSource<Reading> {
         this.cancelWatchdog = this.clock.after(dueInMs, () => {
             const nowMs = this.clock.now();
             if (nowMs - this.heardAtMs >= RESUBSCRIBE_AFTER_MS) this.subscribe(link, feeds);
-            if (nowMs - this.batteryReadAtMs >= BATTERY_READ_EVERY_MS) {
-                void this.readBattery(link).then((facts) => {
-                    if (this.currentLink === link) this.facts.emit(facts);
-                });
-            }
+            if (nowMs - this.batteryReadAtMs >= BATTERY_READ_EVERY_MS) void this.readBattery();
             this.watch(link, feeds);
         });
     }
@@ -112,20 +124,18 @@ export abstract class SensorSource<Reading> {
         const facts: DeviceFacts = {};
         // One at a time, since browsers refuse overlapping reads.
         for (const key of ['firmware', 'maker', 'model'] as const) {
-            const bytes = await readOptional(link, GATT[key]);
+            const bytes = await this.readOptional(link, GATT[key]);
             if (bytes) facts[key] = decodeText(bytes);
         }
         return facts;
     }
 
-    private async readBattery(link: Link): Promise<DeviceFacts> {
-        this.batteryReadAtMs = this.clock.now();
-        const bytes = await readOptional(link, GATT.battery);
-        return { battery: bytes && decodeBattery(bytes) };
+    /** A device works without its information, so a failed read is the same as none. */
+    private async readOptional(link: Link, characteristic: Characteristic) {
+        if (!link.has(characteristic)) return null;
+        return link.read(characteristic).catch((error: unknown) => {
+            if (this.currentLink === link) logError('reading from a sensor', error);
+            return null;
+        });
     }
-}
-
-/** A device works without its information, so a failed read is the same as none. */
-async function readOptional(link: Link, characteristic: Characteristic) {
-    return link.has(characteristic) ? link.read(characteristic).catch(() => null) : null;
 }

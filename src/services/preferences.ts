@@ -1,25 +1,26 @@
-import type { PairedDevices } from '@/model/device';
+import { logError } from '@/model/log-error';
 import type { Settings } from '@/model/settings';
 import type { Orientation, Tile } from '@/layout/tile-layout';
 import type { SavedValue } from '@/storage/saved-value';
 import type { SavedValues } from '@/storage/saved-values';
 import type { Stores } from '@/stores';
+import { ownDevices } from '@/stores/device-store';
 
 /** Settings, layouts and paired devices: loaded at launch, and saved on each change. */
 export class Preferences {
-    private devices: PairedDevices;
-
     constructor(
         private readonly saved: SavedValues,
         private readonly stores: Stores,
     ) {
         stores.settings.setState({ ...this.load(saved.settings), demoMode: false });
         stores.layouts.setState(this.load(saved.layouts));
-        this.devices = this.load(saved.devices);
-    }
-
-    get pairedDevices(): PairedDevices {
-        return this.devices;
+        const { formerPods, ...paired } = this.load(saved.devices);
+        stores.devices.setState({ paired, formerPods });
+        stores.devices.subscribe((now, before) => {
+            if (ownDevices(now) === ownDevices(before) && now.formerPods === before.formerPods)
+                return;
+            this.save(saved.devices, { ...ownDevices(now), formerPods: now.formerPods });
+        });
     }
 
     change(changes: Partial<Settings>): void {
@@ -37,11 +38,6 @@ export class Preferences {
         this.save(this.saved.layouts, this.stores.layouts.getState());
     }
 
-    setPairedDevices(devices: PairedDevices): void {
-        this.devices = devices;
-        this.save(this.saved.devices, devices);
-    }
-
     private load<Value extends object>(saved: SavedValue<Value>): Value {
         const { value, isNewlyDamaged } = saved.load();
         if (isNewlyDamaged) this.stores.app.setState({ notice: 'settingsDamaged' });
@@ -51,7 +47,8 @@ export class Preferences {
     private save<Value extends object>(saved: SavedValue<Value>, value: Value): void {
         try {
             saved.save(value);
-        } catch {
+        } catch (error) {
+            logError('saving settings', error);
             this.stores.app.setState({ notice: 'settingsNotSaved' });
         }
     }

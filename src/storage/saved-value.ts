@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { logError } from '@/model/log-error';
 
 /** The part of MMKV that the app uses. */
 export interface KeyValueStore {
@@ -38,8 +39,9 @@ export class SavedValue<Value extends object> {
         if (this.store.getString(copyKey) === text) return false;
         try {
             this.store.set(copyKey, text);
-        } catch {
+        } catch (error) {
             // With no room for the copy there is none to overwrite the original either.
+            logError('keeping a copy of damaged settings', error);
         }
         return true;
     }

@@ -1,4 +1,4 @@
-import { pairedDevicesSchema } from '@/model/device';
+import { savedDevicesSchema } from '@/model/device';
 import { settingsSchema } from '@/model/settings';
 import { layoutsSchema } from '@/layout/tile-layout';
 import { SavedValue, type KeyValueStore } from './saved-value';
@@ -8,7 +8,7 @@ export function savedValuesIn(store: KeyValueStore) {
     return {
         settings: new SavedValue(store, 'settings', settingsSchema),
         layouts: new SavedValue(store, 'layouts', layoutsSchema),
-        devices: new SavedValue(store, 'devices', pairedDevicesSchema),
+        devices: new SavedValue(store, 'devices', savedDevicesSchema),
     };
 }
 export type SavedValues = ReturnType<typeof savedValuesIn>;

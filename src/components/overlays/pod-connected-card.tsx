@@ -6,7 +6,6 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevices, useRunState } from '@/hooks/use-stores';
 import { batteryText, deviceName, firmwareText } from '@/format/device-text';
-import type { Device } from '@/model/device';
 import { runtime } from '@/runtime';
 import { AppText } from '../primitives/app-text';
 import { Icon } from '../primitives/icon';
@@ -16,13 +15,13 @@ const SLIDE = { distance: 200, duration: 250 };
 
 /** Slides up when the pod connects. Not during a run, where it would cover the controls. */
 export function PodConnectedCard() {
-    const isConnected = useDevices(({ connected }) => connected.pod);
-    const pod = useDevices(({ paired }) => paired.pod);
-    return isConnected && pod ? <Announcement key={pod.id} pod={pod} /> : null;
+    const arrivals = useDevices(({ podArrivals }) => podArrivals);
+    return arrivals > 0 ? <Announcement key={arrivals} /> : null;
 }
 
-function Announcement({ pod }: { pod: Device }) {
+function Announcement() {
     const { t } = useTranslation();
+    const pod = useDevices(({ connected, paired }) => (connected.pod ? paired.pod : null));
     const isIdle = useRunState(({ phase }) => phase === 'idle');
     const [isOver, setIsOver] = useState(!isIdle);
     const offset = useSharedValue(SLIDE.distance);
@@ -33,7 +32,8 @@ function Announcement({ pod }: { pod: Device }) {
         return runtime.clock.after(SHOWN_MS, () => setIsOver(true));
     }, [offset]);
 
-    if (isOver || !isIdle) return null;
+    if (!pod && !isOver) setIsOver(true);
+    if (!pod || isOver || !isIdle) return null;
     return (
         <View style={styles.place}>
             <Animated.View style={slide}>

@@ -3,6 +3,7 @@ export const devices = {
     kind: {
         pod: 'Foot pod',
         hr: 'Heart rate monitor',
+        both: 'Foot pod and heart rate monitor',
         unknown: 'Type unknown',
     },
     connected: 'Connected',
@@ -11,7 +12,36 @@ export const devices = {
     forget: 'Forget',
     forgetNamed: 'Forget {{name}}',
     forgetTitle: 'Forget {{name}}?',
-    forgetBody: 'The app will stop connecting to it. Your runs stay.',
+    forgetBody: {
+        pod: 'The app will stop using it as your foot pod. Your runs stay, and it gets its treadmill factor back if you pair it again.',
+        hr: 'The app will stop using it as your heart rate monitor. Your runs stay.',
+    },
+    silent: 'Connected, but not sending',
+    silentChip: { pod: 'Pod not sending', hr: 'No heart rate' },
+    silentAdvice: {
+        pod: 'Take a few steps, or tap the pod to wake it. On a watch or treadmill, start its running mode or broadcast.',
+        hr: 'Wet the strap’s contacts and wear it snugly. On a watch, turn on heart rate broadcast.',
+    },
+    held: 'Connected to this phone',
+    role: {
+        title: 'Use {{name}} as what?',
+        body: 'It sends both running speed and heart rate.',
+        both: 'Both',
+        add: { pod: 'Also use as your foot pod', hr: 'Also use for heart rate' },
+    },
+    replace: {
+        title: 'Replace {{old}} with {{name}}?',
+        body: {
+            pod: 'The app uses one foot pod at a time. {{old}} gets its treadmill factor and cadence choice back if you pair it again.',
+            hr: 'The app uses one heart rate monitor at a time.',
+        },
+        confirm: 'Replace',
+        same: 'It’s the same device',
+    },
+    returning: {
+        title: 'Reconnect {{name}}',
+        detail: 'Same name, new address. Names repeat in a gym, so tap only if it’s yours',
+    },
     podCare: 'Pod Care',
     podCareDetail: 'Battery, firmware, fitting and waking',
     searching: 'Searching. Tap or shake your pod to wake it, and put your strap on.',

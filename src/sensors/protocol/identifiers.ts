@@ -1,5 +1,5 @@
-import type { DeviceKind } from '@/model/device';
-import type { Characteristic } from '../radio/radio';
+import { DEVICE_KINDS, type DeviceKind } from '@/model/device';
+import type { Characteristic, Link } from '../radio/radio';
 
 const standardUuid = (short: string) => `0000${short}-0000-1000-8000-00805f9b34fb`;
 
@@ -31,3 +31,8 @@ export const MAIN_CHARACTERISTIC: Record<DeviceKind, Characteristic> = {
     pod: GATT.runningSpeed,
     hr: GATT.heartRate,
 };
+
+/** The roles that a connected device can fill. */
+export function rolesOffered(link: Link): DeviceKind[] {
+    return DEVICE_KINDS.filter((kind) => link.has(MAIN_CHARACTERISTIC[kind]));
+}

@@ -14,6 +14,8 @@ export interface Advert {
     rssi: number | null;
     /** Advertised service UUIDs. Some pods advertise none. */
     services: string[];
+    /** Set for a device that sends no adverts, because it is connected to the phone already. */
+    isHeld?: true;
 }
 
 /** One connection, with its services already discovered. */
@@ -40,10 +42,12 @@ export interface Radio {
     requestAccess(): Promise<void>;
     /** Reports every advert heard, repeats included, until cancelled. */
     scan(onAdvert: (advert: Advert) => void, onError: (error: Error) => void): Cancel;
+    /** Calls back at each advert of one device, behind a locked screen too. Only phones have it. */
+    listenFor?(id: string, onAdvert: () => void): Cancel;
     /** Present where a system chooser stands in for the scan. Null if the runner closes it. */
     choose?(kind: DeviceKind): Promise<Advert | null>;
     /**
-     * Connects by id, with no scan. It waits for as long as the device is out of reach, and
+     * Connects by id. It waits for as long as the device is out of reach, and
      * rejects when the device refuses, the radio is not on, or the signal aborts.
      */
     connect(id: string, signal: AbortSignal): Promise<Link>;

@@ -1,5 +1,6 @@
 import type { Cancel, Clock } from '@/model/clock';
-import { DEVICE_KINDS, type NearbyDevice } from '@/model/device';
+import { DEVICE_KINDS, visibleName, type NearbyDevice } from '@/model/device';
+import { logError } from '@/model/log-error';
 import { MAIN_CHARACTERISTIC } from '@/sensors/protocol/identifiers';
 import type { Advert, Radio } from '@/sensors/radio/radio';
 import type { Stores } from '@/stores';
@@ -15,8 +16,9 @@ function nearbyDeviceOf(advert: Advert, known?: NearbyDevice): NearbyDevice {
     const lastRssi = known?.rssi ?? advert.rssi;
     return {
         id: advert.id,
-        name: advert.name?.trim() || (known?.name ?? null),
+        name: visibleName(advert.name) ?? known?.name ?? null,
         rssi: lastRssi && lastRssi + ((advert.rssi ?? lastRssi) - lastRssi) * RSSI_WEIGHT,
+        isHeld: advert.isHeld ?? false,
         kinds: DEVICE_KINDS.filter(
             (kind) =>
                 known?.kinds.includes(kind) ||
@@ -39,7 +41,10 @@ export function scanNearby(radio: Radio, clock: Clock, store: Stores['devices'])
             const isRecognisable = device.name !== null || device.kinds.length > 0;
             if (isRecognisable) heard.set(advert.id, { device, atMs: clock.now() });
         },
-        () => store.setState({ hasScanFailed: true }),
+        (error) => {
+            logError('searching for devices', error);
+            store.setState({ hasScanFailed: true });
+        },
     );
 
     const publish = () => {

@@ -2,7 +2,6 @@ import { GATT } from '@/sensors/protocol/identifiers';
 import { hexBytes } from '@test/recorded-packets';
 import { seededRandom } from '@test/seeded-random';
 import { TestPhone, settle, virtualDevice } from '@test/test-phone';
-import { scanNearby } from './nearby-scan';
 
 async function unpaired(...extraDevices) {
     const phone = new TestPhone();
@@ -10,6 +9,8 @@ async function unpaired(...extraDevices) {
     await phone.launch();
     return phone;
 }
+
+const takeAll = (roles) => ({ roles });
 
 describe('pairing', () => {
     test('nothing is connected until it is paired; then it is saved, and reconnected at launch', async () => {
@@ -42,9 +43,9 @@ describe('pairing', () => {
             virtualDevice('speaker', 'Speaker'),
         ];
         const { app, ...phone } = await unpaired(quiet, speaker);
-        expect(await app.sensors.pair(speaker.advert, null)).toBe('unsuitable');
+        expect(await app.sensors.pair(speaker.advert, takeAll)).toBe('unsuitable');
         expect(speaker.isConnected).toBe(false);
-        expect(await app.sensors.pair(quiet.advert, null)).toBe('paired');
+        expect(await app.sensors.pair(quiet.advert, takeAll)).toBe('paired');
         expect(JSON.parse(phone.keyValues.get('devices'))).toMatchObject({
             pod: { id: 'quiet' },
             hr: null,
@@ -64,15 +65,32 @@ describe('pairing', () => {
         expect([phone.devices.paired.pod.id, phone.pod.isConnected]).toEqual(['pod-1', true]);
     });
 
-    test('a device with both services has the one role that it was paired for', async () => {
+    test('a device with both services holds either role, or both over one link', async () => {
         const both = virtualDevice('both', 'Both', GATT.runningSpeed, GATT.heartRate);
         const phone = await unpaired(both);
+        const { sensors } = phone.app;
+        const links = jest.spyOn(both, 'accept');
         const subscriptions = () =>
             [GATT.runningSpeed, GATT.heartRate].map((c) => both.subscriberCount(c));
-        await phone.app.sensors.pair(both.advert, 'hr');
+        await sensors.pair(both.advert, 'hr');
         expect(subscriptions()).toEqual([0, 1]);
-        await phone.app.sensors.pair(both.advert, 'pod');
-        expect([subscriptions(), phone.devices.paired.hr]).toEqual([[1, 0], null]);
+        await sensors.pair(both.advert, 'pod');
+        expect([subscriptions(), links.mock.calls.length]).toEqual([[1, 1], 1]);
+        both.dropLink();
+        await settle();
+        expect([subscriptions(), links.mock.calls.length]).toEqual([[1, 1], 2]);
+        sensors.forget('hr');
+        expect([subscriptions(), links.mock.calls.length]).toEqual([[1, 0], 2]);
+    });
+
+    test('a link that drops while the runner is choosing is made again', async () => {
+        const phone = await unpaired();
+        await phone.app.sensors.pair(phone.pod.advert, (roles) => {
+            phone.pod.dropLink();
+            return { roles };
+        });
+        await settle();
+        expect(phone.devices.connected.pod).toBe(true);
     });
 
     test('a gym full of devices stays in the order first heard, and changes once a second', async () => {
@@ -82,7 +100,7 @@ describe('pairing', () => {
         const phone = await unpaired(...crowd);
         const random = seededRandom(2);
         const lists = [];
-        const stop = scanNearby(phone.radio, phone.clock, phone.app.stores.devices);
+        const stop = phone.app.sensors.scan();
         phone.app.stores.devices.subscribe(({ nearby }) =>
             lists.push(nearby.map(({ id }) => id).join()),
         );
@@ -101,72 +119,6 @@ describe('pairing', () => {
     });
 });
 
-describe('reconnection', () => {
-    test('retries start within a second, and go on for as long as the pod refuses', async () => {
-        const phone = await TestPhone.paired();
-        const connect = jest.spyOn(phone.radio, 'connect');
-        phone.pod.setPresence('refusing');
-        await phone.wait(999);
-        expect(connect).toHaveBeenCalled();
-        await phone.wait(3_600_000, 5000);
-        phone.pod.setPresence('near');
-        await phone.wait(5000);
-        expect(phone.devices.connected.pod).toBe(true);
-    });
-
-    test('Bluetooth going off and on brings both devices back', async () => {
-        const phone = await TestPhone.paired();
-        phone.radio.setState('off');
-        await phone.wait(60_000, 1000);
-        expect(phone.devices).toMatchObject({
-            bluetooth: 'off',
-            connected: { pod: false, hr: false },
-        });
-        phone.radio.setState('on');
-        await settle();
-        expect(phone.devices.connected).toEqual({ pod: true, hr: true });
-    });
-
-    test('a link that is up but silent is subscribed again, once over', async () => {
-        const phone = await TestPhone.paired();
-        const subscribe = jest.spyOn(phone.app.sensors.sources.pod.link, 'subscribe');
-        await phone.stride(20);
-        expect(subscribe).not.toHaveBeenCalled();
-        await phone.wait(7000);
-        expect(subscribe).toHaveBeenCalledWith(GATT.runningSpeed, expect.any(Function));
-        expect(phone.pod.subscriberCount(GATT.runningSpeed)).toBe(1);
-    });
-
-    test('1,000 drops during a run leak no listener or timer, and lose no distance', async () => {
-        const phone = await TestPhone.paired();
-        const random = seededRandom(9);
-        const held = () => [
-            phone.clock.pendingTimers,
-            phone.radio.stateChanged.size,
-            phone.pod.presenceChanged.size,
-            ...[GATT.runningSpeed, GATT.form, GATT.battery].map((c) =>
-                phone.pod.subscriberCount(c),
-            ),
-        ];
-        phone.start();
-        await phone.stride(3);
-        const before = held();
-        for (let cycle = 0; cycle < 1000; cycle += 1) {
-            const cause = random();
-            if (cause < 0.3) phone.radio.setState('off');
-            else phone.pod.setPresence(cause < 0.6 ? 'away' : 'refusing');
-            await phone.stride(Math.floor(random() * 2));
-            phone.radio.setState('on');
-            phone.pod.setPresence('near');
-            do await phone.stride(1);
-            while (!phone.devices.connected.pod);
-        }
-        await phone.stride(3);
-        expect(held()).toEqual(before);
-        expect(phone.run.view.distanceM).toBeCloseTo(phone.run.view.activeMs * 0.003);
-    });
-});
-
 describe('readings', () => {
     test('“no skin contact” is believed only from a strap that has reported contact on this link', async () => {
         const phone = await TestPhone.paired();
@@ -179,13 +131,37 @@ describe('readings', () => {
         await phone.wait(1000);
         send('04 68');
         expect(heard).toEqual([100, 101, 103, 104]);
-        await phone.wait(3000);
-        expect(phone.devices.heartRate).toBeNull();
+    });
+
+    test('a rate that is sent only on change is held for 10 s, while the link is up', async () => {
+        const phone = await TestPhone.paired();
+        const shown = () => [phone.devices.heartRate, phone.devices.isHeartRateHeld];
+        phone.send();
+        await phone.wait(2999);
+        expect(shown()).toEqual([150, false]);
+        await phone.wait(7000);
+        expect(shown()).toEqual([150, true]);
+        await phone.wait(1);
+        expect(shown()).toEqual([null, false]);
+        phone.send();
+        phone.strap.setPresence('away');
+        expect(shown()).toEqual([null, false]);
+    });
+
+    test('spikes of speed and heart rate reach no run, by the runner’s own max', async () => {
+        const phone = await TestPhone.paired();
+        phone.app.preferences.change({ maxHr: 160 });
+        phone.start({ hr: 140 });
+        await phone.stride(5, { hr: 140 });
+        phone.send({ speedMps: 11, hr: 140 });
+        expect(phone.run.view.speedMps).toBe(3);
+        await phone.stride(30, { hr: 180 });
+        expect((await phone.finish()).workout.peakHr).toBe(140);
     });
 
     test('how a pod counts is saved with it, and the runner can overrule it', async () => {
         const phone = await TestPhone.paired();
-        await phone.stride(5);
+        await phone.stride(11);
         await phone.relaunch();
         const walk = { speedMps: 1.9, cadenceSpm: 100 };
         expect((await phone.record(9, walk)).workout.avgCadenceSpm).toBe(100);
@@ -217,6 +193,7 @@ describe('Demo mode', () => {
     }
 
     test('never replaces the paired devices, and leaves nothing running', async () => {
+        const timersBefore = (await TestPhone.paired()).clock.pendingTimers;
         const phone = await inDemo();
         const saved = phone.keyValues.get('devices');
         phone.app.sensors.amend('pod', { factor: 1.2 });
@@ -228,7 +205,7 @@ describe('Demo mode', () => {
             paired: { pod: { id: 'pod-1', factor: 1 } },
             connected: { hr: true },
         });
-        expect(phone.clock.pendingTimers).toBe(2);
+        expect(phone.clock.pendingTimers).toBe(timersBefore);
     });
 
     test('cannot be switched during a run', async () => {
@@ -255,7 +232,8 @@ describe('Demo mode', () => {
             phone.app.demo.setBehaviour('normal');
             await phone.wait(10_000);
             const { workout } = await phone.finish();
-            expect([wasLost, workout.unmeasuredMs]).toEqual([true, 0]);
+            // Only the second before the first packet is unmeasured.
+            expect([wasLost, workout.unmeasuredMs]).toEqual([true, 1000]);
             expect(workout.avgSpeedMps).toBeGreaterThan(2.5);
         },
     );

@@ -1,26 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/primitives/app-text';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { SectionTitle } from '@/components/primitives/panel';
 import { DEVICE_KINDS } from '@/model/device';
 import { runtime } from '@/runtime';
-import { usePairing, type Pairing } from '../use-pairing';
+import type { Pairing } from '../use-pairing';
 import { KIND_ICONS } from './kind-icons';
 import { NearbyList } from './nearby-list';
 
 /** A live scan on a phone, and the chooser's buttons in a browser. */
-export function DeviceFinder() {
+export function DeviceFinder(pairing: Pairing) {
     const { t } = useTranslation();
-    const pairing = usePairing();
     return (
         <>
             <SectionTitle title={t('devices:nearby')} />
-            {pairing.failure && (
-                <AppText color="danger" role="alert">
-                    {pairing.failure}
-                </AppText>
-            )}
-            {runtime.sensors.radio.choose ? <Choosers {...pairing} /> : <NearbyList {...pairing} />}
+            {runtime.sensors.hasChooser ? <Choosers {...pairing} /> : <NearbyList {...pairing} />}
         </>
     );
 }
@@ -35,7 +28,11 @@ function Choosers({ pair, pending }: Pairing) {
                     testID={`choose-${kind}`}
                     icon={KIND_ICONS[kind]}
                     title={t(`devices:choose.${kind}`)}
-                    detail={pending?.kind === kind ? t('devices:pairing') : undefined}
+                    detail={
+                        pending?.device === null && pending.kind === kind
+                            ? t('devices:pairing')
+                            : undefined
+                    }
                     disabled={pending !== null}
                     onPress={() => pair({ device: null, kind })}
                 />
