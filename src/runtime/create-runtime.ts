@@ -6,7 +6,7 @@ import { sendErrorsTo } from '@/model/log-error';
 import type { Language } from '@/model/settings';
 import type { Radio } from '@/sensors/radio/radio';
 import { DemoMode } from '@/services/devices/demo-mode';
-import { PairedSensors, type RadioSetup } from '@/services/devices/paired-sensors';
+import { PairedSensors } from '@/services/devices/paired-sensors';
 import { ErrorLog } from '@/services/error-log';
 import { FitExport } from '@/services/export/fit-export';
 import type { FileExchange } from '@/services/files/file-exchange';
@@ -71,16 +71,9 @@ export function createRuntime(platform: PlatformParts) {
     });
     rebuild.start();
 
-    const realSetup = (): RadioSetup => ({
-        radio: platform.radio,
-        paired: preferences.pairedDevices,
-        save: (paired) => preferences.setPairedDevices(paired),
-    });
-    const sensors = new PairedSensors(clock, stores.devices, realSetup());
-    const demo = new DemoMode(clock, platform.random, stores, sensors, realSetup);
-    sensors.sources.hr.connected.add((isConnected) => {
-        if (isConnected) platform.vibrate();
-    });
+    const sensors = new PairedSensors(clock, stores, platform.radio);
+    const demo = new DemoMode(clock, platform.random, stores, sensors);
+    sensors.arrived.add((kind) => kind === 'hr' && platform.vibrate());
     const firmware = new FirmwareUpdater(
         clock,
         stores,
@@ -90,15 +83,7 @@ export function createRuntime(platform: PlatformParts) {
     );
 
     const session = new WorkoutSession(clock, stores, library, sensors.sources);
-    const treadmill = new TreadmillMatch(library, {
-        factorOf: (id) => {
-            const { pod } = stores.devices.getState().paired;
-            return pod?.id === id ? pod.factor : 1;
-        },
-        setFactor: (id, factor) => {
-            if (stores.devices.getState().paired.pod?.id === id) sensors.amend('pod', { factor });
-        },
-    });
+    const treadmill = new TreadmillMatch(library, sensors.pods);
     const starter = new RunStarter({ clock, stores, library, session, newId: platform.newId });
     mirrorRun(notifier, session, stores, i18n);
     void starter.launch();

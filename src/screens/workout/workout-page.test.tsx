@@ -50,7 +50,7 @@ test('check 5: for two minutes the tiles follow each second, and the notificatio
     for (let second = 1; second <= 120; second += 1) {
         const [speedMps, cadenceSpm, pace] =
             second % 40 < 20 ? [2.5, 156, '6:40'] : [4, 180, '4:10'];
-        const hr = 100 + Math.floor(second / 2);
+        const hr = 150 - Math.floor(second / 2);
         await onPhone(() => phone.stride(1, { speedMps, cadenceSpm, hr }));
         const time = `${Math.floor(second / 60)}:${String(second % 60).padStart(2, '0')}`;
         expect([value('time'), value('pace'), value('cadence')]).toEqual([

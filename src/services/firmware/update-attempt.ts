@@ -2,7 +2,7 @@ import { toByteArray } from 'base64-js';
 import type { Cancel } from '@/model/clock';
 import { batteryObstacle, type UpdateProgress } from '@/model/firmware';
 import type { PodSource } from '@/sensors/pod-source';
-import { decodeBattery, decodeText } from '@/sensors/protocol/decoders';
+import { decodeText } from '@/sensors/protocol/decoders';
 import { GATT } from '@/sensors/protocol/identifiers';
 import type { Characteristic, Link } from '@/sensors/radio/radio';
 import { identifyImage, isSameHash } from '@/sensors/update/mcuboot-image';
@@ -93,8 +93,8 @@ export class UpdateAttempt {
 
     /** The saved level can be minutes old. */
     private async checkBattery(): Promise<void> {
-        const battery = decodeBattery(await this.read(this.link(), GATT.battery));
-        this.pod.facts.emit({ battery });
+        const battery = await this.guard.within(REPLY_TIMEOUT_MS, () => this.pod.readBattery());
+        if (!this.pod.link) throw new UpdateError('linkLost');
         if (batteryObstacle(battery)) throw new UpdateError('battery');
     }
 
