@@ -5,7 +5,8 @@ import type { TFunction } from 'i18next';
 
 dayjs.extend(buddhistEra);
 
-export type DateStyle = 'short' | 'long' | 'withTime' | 'weekday';
+export type DateStyle =
+    'short' | 'long' | 'withTime' | 'weekday' | 'dayMonth' | 'month' | 'shortMonth';
 
 /** Each language's patterns are among its translations. Thai's use the Buddhist year. */
 export function dateText(date: Dayjs, style: DateStyle, t: TFunction): string {

@@ -1,3 +1,4 @@
+import type { Interval } from '../intervals/types';
 import { formDriftOf, type FormDrift } from '../summary/form-drift';
 import { paceBandsOf, type PaceBand } from '../summary/pace-bands';
 import type { CorrectedRun, StrikeShares } from '../types';
@@ -16,10 +17,7 @@ export interface FormAnalysis {
 }
 
 /** What a run says about form by itself. How it compares with other runs is worked out on reading. */
-export function analyseForm(
-    run: CorrectedRun,
-    intervals = [{ fromMs: 0, toMs: run.end.tMs, isRep: false }],
-): FormAnalysis {
+export function analyseForm(run: CorrectedRun, intervals: readonly Interval[]): FormAnalysis {
     const steady = steadyIntervalsOf(run, intervals);
     return {
         paceBands: perUnitSystem((units) => paceBandsOf(run.samples, units)),

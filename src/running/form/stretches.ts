@@ -1,3 +1,4 @@
+import type { Interval } from '../intervals/types';
 import { meanOf, sum } from '../statistics';
 import type { CorrectedRun, StrikeShares } from '../types';
 import { SECOND_MS } from '../units';
@@ -29,7 +30,7 @@ const EDGE_MS = 5 * SECOND_MS;
 /** Each interval's steady running, cut into stretches. An interval may have none. */
 export function steadyIntervalsOf(
     { samples, pauses }: CorrectedRun,
-    intervals: readonly { fromMs: number; toMs: number; isRep: boolean }[],
+    intervals: readonly Interval[],
 ): SteadyInterval[] {
     const steady = new SteadyRunning();
     const afterPause = new Set(pauses.map(({ atMs }) => Math.floor(atMs / SECOND_MS) + 1));

@@ -5,7 +5,7 @@ import { ReadFailure } from '@/components/explanation';
 import { Page } from '@/components/page';
 import { SectionTitle } from '@/components/primitives/panel';
 import { NoRunsYet, RunCard } from '@/components/run-card';
-import { useRecentRuns, useWeek } from '@/hooks/use-stored-runs';
+import { useRecentRuns, useWeeks } from '@/hooks/use-stored-runs';
 import { useRunState, useSetting } from '@/hooks/use-stores';
 import { RunInProgress } from './components/run-in-progress';
 import { SensorChips } from './components/sensor-chips';
@@ -19,14 +19,15 @@ export function HomePage() {
     const { t } = useTranslation();
     const isDemo = useSetting((settings) => settings.demoMode);
     const isIdle = useRunState(({ phase }) => phase === 'idle');
-    const week = useWeek();
+    const weeks = useWeeks(2);
+    const [lastWeek, week] = weeks.data ?? [];
     const recent = useRecentRuns();
-    const error = week.error ?? recent.error;
+    const error = weeks.error ?? recent.error;
     const isShort = useWindowDimensions().height < SHORT_SCREEN;
-    const overview = week.data && <WeekOverview week={week.data} />;
+    const overview = week && lastWeek && <WeekOverview week={week} lastWeek={lastWeek} />;
     return (
         <Page kind="tab" title={t('common:tabs.index')} trailing={isDemo && <DemoBadge />}>
-            {!week.isPending && (
+            {!weeks.isPending && (
                 <>
                     {!isShort && overview}
                     <SensorChips />
@@ -36,7 +37,7 @@ export function HomePage() {
                 </>
             )}
             {error && (
-                <ReadFailure error={error} onRetry={() => [week.refetch(), recent.refetch()]} />
+                <ReadFailure error={error} onRetry={() => [weeks.refetch(), recent.refetch()]} />
             )}
             {recent.data?.length === 0 && <NoRunsYet />}
             {recent.data?.map((run) => (

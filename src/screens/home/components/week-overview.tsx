@@ -4,17 +4,24 @@ import { Figure } from '@/components/figure';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
+import { useToday } from '@/hooks/use-today';
 import { dateText } from '@/format/dates';
 import { METRICS, textOf, unitOf } from '@/format/metric-table';
-import type { Week } from '@/model/calendar';
+import { weekdayOf, type Week } from '@/model/calendar';
 
-export function WeekOverview({ week }: { week: Week }) {
+export function WeekOverview({ week, lastWeek }: { week: Week; lastWeek: Week }) {
     const display = useDisplay();
     const { t } = display;
+    const today = weekdayOf(useToday());
+    const days = week.runsEachDay.map((runCount, day) => ({
+        date: week.monday.add(day, 'day'),
+        isToday: day === today,
+        runCount,
+    }));
     return (
         <>
             <View style={styles.days}>
-                {week.days.map(({ date, isToday, runCount }) => (
+                {days.map(({ date, isToday, runCount }) => (
                     <View
                         key={date.valueOf()}
                         accessible

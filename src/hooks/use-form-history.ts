@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { SavedRun } from '@/running/summary/summarise';
+import { runtime } from '@/runtime';
+import { useSetting } from './use-stores';
+import { useToday } from './use-today';
+
+const { formHistory } = runtime;
+
+export function useRunVsUsual({ workout, analysis: { formPoints } }: SavedRun) {
+    return useQuery({
+        // After a match, the run's own points arrive later than the refresh that it causes.
+        queryKey: ['usual', workout.id, formPoints],
+        queryFn: () => formHistory.compare(workout, formPoints),
+        placeholderData: keepPreviousData,
+    });
+}
+
+export function useTrendRuns() {
+    const today = useToday();
+    const withDemo = useSetting((settings) => settings.demoMode);
+    return useQuery({
+        queryKey: ['trend', today, withDemo],
+        queryFn: () => formHistory.trendRuns(today, withDemo),
+        placeholderData: keepPreviousData,
+    });
+}
