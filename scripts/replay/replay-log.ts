@@ -12,7 +12,7 @@ export type Warn = (message: string, line?: number) => void;
 
 /** Runs a log on a phone, from Start to what the runner says on its summary. */
 export async function replayLog(phone: ReplayPhone, name: string, rows: LogRow[], warn?: Warn) {
-    const { stores, starter, session, library } = phone.app;
+    const { stores, starter, session, library, formHistory } = phone.app;
     starter.start();
     const id = stores.run.getState().header?.id ?? '';
     const watched = watchLiveView(stores.run);
@@ -21,6 +21,7 @@ export async function replayLog(phone: ReplayPhone, name: string, rows: LogRow[]
     await library.rename(id, name);
     const offeredFactor = await correctRun(phone, id, rows, warn);
     const { workout, analysis } = await openRun(phone, id);
+    const { gctMs, cadenceSpm } = (await formHistory.compare(workout, analysis.formPoints)).vsUsual;
     return {
         // `maxHr` is the specification's name for the peak.
         workout: { ...workout, maxHr: workout.peakHr },
@@ -28,7 +29,8 @@ export async function replayLog(phone: ReplayPhone, name: string, rows: LogRow[]
         shownSpeedMps,
         intervals: analysis.intervals.map(({ fromMs, toMs, isRep }) => ({ fromMs, toMs, isRep })),
         ...watched,
-        contactDriftMs: analysis.drift?.gctMs ?? null,
+        contactDriftMs: analysis.startToFinish?.figures.gctMs?.change ?? null,
+        vsUsual: { gctMs, cadenceSpm },
         offeredFactor,
     };
 }

@@ -3,7 +3,7 @@ import { CACHE_VERSION, type RunAnalysis } from '@/running/summary/summarise';
 import type { RunEdits, RunFacts, RunFigures } from '@/running/types';
 import { UNIT_SYSTEMS } from '@/running/units';
 import type { Queries } from './run-database';
-import { analysisTable, paceBandTable, workoutTable } from './schema';
+import { analysisTable, formPointsTable, paceBandTable, workoutTable } from './schema';
 
 /** Lists a run with its totals. The rest of its cache is still to be built. */
 export async function writeFinished(db: Queries, id: string, totals: RunFigures) {
@@ -27,6 +27,8 @@ export async function writeCache(
         .where(eq(workoutTable.id, workoutId));
     await db.delete(analysisTable).where(eq(analysisTable.workoutId, workoutId));
     await db.insert(analysisTable).values({ workoutId, figures: analysis });
+    await db.delete(formPointsTable).where(eq(formPointsTable.workoutId, workoutId));
+    await db.insert(formPointsTable).values({ workoutId, points: analysis.formPoints });
     await db.delete(paceBandTable).where(eq(paceBandTable.workoutId, workoutId));
     for (const units of UNIT_SYSTEMS) {
         const rows = analysis.paceBands[units]

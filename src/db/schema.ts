@@ -1,4 +1,5 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { FormPoints } from '../running/form/form-points';
 import type { RunDescription } from '../running/intervals/types';
 import type { RunAnalysis } from '../running/summary/summarise';
 import type {
@@ -113,6 +114,12 @@ export const sampleTable = sqliteTable(
 export const analysisTable = sqliteTable('analysis', {
     workoutId: workoutId().primaryKey(),
     figures: json<RunAnalysis>().notNull(),
+});
+
+/** The small part of each analysis that other runs are compared with. */
+export const formPointsTable = sqliteTable('form_points', {
+    workoutId: workoutId().primaryKey(),
+    points: json<FormPoints>().notNull(),
 });
 
 /** A run's form at one pace. It repeats the run's start, so that "your usual" is one index walk. */

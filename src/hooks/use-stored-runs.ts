@@ -9,12 +9,13 @@ const RECENT_COUNT = 5;
 const PAGE_SIZE = 20;
 const { library } = runtime;
 
-export function useWeek() {
+/** The weeks up to this one, oldest first. */
+export function useWeeks(count: number) {
     const today = useToday();
     const withDemo = useSetting((settings) => settings.demoMode);
     return useQuery({
-        queryKey: ['week', today, withDemo],
-        queryFn: () => library.week(today, withDemo),
+        queryKey: ['weeks', today, count, withDemo],
+        queryFn: () => library.weeks(today, count, withDemo),
         placeholderData: keepPreviousData,
     });
 }

@@ -1,4 +1,6 @@
 import { CHANNELS, CHANNEL_NAMES, perChannel } from './channels';
+import type { VsUsual } from './form/form-figures';
+import { LiveUsual } from './form/live-usual';
 import { averageSpeed, isMoving, isRunning } from './gait';
 import { LiveIntervals } from './intervals/live-intervals';
 import type { LiveInterval } from './intervals/types';
@@ -34,6 +36,7 @@ export interface LiveView extends Readings {
     isWalking: boolean;
     isPodLost: boolean;
     interval: LiveInterval;
+    vsUsual: VsUsual;
     /** How long this pause has lasted. */
     pausedMs: number;
     isSelfPaused: boolean;
@@ -46,6 +49,7 @@ const STEADIED = CHANNEL_NAMES.filter((channel) => CHANNELS[channel].isSteadied)
 /** A run being recorded, with the calm view of it that the runner watches. */
 export class LiveRun {
     readonly recorder: RunRecorder;
+    readonly usual = new LiveUsual();
     private readonly average = new LiveAverage();
     private readonly strike = new StrikeVote();
     private readonly steady = perChannel(() => new SteadyValue());
@@ -68,6 +72,9 @@ export class LiveRun {
                 return this.takePodReading(event);
             case 'hr':
                 return this.takeHeartRate(event);
+            case 'pause':
+                this.usual.restart();
+                break;
             case 'resume':
                 if (this.recorder.isPaused) this.intervals.resume(this.recorder.pausedMs);
                 break;
@@ -99,6 +106,7 @@ export class LiveRun {
             isWalking: isMoving(now) && !isRunning(now),
             isPodLost: recorder.isPodLost,
             interval: this.intervals.current,
+            vsUsual: this.usual.vsUsual,
             pausedMs: recorder.pausedMs,
             isSelfPaused: recorder.isSelfPaused,
             stillTailMs: stillTailMs(now.tMs, recorder.movedUntilMs),
@@ -107,6 +115,7 @@ export class LiveRun {
 
     private takeSecond(sample: Sample): void {
         this.intervals.add(sample);
+        this.usual.add(sample);
     }
 
     private takePodReading(reading: PodReading): void {

@@ -12,6 +12,7 @@ import { FitExport } from '@/services/export/fit-export';
 import type { FileExchange } from '@/services/files/file-exchange';
 import { BUNDLED_IMAGES } from '@/services/firmware/bundled-images';
 import { FirmwareUpdater } from '@/services/firmware/firmware-updater';
+import { FormHistory } from '@/services/form/form-history';
 import { mirrorRun } from '@/services/notifier/mirror-run';
 import type { WorkoutNotifier } from '@/services/notifier/workout-notifier';
 import { Preferences } from '@/services/preferences';
@@ -64,6 +65,7 @@ export function createRuntime(platform: PlatformParts) {
     const { queries, refreshQueries } = createQueries(stores.app);
     const database = new RunDatabase(platform.connectDatabase);
     const library = new RunLibrary(database, refreshQueries);
+    const formHistory = new FormHistory(database, library);
     const rebuild = new BackgroundRebuild(clock, library, refreshQueries);
     stores.run.subscribe(({ phase }, before) => {
         if (phase !== 'idle') rebuild.stop();
@@ -82,8 +84,21 @@ export function createRuntime(platform: PlatformParts) {
         savedTrialsIn(platform.keyValues),
     );
 
+<<<<<<< Updated upstream
     const session = new WorkoutSession(clock, stores, library, sensors.sources);
     const treadmill = new TreadmillMatch(library, sensors.pods);
+=======
+    const session = new WorkoutSession(clock, stores, library, formHistory, sensors.sources);
+    const treadmill = new TreadmillMatch(library, {
+        factorOf: (id) => {
+            const { pod } = stores.devices.getState().paired;
+            return pod?.id === id ? pod.factor : 1;
+        },
+        setFactor: (id, factor) => {
+            if (stores.devices.getState().paired.pod?.id === id) sensors.amend('pod', { factor });
+        },
+    });
+>>>>>>> Stashed changes
     const starter = new RunStarter({ clock, stores, library, session, newId: platform.newId });
     mirrorRun(notifier, session, stores, i18n);
     void starter.launch();
@@ -100,6 +115,7 @@ export function createRuntime(platform: PlatformParts) {
         queries,
         refreshQueries,
         library,
+        formHistory,
         sensors,
         demo,
         firmware,

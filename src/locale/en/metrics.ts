@@ -55,6 +55,9 @@ export const metrics = {
         short: 'D MMM YYYY',
         long: 'dddd D MMMM YYYY',
         withTime: 'dddd D MMMM YYYY · HH:mm',
+        dayMonth: 'D MMM',
+        month: 'MMMM',
+        shortMonth: 'MMM',
         weekday: 'ddd',
     },
 };

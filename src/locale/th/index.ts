@@ -4,6 +4,7 @@ export { common } from './common';
 export { corrections } from './corrections';
 export { devices } from './devices';
 export { firmware } from './firmware';
+export { form } from './form';
 export { history } from './history';
 export { home } from './home';
 export { layout } from './layout';

@@ -57,6 +57,9 @@ export const metrics: typeof english = {
         short: 'D MMM BBBB',
         long: 'วันddddที่ D MMMM BBBB',
         withTime: 'วันddddที่ D MMMM BBBB · HH:mm น.',
+        dayMonth: 'D MMM',
+        month: 'MMMM',
+        shortMonth: 'MMM',
         weekday: 'dd',
     },
 };

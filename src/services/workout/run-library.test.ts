@@ -12,7 +12,7 @@ test('matching the treadmill moves the week, never compounds, and can be undone'
         avgSpeedMps: 3.3,
         podDistanceM: 1200,
     });
-    expect((await library.week('2027-01-06', false)).distanceM).toBe(1320);
+    expect((await library.weeks('2027-01-06', 1, false))[0].distanceM).toBe(1320);
 
     await library.matchTreadmill(id, 2000);
     await library.matchTreadmill(id, 1320);
@@ -83,7 +83,7 @@ test('no screen’s query reads samples, scans a table or sorts one', async () =
     await library.unfinished();
     await library.page(5, null);
     await library.page(5, workout);
-    await library.week('2027-01-06', true);
+    await library.weeks('2027-01-06', 12, true);
     await library.open(workout.id);
     await library.usual({ units: 'km', fromPace: 330, before: 0, withDemo: false });
 

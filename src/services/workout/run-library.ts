@@ -17,7 +17,7 @@ import {
     type UsualQuery,
 } from '@/db/run-reads';
 import { eraseRun, writeCache, writeEdits, writeFinished } from '@/db/run-writes';
-import { weekOf, weekSpan } from '@/model/calendar';
+import { latestWeeks, weeksSpan } from '@/model/calendar';
 import { logError } from '@/model/log-error';
 import { usualForm, type UsualForm } from '@/running/summary/pace-bands';
 import { summarise, totalsOf } from '@/running/summary/summarise';
@@ -68,9 +68,10 @@ export class RunLibrary {
         return this.database.read((db) => readRunPage(db, count, after));
     }
 
-    async week(today: string, withDemo: boolean) {
-        const runs = await this.database.read((db) => readRunsStarted(db, weekSpan(today)));
-        return weekOf(today, runs, withDemo);
+    /** The totals of the weeks up to today's, oldest first. */
+    async weeks(today: string, count: number, withDemo: boolean) {
+        const runs = await this.database.read((db) => readRunsStarted(db, weeksSpan(today, count)));
+        return latestWeeks(today, count, runs, withDemo);
     }
 
     async usual(query: UsualQuery) {

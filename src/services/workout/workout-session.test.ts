@@ -45,7 +45,7 @@ test('a run is committed every second from Start, and stays out of lists until i
     expect(phone.disk.query('SELECT recordedMs FROM workout')).toEqual([[7000]]);
     expect(phone.disk.count('sample')).toBe(7);
     expect(await phone.app.library.page(5, null)).toEqual([]);
-    expect((await phone.app.library.week('2027-01-06', false)).runCount).toBe(0);
+    expect((await phone.app.library.weeks('2027-01-06', 1, false))[0].runCount).toBe(0);
 });
 
 test('the clock shows every second once, whenever the packets and the pause fall', async () => {

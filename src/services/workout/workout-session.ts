@@ -8,6 +8,7 @@ import { asFirstPod } from '@/running/treadmill-factor';
 import type { RunEvent, RunFacts } from '@/running/types';
 import type { Stores } from '@/stores';
 import type { PairedSensors } from '../devices/paired-sensors';
+import type { FormHistory } from '../form/form-history';
 import { RunJournal, WRITE_RETRY_MS } from './run-journal';
 import type { RunLibrary } from './run-library';
 
@@ -29,6 +30,7 @@ export class WorkoutSession {
         private readonly clock: Clock,
         private readonly stores: Stores,
         private readonly library: RunLibrary,
+        private readonly formHistory: FormHistory,
         sources: PairedSensors['sources'],
     ) {
         sources.pod.readings.add((reading) => this.take(reading));
@@ -52,6 +54,10 @@ export class WorkoutSession {
         this.run = { facts, time: new RunTime(facts.stoppedAt, this.clocks()), live, journal };
         this.stores.run.setState({ header: facts, isSaved: false, ...shownOf(live) });
         this.tick();
+        this.formHistory.usualAtStart(facts).then(
+            ({ curves }) => live.usual.setUsual(curves),
+            (error: unknown) => logError('reading the usual form', error),
+        );
     }
 
     pause(): void {
