@@ -30,7 +30,15 @@ test('after a reload mid-run, Save keeps it, once', async ({ app }) => {
     await expect(app.byId('run-card')).toHaveCount(1);
 });
 
-test('after a reload mid-run, Discard leaves nothing', async ({ app, page }) => {
+test('after a reload mid-run, Discard asks first, and then leaves nothing', async ({
+    app,
+    page,
+}) => {
+    await app.button('Discard').dblclick();
+    await expect(page.getByRole('dialog')).toContainText('Its 0.27 km in 1:30 will be erased');
+    await app.button('Cancel').click();
+    await app.button('Discard').click();
+    await expect(app.text('Discard this run?')).toBeVisible();
     await app.button('Discard').click();
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.reload();

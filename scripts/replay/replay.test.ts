@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parsePacketLog } from './packet-log';
@@ -54,6 +54,7 @@ test.each([
     ['5,pod,0g', /hex must be pairs/],
     ['5,pod,00,80', /more values than the header/],
     ['5,pod,008', /hex must be pairs/],
+    ['5,match,far', /console's distance in metres, not "far"/],
     ['9999999999,stop,', /past the limit of 100 hours/],
 ])('the row "%s" is refused with its line', (row, message) => {
     const parse = () => parsePacketLog([LOG[0], '', LOG[1], row].join('\n'));
@@ -72,4 +73,53 @@ test('the command names a bad log’s file and line, fails, and still replays th
     expect(stderr).toBe(`${bad}:1: expected the header t_ms,source,hex\n`);
     expect(JSON.parse(stdout).workout.distanceM).toBe(10);
     expect(status).toBe(1);
+});
+
+test.each([
+    // 4 m/s for 300 active seconds. The total covers a minute's dropout, and counts on in a pause.
+    [
+        'dropout-and-pause',
+        {
+            workout: {
+                activeMs: 300_300,
+                distanceM: 1200,
+                unmeasuredMs: 300,
+                avgSpeedMps: 4,
+                avgCadenceSpm: 176,
+                podPausedM: 160,
+                maxHr: 152,
+            },
+            kmSplitsMs: [250_300],
+            offeredFactor: null,
+        },
+    ],
+    // The pod says 1200 m, and the console 4% more.
+    [
+        'matched-with-no-total',
+        { workout: { distanceM: 1248, avgSpeedMps: 5.2, avgCadenceSpm: 180 }, offeredFactor: 1.04 },
+    ],
+    // A minute's running, and Stop two hours later.
+    [
+        'forgotten-stop',
+        { workout: { activeMs: 60_000, recordedMs: 3_660_000, distanceM: 150, avgSpeedMps: 2.5 } },
+    ],
+])('the log %s gives its known result', async (name, expected) => {
+    const warn = jest.fn();
+    expect(await replay(readFileSync(`test/logs/${name}.csv`, 'utf8'), warn)).toMatchObject(
+        expected,
+    );
+    expect(warn).not.toHaveBeenCalled();
+});
+
+test('a log with no usable packet gets a warning', async () => {
+    const warn = jest.fn();
+    await replay([LOG[0], '0,pod,00', '9000,stop,'].join('\n'), warn);
+    expect(warn).toHaveBeenCalledWith(expect.stringContaining('no usable pod packet'));
+});
+
+test('a match that the summary would refuse is refused with its line', async () => {
+    await expect(replay([...LOG, '9000,match,5000'].join('\n'))).rejects.toMatchObject({
+        line: 8,
+        message: expect.stringContaining('can be matched to 0.01 km'),
+    });
 });

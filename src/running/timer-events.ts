@@ -1,14 +1,20 @@
 import { sum } from './statistics';
-import type { Pause, RunTotals, TimerEvent } from './types';
+import type { Pause, RunFacts, TimerEvent } from './types';
+
+/** When a run was last recorded, by its own count if the phone's clock was set back during it. */
+export function recordedUntil(run: RunFacts): number {
+    const last = run.events.at(-1) ?? { activeMs: 0, wallTime: run.startedAt };
+    return Math.max(run.stoppedAt, last.wallTime + run.recordedMs - last.activeMs);
+}
 
 /** Notes that the app was dead from a run's last commit until `wallTime`. */
-export function withRestart<Run extends RunTotals>(run: Run, wallTime: number): Run {
-    const { recordedMs: activeMs, stoppedAt } = run;
-    // Even if the phone's clock was set back meanwhile, events stay in order.
-    const restartedAt = Math.max(wallTime, stoppedAt);
+export function withRestart(run: RunFacts, wallTime: number): RunFacts {
+    const { recordedMs: activeMs } = run;
+    const killedAt = recordedUntil(run);
+    const restartedAt = killedAt + Math.max(0, wallTime - run.stoppedAt);
     const events: TimerEvent[] = [
         ...run.events,
-        { kind: 'kill', activeMs, wallTime: stoppedAt },
+        { kind: 'kill', activeMs, wallTime: killedAt },
         { kind: 'restart', activeMs, wallTime: restartedAt },
     ];
     return { ...run, events, stoppedAt: restartedAt };

@@ -47,6 +47,7 @@ export class DistanceMeter {
     private open: OpenGap | null = null;
     private wait: Wait = { elapsedMs: 0, activeMs: 0, freshMs: 0 };
     private speedMps: number | null = null;
+    private isFromSpeed = false;
     private total = new PodTotal();
     /** A gap can end up earning less than it showed. Distance then holds still, and never falls. */
     private shownM = 0;
@@ -63,7 +64,7 @@ export class DistanceMeter {
     /** A total accounts for nothing until the next packet. Speed does, while it is fresh. */
     get progress(): PodProgress {
         const { gap, credit } = this.open ?? {};
-        const coveredMs = this.speedMps === null || this.total.isBelieved ? 0 : this.wait.freshMs;
+        const coveredMs = this.isFromSpeed ? this.wait.freshMs : 0;
         const activeMs = (gap?.activeMs ?? 0) + this.wait.activeMs;
         const distanceM = (credit?.distanceM ?? 0) + metresAt(this.speedMps ?? 0, coveredMs);
         return {
@@ -124,6 +125,7 @@ export class DistanceMeter {
             latest.hasSilence ? 0 : latest.fromSpeedM + latest.pausedFromSpeedM,
         );
         if (gapCase === 'wrongTotal') this.total.distrust();
+        this.isFromSpeed = this.speedMps !== null && !this.total.isBelieved;
 
         this.open.progress = this.progress;
         if (gapCase === 'undecided' || gap.hasSilence) this.onProgress(this.open.progress, false);

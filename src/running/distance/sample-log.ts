@@ -15,6 +15,8 @@ export class SampleLog {
     put(sample: PodSample): void {
         if (this.open.at(-1)?.tMs === sample.tMs) this.open.pop();
         if (sample.tMs > this.settled.tMs) this.open.push(sample);
+        // Packets in the very millisecond that was settled have their distance in this sample.
+        else this.settled = sample;
         this.changed.set(sample.tMs, sample);
     }
 

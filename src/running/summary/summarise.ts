@@ -1,6 +1,7 @@
 import { analyseForm, type FormAnalysis } from '../form/form-analysis';
 import { averageSpeed } from '../gait';
 import { sum } from '../statistics';
+import { recordedUntil } from '../timer-events';
 import type { PodSample, RunFacts, RunFigures, Workout } from '../types';
 import { zoneTimesOf } from '../zones';
 import { averagesOf, peakHrOf, strikeShares } from './averages';
@@ -49,7 +50,7 @@ function figuresOf(facts: RunFacts, run: ReturnType<typeof correct>) {
     return {
         endedAt: isCut
             ? facts.startedAt + end.tMs + sum(pauses.map((pause) => pause.durationMs))
-            : facts.stoppedAt,
+            : recordedUntil(facts),
         activeMs: end.tMs,
         zoneMs: isCut ? zoneTimesOf(samples, facts.zoneSetup) : facts.recordedZoneMs,
         distanceM,

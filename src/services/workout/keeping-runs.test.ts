@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { seededRandom } from '@test/seeded-random';
 import { TestDisk } from '@test/test-disk';
 import { TestPhone, settle } from '@test/test-phone';
@@ -180,6 +181,7 @@ describe('a database that cannot be opened is named, and left untouched', () => 
         return phone.disk.contents();
     }
 
+    // Given a Buffer, sql.js works on that very memory, so it shows every byte that is written.
     async function launchedOn(bytes) {
         const phone = new TestPhone(new TestDisk(bytes));
         await phone.launch();
@@ -189,11 +191,22 @@ describe('a database that cannot be opened is named, and left untouched', () => 
     test.each([
         ['damaged', async () => (await savedBytes()).fill(7, 0, 64)],
         ['damaged', async () => (await savedBytes()).fill(7, 200)],
+        ['damaged', async () => readFileSync('test/releases/1.0.0/runs.db').fill(7, 4096)],
         ['newer', () => savedBytes((disk) => disk.query('PRAGMA user_version = 99'))],
     ])('%s', async (fault, makeBytes) => {
-        const phone = await launchedOn(await makeBytes());
+        const bytes = await makeBytes();
+        const file = Buffer.from(bytes);
+        const phone = await launchedOn(file);
+        await phone.wait(5000);
         expect(phone.app.stores.app.getState().database).toBe(fault);
-        expect(phone.disk.statements.filter((sql) => !sql.startsWith('PRAGMA'))).toEqual([]);
+        expect(Buffer.compare(file, bytes)).toBe(0);
+    });
+
+    test('while a sound one does show the app’s writes', async () => {
+        const bytes = await savedBytes();
+        const file = Buffer.from(bytes);
+        await launchedOn(file);
+        expect(Buffer.compare(file, bytes)).not.toBe(0);
     });
 
     test('a migration that fails halfway is rolled back', async () => {

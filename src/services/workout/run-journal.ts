@@ -46,7 +46,10 @@ export class RunJournal {
     /** Commits all that is left. */
     async write(): Promise<void> {
         for (const sample of this.recorder.drainSamples()) this.unwritten.set(sample.tMs, sample);
-        await this.library.record({ ...this.facts, ...this.recorder.totals() }, [
+        const totals = this.recorder.totals();
+        // After a kill, the time that the app was dead is read off the phone's clock, set back or not.
+        const stoppedAt = Math.min(totals.stoppedAt, this.clock.wallTime());
+        await this.library.record({ ...this.facts, ...totals, stoppedAt }, [
             ...this.unwritten.values(),
         ]);
         this.unwritten.clear();

@@ -1,0 +1,90 @@
+import { command, eachSecond, motion, summaryOf } from '@test/run-events';
+import { withRestart } from '../timer-events';
+import { factorOffer, matchableDistanceM } from './match';
+
+const belt = (first, last, speedMps = 3, fromM = 3 * first) =>
+    eachSecond(first, last, (tMs, second) =>
+        motion(tMs, speedMps, fromM + speedMps * (second - first), speedMps && 170),
+    );
+const STEADY = belt(0, 500);
+const DIES = [...belt(0, 300), command('pause', 900_000)];
+const WALKS_IN_PAUSE = [...belt(0, 400), command('pause', 400_000), ...belt(401, 500, 1.5, 1201.5)];
+const RAILS = [...belt(0, 300), ...belt(301, 500, 0, 900), ...belt(501, 800, 3, 903)];
+
+function matched(events, treadmillDistanceM, changes = {}) {
+    const { workout } = summaryOf(events, { treadmillDistanceM, ...changes });
+    const run = { ...workout, ...workout.matchBasis };
+    return { ...run, offer: factorOffer(run, treadmillDistanceM), range: matchableDistanceM(run) };
+}
+
+test.each([
+    ['under the pod’s scales it down', STEADY, 1350, 0.9, 0],
+    ['over it, with no gaps, scales it up', STEADY, 1650, 1.1, 0],
+    ['that the time after a pod died can hold scales nothing', DIES, 2000, 1, 1100],
+    ['beyond even that shares the excess', DIES, 2970, 1.1, 1980],
+    ['under the pod’s gives the gaps nothing', DIES, 810, 0.9, 0],
+    ['that includes a walk in a pause scales nothing', WALKS_IN_PAUSE, 1350, 1, 150],
+    ['that includes a long wait on the rails scales nothing', RAILS, 2400, 1, 600],
+])('a distance %s', (_, events, consoleM, scale, unmeasuredM) => {
+    const [before, after] = [matched(events, null), matched(events, consoleM)];
+    expect(after).toMatchObject({
+        distanceM: consoleM,
+        unmeasuredMs: before.unmeasuredMs,
+        avgCadenceSpm: 170,
+    });
+    expect(after.avgSpeedMps / before.avgSpeedMps).toBeCloseTo(scale);
+    expect(after.avgStrideCm / before.avgStrideCm).toBeCloseTo(scale);
+    expect(after.unmeasuredM).toBeCloseTo(unmeasuredM);
+});
+
+test('a factor in force stays while the gaps can hold the difference', () => {
+    const run = matched(DIES, 2000, { podFactor: 1.1 });
+    expect(run.measuredM).toBeCloseTo(990);
+    expect(run.avgSpeedMps).toBeCloseTo(3.3);
+});
+
+test('the belt may have run on while the app was dead', () => {
+    const { events } = withRestart(
+        { startedAt: 0, recordedMs: 200_000, stoppedAt: 200_000, events: [] },
+        300_000,
+    );
+    expect(matched(STEADY, 1800, { events })).toMatchObject({
+        avgSpeedMps: 3,
+        unmeasuredM: 300,
+        offer: { reason: 'gaps' },
+    });
+});
+
+test('a run whose pod never sent takes any plausible distance, and gets no pace from it', () => {
+    expect(matched([command('pause', 600_000)], 2000)).toMatchObject({
+        distanceM: 2000,
+        avgSpeedMps: 0,
+        range: { min: 10, max: 7200 },
+    });
+});
+
+test('the console may show from half the pod’s distance to double all that the run can hold', () => {
+    expect(matched(DIES, null).range).toEqual({ min: 450, max: 5400 });
+});
+
+test.each([
+    ['a clean run', STEADY, 1575, {}, { factor: 1.05 }],
+    ['a clean run with a factor in force', STEADY, 1575, { podFactor: 1.2 }, { factor: 1.05 }],
+    [
+        'a belt that slows in the last pause',
+        [...STEADY, command('pause', 500_000), ...belt(501, 504, 1.5, 1501.5)],
+        1581.3,
+        {},
+        { factor: 1.05 },
+    ],
+    ['a run under 1 km', belt(0, 300), 945, {}, { reason: 'tooShort' }],
+    ['a walk in a pause', WALKS_IN_PAUSE, 1400, {}, { reason: 'gaps' }],
+    ['an old run that moved in a pause', STEADY, 1575, { podPausedM: null }, { reason: 'gaps' }],
+    ['a wait on the rails', RAILS, 1900, {}, { reason: 'standing' }],
+    ['a factor above 1.25', STEADY, 1900, {}, { reason: 'tooFar' }],
+    ['a factor below 0.8', STEADY, 1190, {}, { reason: 'tooFar' }],
+])('the offer after %s', (_, events, consoleM, changes, { factor, reason }) => {
+    expect(matched(events, consoleM, changes).offer).toEqual(
+        factor ? { factor: expect.closeTo(factor, 4) } : { reason },
+    );
+});
