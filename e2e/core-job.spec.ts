@@ -65,8 +65,8 @@ test('a pod’s and a strap’s bytes become the right numbers on the tiles', as
     };
     for (const [metric, text] of Object.entries(expected))
         await expect(app.value(metric)).toHaveText(text);
-    await expect(app.byId('tile-pace')).toContainText('/km · average 5:08');
-    await expect(app.byId('tile-cadence')).toContainText('spm · stride 1.13 m');
+    await expect(app.byId('tile-pace')).toHaveText('Pace /km5:08average5:08');
+    await expect(app.byId('tile-cadence')).toHaveText('Cadence spm172stride1.13m');
     await expect(app.byId('header-hr')).toHaveText('152');
     await expect(app.byId('header-zone')).toHaveText('Z4');
     await expect(app.byId('header-battery')).toHaveText('76%');

@@ -117,7 +117,7 @@ test('standing shows no pace, and walking no form', async ({ app }) => {
     await expect(app.value('pace')).toHaveText('--:--');
     await expect(app.byId('status')).toHaveText('Recording');
     await app.stride(3, { speedMps: 1.5, cadenceSpm: 56 });
-    await expect(app.byId('tile-groundContact')).toHaveText('Ground contact--walking');
+    await expect(app.byId('tile-groundContact')).toHaveText('Contact ms--walking');
 });
 
 test('check 7: on firmware 1.2.x an added ground contact tile asks for 1.3.0, and the summary has no form', async ({

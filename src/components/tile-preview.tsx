@@ -1,32 +1,36 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { METRICS, labelOf } from '@/format/metric-table';
+import { useDisplay } from '@/hooks/use-display';
 import type { Orientation, Tile } from '@/layout/tile-layout';
 import { placeTiles } from '@/layout/tile-placement';
 import { fitWording } from '@/layout/text-fit';
 import { FittedLine } from './primitives/fitted-line';
+import { tileShape } from './tile-shape';
 
 /** The room for tiles on a common phone, and how much smaller the picture is. */
 const PHONE = {
-    portrait: { width: 374, height: 600, scale: 0.36 },
+    portrait: { width: 374, height: 550, scale: 0.36 },
     landscape: { width: 690, height: 300, scale: 0.4 },
 };
-const GAP = 8;
 const LABEL_SIZE = 12;
 
 /** A small picture of where a layout's tiles go. The list beside it says the same in words. */
 export function TilePreview({ tiles, orientation }: { tiles: Tile[]; orientation: Orientation }) {
-    const { t } = useTranslation();
+    const display = useDisplay();
+    const { t } = display;
     const { scale, ...area } = PHONE[orientation];
-    const frames = placeTiles(tiles, area, GAP);
+    const placed = placeTiles(
+        tiles.map((tile) => tileShape(tile, display)),
+        area,
+    );
     return (
         <View
             aria-hidden
             style={[styles.picture, { width: area.width * scale, height: area.height * scale }]}
         >
             {tiles.map((tile, index) => {
-                const { left = 0, top = 0, width = 0, height = 0 } = frames[index] ?? {};
+                const { left = 0, top = 0, width = 0, height = 0 } = placed[index]?.frame ?? {};
                 const metric = METRICS[tile.metric];
                 const wordings = [labelOf(metric, t), labelOf(metric, t, 'short')];
                 const place = {

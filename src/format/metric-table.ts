@@ -25,8 +25,8 @@ export interface Metric {
     blank?: string;
     /** Its usual longest text. Tiles size their digits for it, so that they hold still. */
     widest: string;
-    /** Needs firmware 1.3.0 and the form characteristic. */
-    isForm?: boolean;
+    /** What it takes besides a pod. Form takes firmware 1.3.0 and the form characteristic. */
+    needs?: 'form' | 'hrMonitor';
 }
 
 const CM_PER: Record<Units, number> = { km: 100, mi: 30.48 };
@@ -37,7 +37,7 @@ const decimals = (value: number, places: number) =>
     (Math.round(value * 10 ** places + 1e-9) / 10 ** places).toFixed(places);
 
 const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
-    time: { valueIn: (view) => view.activeMs, format: formatDuration, widest: '0:00' },
+    time: { valueIn: (view) => view.activeMs, format: formatDuration, widest: '00:00' },
     speed: {
         valueIn: (view) => view.speedMps,
         format: (speedMps, { units }) => decimals((speedMps * 3600) / METRES_PER[units], 1),
@@ -52,13 +52,13 @@ const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
         },
         unit: { km: 'perKm', mi: 'perMi' },
         blank: NO_PACE,
-        widest: '0:00',
+        widest: '00:00',
     },
     distance: {
         valueIn: (view) => view.distanceM,
         format: (distanceM, { units }) => decimals(distanceM / METRES_PER[units], 2),
         unit: { km: 'km', mi: 'mi' },
-        widest: '0.00',
+        widest: '00.00',
     },
     cadence: {
         valueIn: (view) => view.cadenceSpm,
@@ -66,8 +66,14 @@ const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
         unit: both('spm'),
         widest: '000',
     },
-    heartRate: { valueIn: (view) => view.hr, format: whole, unit: both('bpm'), widest: '000' },
-    hrZone: { valueIn: (view) => view.zone, format: whole, widest: '0' },
+    heartRate: {
+        valueIn: (view) => view.hr,
+        format: whole,
+        unit: both('bpm'),
+        widest: '000',
+        needs: 'hrMonitor',
+    },
+    hrZone: { valueIn: (view) => view.zone, format: whole, widest: '0', needs: 'hrMonitor' },
     stride: {
         valueIn: (view) => view.strideCm,
         format: (strideCm, { units }) => decimals(strideCm / CM_PER[units], 2),
@@ -79,21 +85,21 @@ const ROWS: Record<MetricId, Omit<Metric, 'id'>> = {
         format: whole,
         unit: both('ms'),
         widest: '000',
-        isForm: true,
+        needs: 'form',
     },
     footStrike: {
         // Its place from heel to toe.
         valueIn: (view) => view.strike && STRIKES.indexOf(view.strike),
         format: (place, { t }) => fixedWord(t, `metrics:strike.${STRIKES[place] ?? 'mid'}`),
         widest: '000',
-        isForm: true,
+        needs: 'form',
     },
     legSwing: {
         valueIn: (view) => view.legSwingMs,
         format: whole,
         unit: both('ms'),
         widest: '000',
-        isForm: true,
+        needs: 'form',
     },
 };
 

@@ -6,9 +6,14 @@ export function useFormSupport(): FormSupport {
     return useDevices(({ paired }) => (paired.pod ? formSupport(paired.pod) : 'none'));
 }
 
-/** The runner's own layout, or else the default one for their pod. */
+export function useHasHrMonitor(): boolean {
+    return useDevices(({ paired }) => !!paired.hr);
+}
+
+/** The runner's own layout, or else the default one for their sensors. */
 export function useTiles(orientation: Orientation): Tile[] {
     const edited = useLayouts((layouts) => layouts[orientation]);
     const hasForm = useFormSupport() === 'yes';
-    return edited ?? defaultTiles(orientation, hasForm);
+    const hasHr = useHasHrMonitor();
+    return edited ?? defaultTiles(orientation, hasForm, hasHr);
 }

@@ -1,5 +1,5 @@
-import type { Size } from './tile-placement';
-import { LEADING, scriptOf } from '@/model/scripts';
+import { LEADING, scriptOf, type Script } from '@/model/scripts';
+import type { Size } from './size';
 
 // Sizing text from known widths takes one pass and no measuring, so digits never flicker into place.
 
@@ -10,7 +10,8 @@ const WIDTHS: [RegExp, number][] = [
     [/[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/, 0], // Thai marks above and below a letter
     [/[·'’/tfrเโใไะ]/, 0.42],
     [/[าำ]/, 0.45],
-    [/[mwMW%—ญฌฒณ]/, 1.04],
+    [/[aceosyFL]/, 0.62],
+    [/[▲▼mwMW%—ญฌฒณ]/, 1.04],
     [/[A-Zผฝพฟฬ]/, 0.77],
 ];
 const OTHER_WIDTH = 0.66;
@@ -34,6 +35,15 @@ export function widthInEms(line: string): number {
     return ems * SAFETY;
 }
 
+/** Digits have no descenders, so their line can be tight. Thai words need room for marks. */
+export const VALUE_LEADING: Record<Script, number> = { latin: 1.05, thai: 1.3 };
+/** Large digits are set closer than text, by this many ems, which lets them be larger still. */
+export const VALUE_TRACKING = -0.03;
+
+export function valueEms(value: string): number {
+    return widthInEms(value) + value.length * VALUE_TRACKING;
+}
+
 /** The largest font size at which a line fits a width. */
 export function sizeToFit(line: string, width: number): number {
     return width / widthInEms(line);
@@ -44,18 +54,11 @@ export interface FittedText {
     fontSize: number;
 }
 
-/** Smaller than this, a shorter wording is the better choice. */
-const LEGIBLE_SIZE = 11;
-
-/** The first wording that fits legibly, or else the last one, shrunk until it fits. */
+/** The first wording that fits at full size, or else the last one, shrunk until it fits. */
 export function fitWording(wordings: string[], width: number, largest: number): FittedText {
-    const fitted = wordings.map((text) => ({
-        text,
-        fontSize: Math.min(largest, sizeToFit(text, width)),
-    }));
-    const isGood = ({ fontSize }: FittedText) =>
-        fontSize >= Math.min(largest, Math.max(LEGIBLE_SIZE, largest * 0.75));
-    return fitted.find(isGood) ?? fitted.at(-1) ?? { text: '', fontSize: largest };
+    const text =
+        wordings.find((each) => sizeToFit(each, width) >= largest) ?? wordings.at(-1) ?? '';
+    return { text, fontSize: Math.min(largest, sizeToFit(text, width)) };
 }
 
 /** Breaks a message at its spaces, into lines that fill a box at the largest size. */

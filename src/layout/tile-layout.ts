@@ -36,16 +36,18 @@ export const layoutsSchema = z.object({ portrait: editedTiles, landscape: edited
 
 const numberTile = (metric: MetricId, size: TileSize): Tile => ({ metric, size, style: 'number' });
 
-/** The five core metrics, then form on a pod that sends it and heart rate on one that does not. */
-export function defaultTiles(orientation: Orientation, hasForm: boolean): Tile[] {
+const FORM_TILES = (['groundContact', 'footStrike', 'legSwing'] as const).map((metric) =>
+    numberTile(metric, 'S'),
+);
+const HEART_TILES: Tile[] = [
+    numberTile('heartRate', 'S'),
+    { metric: 'hrZone', size: 'S', style: 'bar' },
+];
+
+/** The five core metrics, then form on a pod that sends it, or else heart rate if there is one. */
+export function defaultTiles(orientation: Orientation, hasForm: boolean, hasHr = false): Tile[] {
     const secondary = orientation === 'portrait' ? 'M' : 'S';
-    const extras: Tile[] = hasForm
-        ? [
-              numberTile('groundContact', 'S'),
-              numberTile('footStrike', 'S'),
-              numberTile('legSwing', 'S'),
-          ]
-        : [numberTile('heartRate', 'S'), { metric: 'hrZone', size: 'S', style: 'bar' }];
+    const extras = hasForm ? FORM_TILES : hasHr ? HEART_TILES : [];
     return [
         numberTile('pace', 'L'),
         numberTile('time', 'M'),

@@ -1,131 +1,106 @@
-import { sum } from '@/running/statistics';
-import type { Tile, TileSize } from './tile-layout';
+import type { Frame, Size } from './size';
+import { TILE_SIZES, type TileSize } from './tile-layout';
+import {
+    TILE_PADDING,
+    measureTile,
+    roomNeeded,
+    type TileMeasures,
+    type TileShape,
+} from './tile-measures';
+import { isInOrder, isTidy, packRows, stretchRows, type Row } from './tile-rows';
 
-export interface Size {
-    width: number;
-    height: number;
+export interface PlacedTile extends TileMeasures {
+    frame: Frame;
 }
 
-export interface Frame extends Size {
-    left: number;
-    top: number;
-}
-
-/** Tiles share the screen's area in these proportions. */
-const AREA: Record<TileSize, number> = { S: 1, M: 1.6, L: 4.5 };
-/** The powers to which those proportions are raised, tried in turn. */
-const CONTRASTS = [1, 0.7, 0.45, 0.2];
-/** With its gap. */
-const LEAST_TILE: Size = { width: 84, height: 64 };
-/** A typical tile, for judging how large its digits could be. */
-const TYPICAL = { digitsWide: 2.5, sidePadding: 12, captions: 28, digitsShare: 0.8 };
-/** Unlike neighbours, and stacks, must earn their untidiness with larger digits. */
-const UNTIDY_COST = 0.7;
-const STACK_COST = 0.05;
-const CRAMPED_COST = 100;
-/** Scores this close are equal, so that rounding never picks the plan. */
-const TIE = 1e-9;
-
-/** A row is a list of columns, and a column one tile or two stacked. Each tile is its area. */
-type Row = number[][];
-
-interface Plan {
-    frames: Frame[];
-    bottom: number;
-    score: number;
-}
+export const TILE_GAP = 8;
+/** A screen has three sizes of digits, in these proportions. */
+const PROPORTIONS: Record<TileSize, number> = { S: 1, M: 1.25, L: 2.45 };
+/** Once a size spans the screen, the smaller ones go on growing until they are this near it. */
+const LEAST_STEP = PROPORTIONS.M;
+/** Rows of unlike tiles are used only when that makes the digits this much larger. */
+const UNTIDY_GAIN = 1.15;
+const LARGEST_DIGITS = 1024;
+const SEARCH_STEP = 0.25;
 
 /**
- * Fills an area with tiles, in reading order. Where a tile would be too small to read, the three
- * sizes move closer together until it is not.
+ * Fills an area with tiles in reading order, with the largest digits at which they all fit.
+ * It gives nothing for an area too small to hold them, as a screen is for a moment while it turns.
  */
-export function placeTiles(tiles: readonly Pick<Tile, 'size'>[], area: Size, gap: number): Frame[] {
+export function placeTiles(shapes: TileShape[], area: Size, fontScale = 1): PlacedTile[] {
     // Each tile takes a gap with it, and the last ones hang theirs over the edge.
-    const whole = { width: area.width + gap, height: area.height + gap };
-    let frames: Frame[] = [];
-    for (const contrast of CONTRASTS) {
-        frames = bestFrames(
-            tiles.map(({ size }) => AREA[size] ** contrast),
-            whole,
-        );
-        if (!frames.some(isCramped)) break;
-    }
-    return frames.map((frame) => onWholePoints(frame, gap));
-}
+    const whole = withGap(area);
+    const limits = digitLimits(shapes, area.width);
+    const digitsAt = (scale: number, { size }: TileShape) =>
+        Math.min(scale * PROPORTIONS[size], limits[size]);
+    const blocksAt = (scale: number) =>
+        shapes.map((shape) => ({
+            ...withGap(roomNeeded(shape, digitsAt(scale, shape), fontScale)),
+            weight: PROPORTIONS[shape.size],
+        }));
 
-/** Of all the ways to break tiles into rows, the one that gives the largest digits. */
-function bestFrames(areas: number[], whole: Size): Frame[] {
-    const heightPerArea = whole.height / sum(areas);
-    // plans[n] is the best plan for the first n tiles. A row's shape depends on no other row.
-    const plans: Plan[] = [{ frames: [], bottom: 0, score: 0 }];
-    for (let end = 1; end <= areas.length; end += 1) {
-        let best: Plan = { frames: [], bottom: 0, score: -Infinity };
-        plans.forEach((above, start) => {
-            const inRow = areas.slice(start, end);
-            const height = sum(inRow) * heightPerArea;
-            for (const row of rowsOf(inRow)) {
-                const frames = rowFrames(row, above.bottom, whole.width / sum(inRow), height);
-                const score = above.score + legibility(frames, inRow) - untidiness(row);
-                if (score <= best.score + TIE) continue;
-                best = {
-                    frames: [...above.frames, ...frames],
-                    bottom: above.bottom + height,
-                    score,
-                };
-            }
-        });
-        plans.push(best);
-    }
-    return plans.at(-1)?.frames ?? [];
-}
+    const tidy = largestThatFits((scale) => packRows(blocksAt(scale), whole, isTidy));
+    const any = largestThatFits((scale) => packRows(blocksAt(scale), whole, isInOrder));
+    const { scale, rows } = any.scale > tidy.scale * UNTIDY_GAIN ? any : tidy;
 
-function isCramped({ width, height }: Size): boolean {
-    return width < LEAST_TILE.width || height < LEAST_TILE.height;
-}
-
-/** Every way to set tiles side by side, with pairs of equals stacked beside a larger one. */
-function rowsOf(areas: number[], largest = Math.max(...areas)): Row[] {
-    const [first, second] = areas;
-    if (first === undefined) return [[]];
-    const alone = rowsOf(areas.slice(1), largest).map((rest) => [[first], ...rest]);
-    if (first !== second || first === largest) return alone;
-    return [...alone, ...rowsOf(areas.slice(2), largest).map((rest) => [[first, second], ...rest])];
-}
-
-function rowFrames(row: Row, top: number, widthPerArea: number, rowHeight: number): Frame[] {
-    let right = 0;
-    return row.flatMap((column) => {
-        const width = widthPerArea * sum(column);
-        const height = rowHeight / column.length;
-        const left = right;
-        right += width;
-        return column.map((_, place) => ({ left, top: top + place * height, width, height }));
+    const frames = stretchRows(rows, whole).map(onWholePoints);
+    const placed = shapes.flatMap((shape, index) => {
+        const frame = frames[index];
+        return frame ? { frame, ...measureTile(shape, digitsAt(scale, shape), fontScale) } : [];
     });
+    return placed.map((tile) => linedUp(tile, placed));
 }
 
-/** Logarithmic, so that rescuing a cramped tile counts for more than enlarging a roomy one. */
-function legibility(frames: Frame[], areas: number[]): number {
-    const scores = frames.map(({ width, height }, index) => {
-        const byWidth = (width - TYPICAL.sidePadding) / TYPICAL.digitsWide;
-        const byHeight = (height - TYPICAL.captions) * TYPICAL.digitsShare;
-        // The runner made a tile large because it matters more.
-        return Math.log(Math.max(1, Math.min(byWidth, byHeight))) * (areas[index] ?? 1);
-    });
-    return sum(scores) - frames.filter(isCramped).length * CRAMPED_COST;
+function withGap({ width, height }: Size): Size {
+    return { width: width + TILE_GAP, height: height + TILE_GAP };
 }
 
-function untidiness(row: Row): number {
-    const singles = row.filter((column) => column.length === 1).flat();
-    return (new Set(singles).size - 1) * UNTIDY_COST + (row.length - singles.length) * STACK_COST;
+/** For each size, digits that span the width, or that come as near the next size up as they may. */
+function digitLimits(shapes: TileShape[], width: number): Record<TileSize, number> {
+    const limits = { S: 0, M: 0, L: 0 };
+    let limit = LARGEST_DIGITS;
+    for (const size of [...TILE_SIZES].reverse()) {
+        const ems = shapes.filter((shape) => shape.size === size).map(({ value }) => value.width);
+        if (ems.length === 0) continue;
+        limits[size] = Math.floor(Math.min(limit, (width - 2 * TILE_PADDING) / Math.max(...ems)));
+        limit = limits[size] / LEAST_STEP;
+    }
+    return limits;
+}
+
+function largestThatFits(rowsAt: (scale: number) => Row[] | null) {
+    let best = { scale: 0, rows: [] as Row[] };
+    for (let step = LARGEST_DIGITS / 2; step >= SEARCH_STEP; step /= 2) {
+        const scale = best.scale + step;
+        const rows = rowsAt(scale);
+        if (rows) best = { scale, rows };
+    }
+    return best;
 }
 
 /** Rounds edges and not sizes, so that every gap comes out the same. */
-function onWholePoints({ left, top, width, height }: Frame, gap: number): Frame {
+function onWholePoints({ left, top, width, height }: Frame): Frame {
     const edge = (at: number) => Math.round(at + 1e-6);
     return {
         left: edge(left),
         top: edge(top),
-        width: edge(left + width) - edge(left) - gap,
-        height: edge(top + height) - edge(top) - gap,
+        width: edge(left + width) - edge(left) - TILE_GAP,
+        height: edge(top + height) - edge(top) - TILE_GAP,
     };
+}
+
+/** Like tiles in a row take the lines of the one with a note, so that their digits are level. */
+function linedUp(tile: PlacedTile, all: PlacedTile[]): PlacedTile {
+    const { frame, digitSize, valueHeight } = tile;
+    const alike = all.filter(
+        (other) =>
+            other.frame.top === frame.top &&
+            other.frame.height === frame.height &&
+            other.digitSize === digitSize &&
+            other.noteHeight > 0,
+    );
+    const lines = Math.max(0, ...alike.map((other) => other.valueHeight));
+    // A dial is taller than their digits, and keeps the room of the note.
+    if (valueHeight > lines) return tile;
+    return { ...tile, valueHeight: lines, noteHeight: alike[0]?.noteHeight ?? 0 };
 }

@@ -12,13 +12,23 @@ export interface FittedLineProps
     color?: ColorName;
     /** Line height over font size, where the script's own is looser than needed. */
     leading?: number;
+    /** Extra space between letters, over font size. */
+    tracking?: number;
     /** Shown in place of the text, which then only chooses the font. */
     children?: ReactNode;
 }
 
 /** Centred text whose size has been worked out to fit, so the phone must not scale it again. */
 export function FittedLine(props: FittedLineProps) {
-    const { text, fontSize: wanted, weight = 'semibold', color = 'text', leading, ...rest } = props;
+    const {
+        text,
+        fontSize: wanted,
+        weight = 'semibold',
+        color = 'text',
+        leading,
+        tracking = 0,
+        ...rest
+    } = props;
     // A screen has next to no room for a moment as it turns, and Android throws on a size of 0.
     const fontSize = wanted >= 1 ? wanted : 1;
     const script = scriptOf(text);
@@ -27,6 +37,7 @@ export function FittedLine(props: FittedLineProps) {
         fontFamily: FONT_FAMILIES[script][weight],
         fontVariant: ['tabular-nums'],
         lineHeight: fontSize * (leading ?? LEADING[script]),
+        letterSpacing: fontSize * tracking,
         textAlign: 'center',
         color: useColors()[color],
     };

@@ -1,6 +1,6 @@
+import { textOf, type Metric } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
 import { useRunState } from '@/hooks/use-stores';
-import { textOf, type Metric } from '@/format/metric-table';
 import type { LiveView } from '@/running/live-run';
 
 /** Select text or a rounded number, so that a packet renders only what it visibly changes. */
@@ -22,4 +22,9 @@ const withZeros = (text: string) => text.replace(/\d/g, '0');
 /** That text with zeros for digits. Digits are all one width, so it is as wide, and seldom changes. */
 export function useLiveShape(metric: Metric): string {
     return useLiveText(metric, withZeros);
+}
+
+/** Goes inside a line of text. A packet then renders these digits, and not the line. */
+export function LiveText({ metric, reshape }: { metric: Metric; reshape?: typeof asItIs }) {
+    return useLiveText(metric, reshape);
 }

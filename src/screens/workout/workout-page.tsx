@@ -1,20 +1,17 @@
 import { router, useFocusEffect } from 'expo-router';
-
-import RotateCw from 'lucide-react-native/icons/rotate-cw-square';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DarkStatusBar } from '@/components/dark-status-bar';
-import { RoundButton } from '@/components/primitives/pill-button';
 import { useRunState } from '@/hooks/use-stores';
 import type { Orientation } from '@/layout/tile-layout';
 import { PauseControl } from './components/pause-control';
 import { StatusLine } from './components/status-line';
 import { STOP_SIZE, StopControl } from './components/stop-control';
 import { StopDialogs } from './components/stop-dialogs';
+import { TurnControl } from './components/turn-control';
 import { TurnableScreen } from './components/turnable-screen';
-import { HeaderButton, WorkoutHeader } from './components/workout-header';
+import { WorkoutHeader } from './components/workout-header';
 import { TileGrid } from './tiles/tile-grid';
 import { useScreenAwake } from './use-screen-awake';
 import { useStopping } from './use-stopping';
@@ -39,23 +36,20 @@ export function WorkoutPage() {
 }
 
 function Dashboard({ orientation, onTurn }: { orientation: Orientation; onTurn: () => void }) {
-    const { t } = useTranslation();
     const stopping = useStopping();
     useScreenAwake();
     const isLandscape = orientation === 'landscape';
-    const turn = { label: t('workout:turn'), icon: RotateCw, onPress: onTurn };
     return (
         <View testID="workout" style={styles.screen}>
             <DarkStatusBar />
             <WorkoutHeader
                 orientation={orientation}
                 status={<StatusLine isHinting={stopping.step === 'hint'} />}
-                extraControl={isLandscape && <HeaderButton {...turn} />}
             />
             <View style={[styles.body, isLandscape && styles.sideBySide]}>
                 <TileGrid orientation={orientation} />
                 <View style={[styles.controls, !isLandscape && styles.sideBySide]}>
-                    {!isLandscape && <RoundButton {...turn} style={styles.turn} />}
+                    <TurnControl onPress={onTurn} />
                     <PauseControl isUpright={isLandscape} />
                     <StopControl
                         onHeld={stopping.stop}
@@ -81,5 +75,4 @@ const styles = StyleSheet.create((theme, { insets }) => ({
     },
     sideBySide: { flexDirection: 'row' },
     controls: { gap: theme.gap(2), minWidth: STOP_SIZE },
-    turn: { width: theme.touch.workout, height: theme.touch.workout, alignSelf: 'center' },
 }));

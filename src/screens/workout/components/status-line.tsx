@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { useRunState } from '@/hooks/use-stores';
-import type { Size } from '@/layout/tile-placement';
+import type { Size } from '@/layout/size';
 import type { RunState } from '@/stores/run-store';
 import { fitParagraph } from '@/layout/text-fit';
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,33 +11,30 @@ import { goBack } from '@/components/page';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { Icon, type IconDrawing } from '@/components/primitives/icon';
 import { Tappable } from '@/components/primitives/tappable';
-import { useDisplay } from '@/hooks/use-display';
 import { useDevices, useRunState } from '@/hooks/use-stores';
+import { useHasHrMonitor } from '@/hooks/use-tiles';
 import { batteryText } from '@/format/device-text';
 import { NO_VALUE } from '@/format/durations';
-import { METRICS, labelOf, unitOf } from '@/format/metric-table';
 import type { Orientation } from '@/layout/tile-layout';
-import { ZONE_COLORS } from '@/theme/tokens';
-import { useLive, useLiveText } from '../use-live';
+import { HeartReading } from './heart-reading';
 
 interface WorkoutHeaderProps {
     orientation: Orientation;
     /** The status line: in the row when there is width for it, and otherwise below. */
     status: ReactNode;
-    extraControl?: ReactNode;
 }
 
 /** Lime while running and amber while paused, with what must always be in sight. */
-export function WorkoutHeader({ orientation, status, extraControl }: WorkoutHeaderProps) {
+export function WorkoutHeader({ orientation, status }: WorkoutHeaderProps) {
     const { t } = useTranslation();
     const isPaused = useRunState(({ phase }) => phase === 'paused');
     const isDemo = useRunState(({ header }) => header?.isDemo);
+    const hasHrMonitor = useHasHrMonitor();
     const isLandscape = orientation === 'landscape';
     return (
         <View style={[styles.header, isPaused && styles.paused]}>
             <View style={styles.row}>
                 <HeaderButton label={t('workout:leave')} icon={ChevronLeft} onPress={goBack} />
-                {extraControl}
                 <View style={styles.pod}>
                     <PodBattery />
                     {isDemo && <DemoBadge />}
@@ -51,18 +47,14 @@ export function WorkoutHeader({ orientation, status, extraControl }: WorkoutHead
                         onPress={() => router.navigate(`/layout?orientation=${orientation}`)}
                     />
                 )}
-                <View style={styles.reading}>
-                    <Icon icon={Heart} size={16} color="onFill" isFilled />
-                    <HeartRate />
-                </View>
-                <ZoneChip />
+                {hasHrMonitor && <HeartReading />}
             </View>
             {!isLandscape && <View style={styles.statusBelow}>{status}</View>}
         </View>
     );
 }
 
-export function HeaderButton(props: { label: string; icon: IconDrawing; onPress: () => void }) {
+function HeaderButton(props: { label: string; icon: IconDrawing; onPress: () => void }) {
     return (
         <Tappable aria-label={props.label} onPress={props.onPress} style={styles.target}>
             <View style={styles.disc}>
@@ -82,46 +74,6 @@ function PodBattery() {
                 testID="header-battery"
                 text={battery === null ? NO_VALUE : `${battery}%`}
                 fontSize={14}
-                color="onFill"
-            />
-        </View>
-    );
-}
-
-/** Only the text renders with each beat. */
-function HeartRate() {
-    const display = useDisplay();
-    const metric = METRICS.heartRate;
-    const [name, unit] = [labelOf(metric, display.t), unitOf(metric, display)];
-    const text = useLiveText(metric);
-    return (
-        <FittedLine
-            testID="header-hr"
-            role="img"
-            aria-label={`${name} ${text} ${unit}`}
-            text={text}
-            fontSize={28}
-            weight="heavy"
-            color="onFill"
-        />
-    );
-}
-
-function ZoneChip() {
-    const { t } = useTranslation();
-    const zone = useLive((view) => view.zone);
-    return (
-        <View
-            accessible
-            role="img"
-            aria-label={t('metrics:zoneLong', { zone: zone ?? NO_VALUE })}
-            style={[styles.zone, zone !== null && { backgroundColor: ZONE_COLORS[zone - 1] }]}
-        >
-            <FittedLine
-                testID="header-zone"
-                text={zone ? t('metrics:zoneShort', { zone }) : NO_VALUE}
-                fontSize={16}
-                weight="heavy"
                 color="onFill"
             />
         </View>
@@ -156,13 +108,5 @@ const styles = StyleSheet.create((theme, { insets }) => ({
     pod: { alignItems: 'flex-start', gap: theme.gap(0.5) },
     middle: { flex: 1, alignSelf: 'stretch', paddingVertical: theme.gap(1.5) },
     reading: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(0.5) },
-    zone: {
-        width: theme.gap(10),
-        marginLeft: theme.gap(1.5),
-        paddingVertical: theme.gap(0.5),
-        borderRadius: theme.corner.pill,
-        borderWidth: 2,
-        borderColor: theme.colors.onFill,
-    },
     statusBelow: { height: theme.gap(9), paddingBottom: theme.gap(1.5) },
 }));

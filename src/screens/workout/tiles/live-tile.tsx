@@ -1,66 +1,62 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
+import { tileLabels } from '@/components/tile-shape';
+import { METRICS, type Metric } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
-import { useFontScale } from '@/hooks/use-font-scale';
-import { useFormSupport } from '@/hooks/use-tiles';
-import { METRICS, labelOf, unitOf } from '@/format/metric-table';
-import type { Tile } from '@/layout/tile-layout';
-import type { Frame } from '@/layout/tile-placement';
+import { useFormSupport, useHasHrMonitor } from '@/hooks/use-tiles';
 import { fitParagraph, fitWording } from '@/layout/text-fit';
-import { scriptOf } from '@/model/scripts';
-import { TileFooter, hasMoreThanUnit } from './tile-footer';
-import { measureTile } from './tile-measures';
+import type { Tile } from '@/layout/tile-layout';
+import { LABEL_INSET, TILE_PADDING } from '@/layout/tile-measures';
+import type { PlacedTile } from '@/layout/tile-placement';
+import { TileNote } from './tile-note';
 import { TileValue } from './tile-value';
 import { ZoneDial } from './zone-gauges';
 
-/** A tile this much wider than tall is short of height, so its unit joins its label. */
-const WIDE_SHAPE = 1.7;
-/** No value of three or more characters is taller than this share of its width. */
-const TALLEST_VALUE = 0.6;
+/** Why a tile can show nothing with the sensors that are paired, if it cannot. */
+function useLack({ needs }: Metric) {
+    const formSupport = useFormSupport();
+    const hasHrMonitor = useHasHrMonitor();
+    if (needs === 'form' && formSupport !== 'yes') return formSupport;
+    return needs === 'hrMonitor' && !hasHrMonitor ? needs : null;
+}
 
 /** The frame and label of a tile. Its parts follow the run themselves, so this renders rarely. */
-export function LiveTile({ tile, frame }: { tile: Tile; frame: Frame }) {
+export function LiveTile({ tile, placed }: { tile: Tile; placed: PlacedTile }) {
     const display = useDisplay();
-    const { t } = display;
-    const fontScale = useFontScale();
-    const support = useFormSupport();
     const metric = METRICS[tile.metric];
-    const message = metric.isForm && support !== 'yes' ? t(`workout:form.${support}`) : null;
-
-    const labels = [labelOf(metric, t), labelOf(metric, t, 'short')];
-    const unit = message ? '' : unitOf(metric, display);
-    const isWide = frame.width > frame.height * WIDE_SHAPE;
-    const hasFooter = !message && tile.style !== 'dial' && (hasMoreThanUnit(tile) || !isWide);
-    const script = scriptOf(labels.join(''));
-    const { padding, room, captionHeight, captionSize } = measureTile(
-        frame,
-        hasFooter,
-        script,
-        fontScale,
-    );
-    // The same for tiles of one size, so that their captions line up.
-    const tallest = room.width * (metric.id === 'hrZone' ? 1 : TALLEST_VALUE);
-    const valueRoom = { width: room.width, height: Math.min(room.height, tallest) };
-    const wordings = unit && !hasFooter ? labels.map((label) => `${label} · ${unit}`) : labels;
+    const lack = useLack(metric);
+    const { frame, digitSize, labelSize, noteSize, labelHeight, valueHeight, noteHeight } = placed;
+    const textWidth = frame.width - 2 * LABEL_INSET;
+    const hasNote = noteHeight > 0 && !lack;
+    const messageRoom = { width: textWidth, height: valueHeight + noteHeight };
 
     return (
-        <View accessible testID={`tile-${metric.id}`} style={[styles.tile, frame, { padding }]}>
-            <View style={[styles.centred, { height: captionHeight }]}>
-                <FittedLine color="muted" {...fitWording(wordings, room.width, captionSize)} />
+        <View accessible testID={`tile-${metric.id}`} style={[styles.tile, frame]}>
+            <View style={[styles.line, { height: labelHeight }]}>
+                <FittedLine
+                    color="muted"
+                    {...fitWording(tileLabels(metric, display), textWidth, labelSize)}
+                />
             </View>
-            {message ? (
-                <FittedLine {...fitParagraph(message, room, captionSize * 1.2)} />
-            ) : tile.style === 'dial' ? (
-                <ZoneDial room={room} />
-            ) : (
-                <View style={[styles.centred, { height: valueRoom.height }]}>
-                    <TileValue metric={metric} room={valueRoom} />
-                </View>
-            )}
-            {hasFooter && (
-                <View style={[styles.centred, { height: captionHeight }]}>
-                    <TileFooter tile={tile} width={room.width} largest={captionSize} />
+            <View style={[styles.line, { height: lack ? messageRoom.height : valueHeight }]}>
+                {lack ? (
+                    <FittedLine
+                        {...fitParagraph(display.t(`workout:lack.${lack}`), messageRoom, noteSize)}
+                    />
+                ) : tile.style === 'dial' ? (
+                    <ZoneDial digitSize={digitSize} />
+                ) : (
+                    <TileValue
+                        metric={metric}
+                        digitSize={digitSize}
+                        width={frame.width - 2 * TILE_PADDING}
+                    />
+                )}
+            </View>
+            {hasNote && (
+                <View style={[styles.line, { height: noteHeight }]}>
+                    <TileNote tile={tile} width={textWidth} noteSize={noteSize} />
                 </View>
             )}
         </View>
@@ -76,5 +72,5 @@ const styles = StyleSheet.create((theme) => ({
         // A browser then lays out and paints only the tile that changed.
         _web: { contain: 'strict' },
     },
-    centred: { justifyContent: 'center' },
+    line: { justifyContent: 'center' },
 }));

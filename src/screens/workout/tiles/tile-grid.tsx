@@ -1,17 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
+import { tileShape } from '@/components/tile-shape';
+import { useDisplay } from '@/hooks/use-display';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useTiles } from '@/hooks/use-tiles';
+import type { Size } from '@/layout/size';
 import type { Orientation } from '@/layout/tile-layout';
-import { placeTiles, type Size } from '@/layout/tile-placement';
+import { placeTiles } from '@/layout/tile-placement';
 import { LiveTile } from './live-tile';
 
 /** Fills the room that it is given with the runner's tiles. Nothing scrolls. */
 export function TileGrid({ orientation }: { orientation: Orientation }) {
-    const { theme } = useUnistyles();
+    const display = useDisplay();
+    const fontScale = useFontScale();
     const tiles = useTiles(orientation);
     const [area, setArea] = useState<Size | null>(null);
-    const frames = area ? placeTiles(tiles, area, theme.gap(2)) : [];
+    const shapes = tiles.map((tile) => tileShape(tile, display));
+    const places = area ? placeTiles(shapes, area, fontScale) : [];
     return (
         <View
             testID="tiles"
@@ -22,8 +28,8 @@ export function TileGrid({ orientation }: { orientation: Orientation }) {
             }}
         >
             {tiles.map((tile, index) => {
-                const frame = frames[index];
-                return frame && <LiveTile key={tile.metric} tile={tile} frame={frame} />;
+                const placed = places[index];
+                return placed && <LiveTile key={tile.metric} tile={tile} placed={placed} />;
             })}
         </View>
     );

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
+import { DIAL_EMS } from '@/components/tile-shape';
 import { METRICS } from '@/format/metric-table';
-import type { Size } from '@/layout/tile-placement';
 import { ZONE_COLORS } from '@/theme/tokens';
 import { useLive } from '../use-live';
 import { TileValue } from './tile-value';
@@ -44,7 +44,7 @@ export function ZoneBar({ height }: { height: number }) {
 }
 
 /** The dial is drawn in a square of 100, and leaves out the bottom of it. */
-const DIAL = { sweep: 240, radius: 43, stroke: 10, gapDegrees: 1.5, heightShare: 0.78 };
+const DIAL = { sweep: 240, radius: 43, stroke: 10, gapDegrees: 1.5 };
 const NEEDLE_MS = 300;
 
 function zoneArc(index: number): string {
@@ -57,13 +57,17 @@ function zoneArc(index: number): string {
     return `M ${from} A ${DIAL.radius} ${DIAL.radius} 0 0 1 ${to}`;
 }
 
-export function ZoneDial({ room }: { room: Size }) {
-    const size = Math.min(room.width, room.height / DIAL.heightShare);
-    const height = size * DIAL.heightShare;
+export function ZoneDial({ digitSize }: { digitSize: number }) {
+    const size = digitSize * DIAL_EMS.width;
+    const height = digitSize * DIAL_EMS.height;
     return (
         <View testID="zone-dial" style={[styles.dial, { width: size, height }]}>
             <View aria-hidden style={styles.face}>
-                <Svg width={size} height={height} viewBox={`0 0 100 ${100 * DIAL.heightShare}`}>
+                <Svg
+                    width={size}
+                    height={height}
+                    viewBox={`0 0 100 ${(100 * DIAL_EMS.height) / DIAL_EMS.width}`}
+                >
                     {ZONE_COLORS.map((color, index) => (
                         <Path
                             key={color}
@@ -76,7 +80,7 @@ export function ZoneDial({ room }: { room: Size }) {
                 </Svg>
                 <Needle size={size} />
             </View>
-            <TileValue metric={METRICS.hrZone} room={{ width: size * 0.56, height: size * 0.56 }} />
+            <TileValue metric={METRICS.hrZone} digitSize={digitSize} width={digitSize} />
         </View>
     );
 }
@@ -105,7 +109,7 @@ function Needle({ size }: { size: number }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    bar: { flex: 1, justifyContent: 'center' },
+    bar: { width: '80%', alignSelf: 'center', justifyContent: 'center' },
     knob: {
         position: 'absolute',
         borderRadius: theme.corner.pill,

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { METRICS, unitOf, type Metric } from '@/format/metric-table';
+import { useDisplay } from '@/hooks/use-display';
+import type { Tile } from '@/layout/tile-layout';
+import type { LiveView } from '@/running/live-run';
+import { STRIKES } from '@/running/types';
+import { useLive, useLiveShape } from '../use-live';
+import { NoteLine, type NoteRoom } from './note-line';
+import { ZoneBar } from './zone-gauges';
+
+/** A gauge's height, against the size of a note's text. */
+const GAUGE_SHARE = 0.6;
+const average = (view: LiveView) => view.avgSpeedMps;
+const AVERAGE_PACE: Metric = { ...METRICS.pace, valueIn: average };
+const AVERAGE_SPEED: Metric = { ...METRICS.speed, valueIn: average };
+
+/** What goes under a value, for the tiles that have something. */
+export function TileNote({ tile, ...room }: NoteRoom & { tile: Tile }) {
+    switch (tile.metric) {
+        case 'pace':
+            return <Average metric={AVERAGE_PACE} {...room} />;
+        case 'speed':
+            return <Average metric={AVERAGE_SPEED} {...room} />;
+        case 'cadence':
+            return <CadenceNote {...room} />;
+        case 'groundContact':
+            return <FormNote {...room} />;
+        case 'legSwing':
+            return <FormNote {...room} />;
+        case 'footStrike':
+            return <StrikeMarker {...room} />;
+        default:
+            return tile.style === 'bar' && <ZoneBar height={room.noteSize * GAUGE_SHARE} />;
+    }
+}
+
+function Average({ metric, ...room }: NoteRoom & { metric: Metric }) {
+    const { t } = useDisplay();
+    const value = { figure: useLiveShape(metric), live: metric };
+    const wordings = [t('workout:average'), t('workout:averageShort')].map((word) => [word, value]);
+    return <NoteLine wordings={wordings} {...room} />;
+}
+
+function CadenceNote(room: NoteRoom) {
+    const display = useDisplay();
+    const hasStride = useLive((view) => view.strideCm !== null);
+    const stride = [
+        { figure: useLiveShape(METRICS.stride), live: METRICS.stride },
+        unitOf(METRICS.stride, display),
+    ];
+    if (!hasStride) return null;
+    const wordings = [[display.t('workout:stride'), ...stride], stride];
+    return <NoteLine wordings={wordings} {...room} />;
+}
+
+function FormNote(room: NoteRoom) {
+    const { t } = useDisplay();
+    const isWalking = useLive((view) => view.isWalking);
+    return <NoteLine wordings={[isWalking ? [t('workout:movement.walking')] : []]} {...room} />;
+}
+
+/** Heel, mid and fore from left to right, with the present one filled. */
+function StrikeMarker({ noteSize }: NoteRoom) {
+    const current = useLive((view) => view.strike);
+    if (!current) return null;
+    const dot = { width: noteSize * GAUGE_SHARE, height: noteSize * GAUGE_SHARE };
+    return (
+        <View aria-hidden style={styles.marker}>
+            {STRIKES.map((strike) => (
+                <View key={strike} style={[styles.place, dot, strike === current && styles.lit]} />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    marker: { flexDirection: 'row', justifyContent: 'center', gap: theme.gap(1.5) },
+    place: { borderRadius: theme.corner.pill, borderWidth: 1.5, borderColor: theme.colors.mark },
+    lit: { borderWidth: 0, backgroundColor: theme.colors.text },
+}));
