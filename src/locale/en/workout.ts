@@ -14,10 +14,9 @@ export const workout = {
         full: 'Storage is full. The run is kept; retrying.',
         other: 'Can’t write to storage. The run is kept; retrying.',
     },
-    average: 'average',
-    averageShort: 'avg',
+    average: 'average {{value}}',
+    note: { average: 'average', averageShort: 'avg', stride: 'stride' },
     recording: 'Recording',
-    stride: 'stride',
     lack: {
         oldFirmware: 'Needs firmware 1.3.0',
         none: 'This pod doesn’t send form data',

@@ -16,10 +16,9 @@ export const workout: typeof english = {
         full: 'พื้นที่เต็ม ข้อมูลยังอยู่ กำลังลองบันทึกใหม่',
         other: 'บันทึกไม่สำเร็จ ข้อมูลยังอยู่ กำลังลองใหม่',
     },
-    average: 'เฉลี่ย',
-    averageShort: 'เฉลี่ย',
+    average: 'เฉลี่ย {{value}}',
+    note: { average: 'เฉลี่ย', averageShort: 'เฉลี่ย', stride: 'ช่วงก้าว' },
     recording: 'กำลังบันทึกการวิ่ง',
-    stride: 'ช่วงก้าว',
     lack: {
         oldFirmware: 'ต้องใช้ เฟิร์มแวร์ 1.3.0',
         none: 'ฟุตพอดนี้ ไม่ส่งข้อมูล ท่าวิ่ง',

@@ -38,7 +38,10 @@ export function TileNote({ tile, ...room }: NoteRoom & { tile: Tile }) {
 function Average({ metric, ...room }: NoteRoom & { metric: Metric }) {
     const { t } = useDisplay();
     const value = { figure: useLiveShape(metric), live: metric };
-    const wordings = [t('workout:average'), t('workout:averageShort')].map((word) => [word, value]);
+    const wordings = [t('workout:note.average'), t('workout:note.averageShort')].map((word) => [
+        word,
+        value,
+    ]);
     return <NoteLine wordings={wordings} {...room} />;
 }
 
@@ -50,7 +53,7 @@ function CadenceNote(room: NoteRoom) {
         unitOf(METRICS.stride, display),
     ];
     if (!hasStride) return null;
-    const wordings = [[display.t('workout:stride'), ...stride], stride];
+    const wordings = [[display.t('workout:note.stride'), ...stride], stride];
     return <NoteLine wordings={wordings} {...room} />;
 }
 
