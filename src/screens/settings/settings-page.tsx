@@ -12,6 +12,7 @@ import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { useDisplay } from '@/hooks/use-display';
 import { useSetting } from '@/hooks/use-stores';
 import { METRICS, textWithUnit } from '@/format/metric-table';
+import { BackupRows } from './backup/backup-rows';
 import { DemoControls } from './components/demo-controls';
 import { RateRow, ShareRow } from './components/store-rows';
 
@@ -61,6 +62,7 @@ export function SettingsPage() {
                     onPress={() => router.navigate('/layout')}
                 />
             </RowGroup>
+            <BackupRows />
             <DemoControls />
             <RowGroup>
                 <ShareRow />

@@ -1,0 +1,181 @@
+import { countRunsInNoBackup, readRunIds, writeBackedUp } from '@/db/backup-queries';
+import type { RunDatabase } from '@/db/run-database';
+import {
+    BACKUP_EXTENSION,
+    BackupFileError,
+    type BackupFault,
+    type BackupStep,
+    type RestoreReport,
+} from '@/model/backup';
+import { localDay } from '@/model/calendar';
+import type { Clock } from '@/model/clock';
+import { logError } from '@/model/log-error';
+import type { SavedLastBackup } from '@/storage/saved-backup';
+import type { Stores } from '@/stores';
+import type { FileExchange, PickedFile } from '../files/file-exchange';
+import { writeFaultOf } from '../files/write-fault';
+import type { RunLibrary } from '../workout/run-library';
+import { FORMAT_NAME, FORMAT_VERSION, headerSchema, runSchema } from './backup-format';
+import { BackupJob, Cancelled } from './backup-job';
+import type { BackupSettings } from './backup-settings';
+import { LineWriter } from './packed-lines';
+import { readBackup } from './read-backup';
+import { factsOf, samplesOf, toBackupRun } from './run-lines';
+
+interface BackupParts {
+    clock: Clock;
+    stores: Stores;
+    files: FileExchange;
+    database: RunDatabase;
+    library: RunLibrary;
+    settings: BackupSettings;
+    lastBackup: SavedLastBackup;
+    refreshScreens: () => void;
+}
+
+/** Back up and Restore, one at a time and never during a run. `stores.backup` shows how they go. */
+export class Backups {
+    private job: BackupJob | null = null;
+
+    constructor(private readonly parts: BackupParts) {
+        const { stores, lastBackup } = parts;
+        stores.backup.setState({ lastMadeAt: lastBackup.load().value.madeAt });
+        // A run needs the thread and the database to itself.
+        stores.run.subscribe(({ phase }) => {
+            if (phase !== 'idle') this.job?.cancel();
+        });
+    }
+
+    runsInNoBackup(): Promise<number> {
+        return this.parts.database.read(countRunsInNoBackup);
+    }
+
+    backUp(): Promise<void> {
+        return this.start('backUp', (job) => this.makeBackup(job));
+    }
+
+    restore(): Promise<void> {
+        return this.start('restore', async (job) => {
+            const file = await this.parts.files.pick();
+            return file && this.restoreFrom(file, job).finally(() => file.close());
+        });
+    }
+
+    answer(isYes: boolean): void {
+        this.job?.answer(isYes);
+    }
+
+    /** Cancels the work or the question on show, or puts its result away. */
+    close(): void {
+        if (this.job) this.job.cancel();
+        else this.parts.stores.backup.setState({ step: null });
+    }
+
+    /** `work` gives the result to show, if there is one. */
+    private async start(
+        name: 'backUp' | 'restore',
+        work: (job: BackupJob) => Promise<BackupStep | null>,
+    ): Promise<void> {
+        const { stores, refreshScreens } = this.parts;
+        if (this.job || stores.run.getState().phase !== 'idle') return;
+        this.job = new BackupJob(stores.backup);
+        const step = await work(this.job).catch((error: unknown): BackupStep | null => {
+            const fault = faultToShow(name, error);
+            return fault && { kind: 'failed', job: name, fault };
+        });
+        this.job = null;
+        stores.backup.setState({ step });
+        refreshScreens();
+    }
+
+    private async makeBackup(job: BackupJob): Promise<BackupStep | null> {
+        const { clock, files, database, library, settings } = this.parts;
+        job.progress('writing', 0, 0);
+        const madeAt = clock.wallTime();
+        const ids = await database.read(readRunIds);
+        const name = `Treadmill-backup-${localDay(madeAt)}${BACKUP_EXTENSION}`;
+
+        const outcome = await files.share({ name, mimeType: 'application/gzip' }, async (write) => {
+            // Each line is checked as Restore will check it, so that no backup only looks whole.
+            const lines = new LineWriter(write);
+            const signature = { format: FORMAT_NAME, version: FORMAT_VERSION };
+            lines.add(
+                headerSchema.parse({
+                    ...signature,
+                    madeAt,
+                    runCount: ids.length,
+                    ...settings.read(),
+                }),
+            );
+            for (const [index, id] of ids.entries()) {
+                const run = await library.facts(id);
+                if (!run) throw new Error('A run was deleted while it was being backed up.');
+                lines.add(runSchema.parse(toBackupRun(run.facts, run.samples)));
+                job.progress('writing', index + 1, ids.length);
+            }
+            lines.end();
+        });
+        if (outcome === 'unknown' && !(await job.ask({ kind: 'askIfSaved' }))) return null;
+        await this.noteBackup(madeAt, ids);
+        return { kind: 'backedUp', runCount: ids.length };
+    }
+
+    /** Reads the file twice: all of it is checked before any of it is added. */
+    private async restoreFrom(file: PickedFile, job: BackupJob): Promise<BackupStep> {
+        const { library, settings } = this.parts;
+        job.progress('checking', 0, 0);
+        const header = await readBackup(file, (_run, index, count) =>
+            job.progress('checking', index + 1, count),
+        );
+        const { madeAt } = header;
+        const differences = settings.differences(header);
+        const replaces =
+            differences.length > 0 &&
+            (await job.ask({ kind: 'askAboutSettings', madeAt, differences }));
+
+        const report: RestoreReport = {
+            added: 0,
+            present: 0,
+            pods: 0,
+            isComplete: false,
+            settings: null,
+            fault: null,
+        };
+        try {
+            const ids: string[] = [];
+            job.progress('adding', 0, 0);
+            await readBackup(file, async (run, index, count) => {
+                job.progress('adding', index, count);
+                const isNew = await library.restore(factsOf(run), samplesOf(run));
+                report[isNew ? 'added' : 'present'] += 1;
+                ids.push(run.id);
+            });
+            await this.noteBackup(madeAt, ids);
+            if (replaces) settings.replace(header);
+            if (differences.length > 0) report.settings = replaces ? 'replaced' : 'kept';
+            report.pods = settings.addPods(header);
+            report.isComplete = true;
+        } catch (error) {
+            report.fault = faultToShow('restore', error);
+        }
+        return { kind: 'restored', report };
+    }
+
+    private async noteBackup(madeAt: number, ids: readonly string[]): Promise<void> {
+        const { database, stores, lastBackup, clock } = this.parts;
+        await database.write((db) => writeBackedUp(db, ids));
+        // A date in the future came from a wrong clock, and must not outrank later backups.
+        const before = stores.backup.getState().lastMadeAt;
+        if (before !== null && before > madeAt && before <= clock.wallTime()) return;
+        lastBackup.save({ madeAt });
+        stores.backup.setState({ lastMadeAt: madeAt });
+    }
+}
+
+/** Null if the runner cancelled. An error that is not the picked file's fault is logged too. */
+function faultToShow(job: 'backUp' | 'restore', error: unknown): BackupFault | null {
+    if (error instanceof Cancelled) return null;
+    if (error instanceof BackupFileError) return error.fault;
+    logError(job === 'backUp' ? 'making a backup' : 'restoring a backup', error);
+    return writeFaultOf(error);
+}
