@@ -5,6 +5,8 @@ import type { Clock } from '@/model/clock';
 import { sendErrorsTo } from '@/model/log-error';
 import type { Language } from '@/model/settings';
 import type { Radio } from '@/sensors/radio/radio';
+import { BackupSettings } from '@/services/backup/backup-settings';
+import { Backups } from '@/services/backup/backups';
 import { DemoMode } from '@/services/devices/demo-mode';
 import { PairedSensors } from '@/services/devices/paired-sensors';
 import { ErrorLog } from '@/services/error-log';
@@ -21,6 +23,7 @@ import { RunLibrary } from '@/services/workout/run-library';
 import { RunStarter } from '@/services/workout/run-starter';
 import { TreadmillMatch } from '@/services/workout/treadmill-match';
 import { WorkoutSession } from '@/services/workout/workout-session';
+import { lastBackupIn } from '@/storage/saved-backup';
 import { savedErrorsIn } from '@/storage/saved-errors';
 import { savedTrialsIn } from '@/storage/saved-trials';
 import type { KeyValueStore } from '@/storage/saved-value';
@@ -105,6 +108,16 @@ export function createRuntime(platform: PlatformParts) {
 
     platform.files.removeCopies();
     const fitExport = new FitExport(library, stores, platform.files);
+    const backups = new Backups({
+        clock,
+        stores,
+        database,
+        library,
+        files: platform.files,
+        settings: new BackupSettings(stores, preferences, sensors.pods),
+        lastBackup: lastBackupIn(platform.keyValues),
+        refreshScreens: refreshQueries,
+    });
 
     return {
         clock,
@@ -123,6 +136,7 @@ export function createRuntime(platform: PlatformParts) {
         starter,
         treadmill,
         fitExport,
+        backups,
         notifier,
     };
 }
