@@ -87,21 +87,8 @@ export function createRuntime(platform: PlatformParts) {
         savedTrialsIn(platform.keyValues),
     );
 
-<<<<<<< Updated upstream
-    const session = new WorkoutSession(clock, stores, library, sensors.sources);
-    const treadmill = new TreadmillMatch(library, sensors.pods);
-=======
     const session = new WorkoutSession(clock, stores, library, formHistory, sensors.sources);
-    const treadmill = new TreadmillMatch(library, {
-        factorOf: (id) => {
-            const { pod } = stores.devices.getState().paired;
-            return pod?.id === id ? pod.factor : 1;
-        },
-        setFactor: (id, factor) => {
-            if (stores.devices.getState().paired.pod?.id === id) sensors.amend('pod', { factor });
-        },
-    });
->>>>>>> Stashed changes
+    const treadmill = new TreadmillMatch(library, sensors.pods);
     const starter = new RunStarter({ clock, stores, library, session, newId: platform.newId });
     mirrorRun(notifier, session, stores, i18n);
     void starter.launch();
