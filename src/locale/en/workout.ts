@@ -15,8 +15,17 @@ export const workout = {
         other: 'Can’t write to storage. The run is kept; retrying.',
     },
     average: 'average {{value}}',
-    note: { average: 'average', averageShort: 'avg', stride: 'stride' },
-    recording: 'Recording',
+    note: {
+        average: 'average',
+        averageShort: 'avg',
+        stride: 'stride',
+        usual: 'usual',
+        vsUsual: 'vs usual',
+        lower: '{{by}} lower',
+        higher: '{{by}} higher',
+    },
+    lastRep: 'last rep',
+    split: { km: 'km {{n}}', mi: 'mi {{n}}' },
     lack: {
         oldFirmware: 'Needs firmware 1.3.0',
         none: 'This pod doesn’t send form data',
@@ -33,9 +42,5 @@ export const workout = {
         keep: 'Keep',
     },
     discard: 'Discard',
-    interrupted: {
-        title: 'A run was interrupted',
-        body: '“{{name}}” had reached {{distance}} in {{time}} when the app closed.',
-    },
     notificationChannel: 'Run in progress',
 };

@@ -17,8 +17,17 @@ export const workout: typeof english = {
         other: 'บันทึกไม่สำเร็จ ข้อมูลยังอยู่ กำลังลองใหม่',
     },
     average: 'เฉลี่ย {{value}}',
-    note: { average: 'เฉลี่ย', averageShort: 'เฉลี่ย', stride: 'ช่วงก้าว' },
-    recording: 'กำลังบันทึกการวิ่ง',
+    note: {
+        average: 'เฉลี่ย',
+        averageShort: 'เฉลี่ย',
+        stride: 'ช่วงก้าว',
+        usual: 'ปกติ',
+        vsUsual: 'จากปกติ',
+        lower: 'ต่ำกว่า {{by}}',
+        higher: 'สูงกว่า {{by}}',
+    },
+    lastRep: 'เที่ยวล่าสุด',
+    split: { km: 'กม. {{n}}', mi: 'ไมล์ {{n}}' },
     lack: {
         oldFirmware: 'ต้องใช้ เฟิร์มแวร์ 1.3.0',
         none: 'ฟุตพอดนี้ ไม่ส่งข้อมูล ท่าวิ่ง',
@@ -35,9 +44,5 @@ export const workout: typeof english = {
         keep: 'เก็บไว้',
     },
     discard: 'ทิ้ง',
-    interrupted: {
-        title: 'มีการวิ่งที่ค้างอยู่',
-        body: '“{{name}}” วิ่งไปแล้ว {{distance}} ใน {{time}} ตอนที่แอปปิดไป',
-    },
     notificationChannel: 'การวิ่งที่กำลังบันทึก',
 };

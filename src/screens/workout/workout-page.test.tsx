@@ -28,7 +28,7 @@ const layOut = () =>
     onPhone(() => {
         const sized = (width, height) => ({ nativeEvent: { layout: { width, height } } });
         fireEvent(screen.getByTestId('tiles'), 'layout', sized(374, 600));
-        fireEvent(screen.getByTestId('status'), 'layout', sized(374, 30));
+        fireEvent(screen.getByTestId('status'), 'layout', sized(374, 54));
     });
 
 async function startRun() {
@@ -130,7 +130,31 @@ test('a failed write is shown until a retry succeeds', async () => {
     expect(screen.getByTestId('status')).toHaveTextContent(/Storage is full/);
     phone.disk.setFull(false);
     await onPhone(() => phone.stride(4));
-    expect(screen.getByTestId('status')).toHaveTextContent('Recording');
+    expect(screen.getByTestId('status')).toHaveTextContent(/at this pace/);
+});
+
+test('a storage message shares the banner with a lost pod', async () => {
+    await startRun();
+    phone.disk.setFull(true);
+    await onPhone(() => phone.stride(150));
+    await onPhone(() => phone.wait(5000));
+    expect(screen.getByTestId('status')).toHaveTextContent(/^Pod not sending.*Storage is full/);
+    phone.disk.setFull(false);
+});
+
+test('a stopped run that cannot be written says that it is waiting, and offers no Resume', async () => {
+    const app = await startRun();
+    phone.disk.setFull(true);
+    await onPhone(() => phone.stride(150));
+    await onPhone(() => fireEvent(screen.getByTestId('stop'), 'accessibilityAction'));
+    await press('End run');
+    expect(screen.getByTestId('status')).toHaveTextContent(/^Waiting to be saved.*Storage is full/);
+    for (const control of ['pause', 'resume', 'stop'])
+        expect(screen.queryByTestId(control)).toBeNull();
+    phone.disk.setFull(false);
+    await onPhone(() => phone.wait(5000));
+    await onPhone();
+    expect(app.getPathname()).toBe(`/runs/${phone.run.header.id}`);
 });
 
 test('an error in the screen does not end the run, which can still be saved', async () => {

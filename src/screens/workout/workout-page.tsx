@@ -5,13 +5,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DarkStatusBar } from '@/components/dark-status-bar';
 import { useRunState } from '@/hooks/use-stores';
 import type { Orientation } from '@/layout/tile-layout';
-import { PauseControl } from './components/pause-control';
-import { StatusLine } from './components/status-line';
-import { STOP_SIZE, StopControl } from './components/stop-control';
+import { RunControls } from './components/run-controls';
 import { StopDialogs } from './components/stop-dialogs';
-import { TurnControl } from './components/turn-control';
 import { TurnableScreen } from './components/turnable-screen';
 import { WorkoutHeader } from './components/workout-header';
+import { StatusStrip } from './status/status-strip';
 import { TileGrid } from './tiles/tile-grid';
 import { useScreenAwake } from './use-screen-awake';
 import { useStopping } from './use-stopping';
@@ -44,19 +42,11 @@ function Dashboard({ orientation, onTurn }: { orientation: Orientation; onTurn: 
             <DarkStatusBar />
             <WorkoutHeader
                 orientation={orientation}
-                status={<StatusLine isHinting={stopping.step === 'hint'} />}
+                status={<StatusStrip isHinting={stopping.step === 'hint'} />}
             />
             <View style={[styles.body, isLandscape && styles.sideBySide]}>
                 <TileGrid orientation={orientation} />
-                <View style={[styles.controls, !isLandscape && styles.sideBySide]}>
-                    <TurnControl onPress={onTurn} />
-                    <PauseControl isUpright={isLandscape} />
-                    <StopControl
-                        onHeld={stopping.stop}
-                        onTapped={stopping.hint}
-                        onActivated={stopping.confirm}
-                    />
-                </View>
+                <RunControls isRail={isLandscape} stopping={stopping} onTurn={onTurn} />
             </View>
             <StopDialogs {...stopping} />
         </View>
@@ -74,5 +64,4 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         paddingBottom: Math.max(insets.bottom, theme.gap(2)),
     },
     sideBySide: { flexDirection: 'row' },
-    controls: { gap: theme.gap(2), minWidth: STOP_SIZE },
 }));

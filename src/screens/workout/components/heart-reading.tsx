@@ -17,8 +17,9 @@ const RATE_SIZE = 30;
 export function HeartReading() {
     const display = useDisplay();
     const metric = METRICS.heartRate;
+    const isHeld = useLive((view) => view.isHrHeld);
     return (
-        <View style={styles.row}>
+        <View testID="heart" style={[styles.row, isHeld && styles.held]}>
             <View
                 accessible
                 role="img"
@@ -63,6 +64,7 @@ function ZoneChip() {
 
 const styles = StyleSheet.create((theme) => ({
     row: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(0.5) },
+    held: { opacity: 0.65 },
     rate: { width: widthInEms(METRICS.heartRate.widest) * RATE_SIZE },
     zone: {
         width: theme.gap(11),

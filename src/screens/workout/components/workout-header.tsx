@@ -4,7 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DemoBadge } from '@/components/demo-badge';
 import { goBack } from '@/components/page';
@@ -16,23 +16,31 @@ import { useHasHrMonitor } from '@/hooks/use-tiles';
 import { batteryText } from '@/format/device-text';
 import { NO_VALUE } from '@/format/durations';
 import type { Orientation } from '@/layout/tile-layout';
+import { clampTo } from '@/running/limits';
 import { HeartReading } from './heart-reading';
+
+/** The status strip's height on an upright screen, as a share of the screen's. */
+const STRIP_SHARE = 0.064;
+const STRIP_HEIGHT = { min: 42, max: 88 };
 
 interface WorkoutHeaderProps {
     orientation: Orientation;
-    /** The status line: in the row when there is width for it, and otherwise below. */
+    /** The status strip: in the row when there is width for it, and otherwise below. */
     status: ReactNode;
 }
 
-/** Lime while running and amber while paused, with what must always be in sight. */
+/** Lime while running and amber while not, with what must always be in sight. */
 export function WorkoutHeader({ orientation, status }: WorkoutHeaderProps) {
     const { t } = useTranslation();
     const isPaused = useRunState(({ phase }) => phase === 'paused');
+    const isWaiting = useRunState(({ phase, writeFault }) => phase === 'saving' && !!writeFault);
     const isDemo = useRunState(({ header }) => header?.isDemo);
     const hasHrMonitor = useHasHrMonitor();
+    const { width, height } = useWindowDimensions();
+    const stripHeight = clampTo(Math.max(width, height) * STRIP_SHARE, STRIP_HEIGHT);
     const isLandscape = orientation === 'landscape';
     return (
-        <View style={[styles.header, isPaused && styles.paused]}>
+        <View style={[styles.header, (isPaused || isWaiting) && styles.paused]}>
             <View style={styles.row}>
                 <HeaderButton label={t('workout:leave')} icon={ChevronLeft} onPress={goBack} />
                 <View style={styles.pod}>
@@ -49,7 +57,9 @@ export function WorkoutHeader({ orientation, status }: WorkoutHeaderProps) {
                 )}
                 {hasHrMonitor && <HeartReading />}
             </View>
-            {!isLandscape && <View style={styles.statusBelow}>{status}</View>}
+            {!isLandscape && (
+                <View style={[styles.statusBelow, { height: stripHeight }]}>{status}</View>
+            )}
         </View>
     );
 }
@@ -108,5 +118,5 @@ const styles = StyleSheet.create((theme, { insets }) => ({
     pod: { alignItems: 'flex-start', gap: theme.gap(0.5) },
     middle: { flex: 1, alignSelf: 'stretch', paddingVertical: theme.gap(1.5) },
     reading: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(0.5) },
-    statusBelow: { height: theme.gap(9), paddingBottom: theme.gap(1.5) },
+    statusBelow: { marginBottom: theme.gap(1.5) },
 }));

@@ -3,14 +3,16 @@ import { StyleSheet } from 'react-native-unistyles';
 import { METRICS, unitOf, type Metric } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
 import type { Tile } from '@/layout/tile-layout';
+import type { FormFigure } from '@/running/form/form-figures';
 import type { LiveView } from '@/running/live-run';
 import { STRIKES } from '@/running/types';
 import { useLive, useLiveShape } from '../use-live';
-import { NoteLine, type NoteRoom } from './note-line';
+import { NoteLine, type NotePart, type NoteRoom } from './note-line';
 import { ZoneBar } from './zone-gauges';
 
 /** A gauge's height, against the size of a note's text. */
 const GAUGE_SHARE = 0.6;
+const ARROWS = { lower: '▼', higher: '▲' };
 const average = (view: LiveView) => view.avgSpeedMps;
 const AVERAGE_PACE: Metric = { ...METRICS.pace, valueIn: average };
 const AVERAGE_SPEED: Metric = { ...METRICS.speed, valueIn: average };
@@ -25,9 +27,9 @@ export function TileNote({ tile, ...room }: NoteRoom & { tile: Tile }) {
         case 'cadence':
             return <CadenceNote {...room} />;
         case 'groundContact':
-            return <FormNote {...room} />;
+            return <FormNote figure="gctMs" {...room} />;
         case 'legSwing':
-            return <FormNote {...room} />;
+            return <FormNote figure="legSwingMs" {...room} />;
         case 'footStrike':
             return <StrikeMarker {...room} />;
         default:
@@ -45,22 +47,44 @@ function Average({ metric, ...room }: NoteRoom & { metric: Metric }) {
     return <NoteLine wordings={wordings} {...room} />;
 }
 
+/** "usual", or by how much the figure differs from it. Nothing while that cannot be told. */
+function useComparison(figure: FormFigure): NotePart[] {
+    const { t } = useDisplay();
+    const verdict = useLive((view) => view.vsUsual[figure]?.verdict);
+    const by = useLive(({ vsUsual: { [figure]: comparison } }) =>
+        comparison && comparison.verdict !== 'usual'
+            ? Math.round(Math.abs(comparison.change))
+            : null,
+    );
+    if (!verdict) return [];
+    if (verdict === 'usual') return [{ figure: t('workout:note.usual') }];
+    const spoken = t(`workout:note.${verdict}`, { by });
+    return [{ figure: `${ARROWS[verdict]}${by}`, spoken }, t('workout:note.vsUsual')];
+}
+
 function CadenceNote(room: NoteRoom) {
     const display = useDisplay();
+    const comparison = useComparison('cadenceSpm');
     const hasStride = useLive((view) => view.strideCm !== null);
     const stride = [
         { figure: useLiveShape(METRICS.stride), live: METRICS.stride },
         unitOf(METRICS.stride, display),
     ];
     if (!hasStride) return null;
-    const wordings = [[display.t('workout:note.stride'), ...stride], stride];
+    const wordings =
+        comparison.length > 0
+            ? [[...comparison, '·', ...stride], comparison]
+            : [[display.t('workout:note.stride'), ...stride], stride];
     return <NoteLine wordings={wordings} {...room} />;
 }
 
-function FormNote(room: NoteRoom) {
+function FormNote({ figure, ...room }: NoteRoom & { figure: FormFigure }) {
     const { t } = useDisplay();
+    const comparison = useComparison(figure);
     const isWalking = useLive((view) => view.isWalking);
-    return <NoteLine wordings={[isWalking ? [t('workout:movement.walking')] : []]} {...room} />;
+    return (
+        <NoteLine wordings={[isWalking ? [t('workout:movement.walking')] : comparison]} {...room} />
+    );
 }
 
 /** Heel, mid and fore from left to right, with the present one filled. */

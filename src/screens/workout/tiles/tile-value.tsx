@@ -22,7 +22,10 @@ interface TileValueProps {
 
 export function TileValue({ metric, digitSize, width }: TileValueProps) {
     const shape = useLiveShape(metric);
-    const isDimmed = useRunState(({ phase }) => phase !== 'running');
+    const isDimmed = useRunState(
+        ({ phase, view }) =>
+            phase !== 'running' || (metric.needs === 'hrMonitor' && !!view?.isHrHeld),
+    );
     const hasHours = WITH_HOURS.test(shape);
     const ems = hasHours
         ? valueEms(withoutSeconds(shape)) + valueEms(secondsOf(shape)) * SMALL_SECONDS

@@ -1,0 +1,15 @@
+import type { ParseKeys } from 'i18next';
+import type { RunState } from '@/stores/run-store';
+
+/** What is the matter with the run. It takes the place of the clock. */
+export function runNotice({ phase, view, writeFault }: RunState): ParseKeys | null {
+    if (phase === 'running') return view?.isPodLost ? 'workout:podLost' : null;
+    if (phase !== 'paused') return writeFault && 'corrections:inProgress.waiting';
+    if (view?.isSelfPaused) return 'corrections:inProgress.selfPaused';
+    return writeFault && 'workout:paused';
+}
+
+/** It has a line of its own, so that it never hides the run's notice. */
+export function storageNotice({ writeFault }: RunState): ParseKeys | null {
+    return writeFault && `workout:writeFault.${writeFault === 'full' ? 'full' : 'other'}`;
+}
