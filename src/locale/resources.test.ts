@@ -27,7 +27,7 @@ test('the Thai has no English words, names aside', () => {
 
 test('a runner’s text stays text inside a sentence', () => {
     const name = '<b>$t(common:save)</b> {{time}} "x" $&';
-    const sentence = createTranslator('en').t('workout:interrupted.body', {
+    const sentence = createTranslator('en').t('corrections:interrupted.body', {
         name,
         distance: '1 km',
         time: '5:00',

@@ -6,6 +6,7 @@ import { LiveIntervals } from './intervals/live-intervals';
 import type { LiveInterval } from './intervals/types';
 import { HR_HELD_MS } from './limits';
 import { LiveAverage } from './live-average';
+import { LiveSplits } from './live-splits';
 import { stillTailMs } from './movement-end';
 import { RunRecorder } from './run-recorder';
 import { SteadyValue } from './steady-value';
@@ -36,6 +37,7 @@ export interface LiveView extends Readings {
     isWalking: boolean;
     isPodLost: boolean;
     interval: LiveInterval;
+    splits: LiveSplits['latest'];
     vsUsual: VsUsual;
     /** How long this pause has lasted. */
     pausedMs: number;
@@ -54,6 +56,7 @@ export class LiveRun {
     private readonly strike = new StrikeVote();
     private readonly steady = perChannel(() => new SteadyValue());
     private readonly intervals: LiveIntervals;
+    private readonly splits: LiveSplits;
     private heldHr: { hr: number; untilMs: number } | null = null;
 
     constructor(private readonly run: Pick<RunHeader, 'zoneSetup' | 'podFactor'> & RunTotals) {
@@ -61,6 +64,7 @@ export class LiveRun {
             this.takeSecond(applyFactor(sample, run.podFactor)),
         );
         this.intervals = new LiveIntervals(this.now());
+        this.splits = new LiveSplits(this.now());
     }
 
     apply(event: RunEvent): void {
@@ -106,6 +110,7 @@ export class LiveRun {
             isWalking: isMoving(now) && !isRunning(now),
             isPodLost: recorder.isPodLost,
             interval: this.intervals.current,
+            splits: this.splits.latest,
             vsUsual: this.usual.vsUsual,
             pausedMs: recorder.pausedMs,
             isSelfPaused: recorder.isSelfPaused,
@@ -128,8 +133,9 @@ export class LiveRun {
             if (before[channel] === null) steady.forget();
             if (CHANNELS[channel].from === reading.kind) steady.add(now[channel], elapsedMs);
         }
-        if (reading.kind === 'form') this.strike.add(now.strike, elapsedMs);
-        else if (now.speedMps !== null) this.average.take(now.speedMps, now);
+        if (reading.kind === 'form') return this.strike.add(now.strike, elapsedMs);
+        this.splits.add(now);
+        if (now.speedMps !== null) this.average.take(now.speedMps, now);
     }
 
     private takeHeartRate(reading: HrReading): void {
