@@ -1,3 +1,4 @@
+import { CHANNELS, perChannel } from './channels';
 import type { MotionReading, PodSample, Sample } from './types';
 
 // The one place where a pod's own values become the treadmill's.
@@ -10,11 +11,15 @@ const corrected = (value: number | null, factor: number) =>
     value && correctedDistance(value, factor);
 
 export function applyFactor(pod: PodSample, factor: number): Sample {
-    const { podSpeedMps, podStrideCm, podDistanceM, ...unchanged } = pod;
-    return Object.assign(unchanged, {
-        speedMps: corrected(podSpeedMps, factor),
-        strideCm: corrected(podStrideCm, factor),
-        distanceM: correctedDistance(podDistanceM, factor),
+    const values = perChannel((channel) => {
+        const { podName } = CHANNELS[channel];
+        return podName === channel ? pod[podName] : corrected(pod[podName], factor);
+    });
+    return Object.assign(values, {
+        strike: pod.strike,
+        tMs: pod.tMs,
+        distanceM: correctedDistance(pod.podDistanceM, factor),
+        unmeasuredMs: pod.unmeasuredMs,
     });
 }
 
