@@ -6,7 +6,8 @@ import { DOUBLE_TAP } from './double-tap-limits';
  * no button, and no field or slider either. The cover lasts as long as an animation and not a
  * timer, because an animation starts with the frame that shows what the first tap opened.
  */
-export function acceptTap(event?: GestureResponderEvent): boolean {
+export function acceptTap(event?: GestureResponderEvent, mayRepeat = false): boolean {
+    if (mayRepeat) return true;
     const click = event?.nativeEvent;
     // A screen reader's or a keyboard's press has no place on the screen.
     if (!(click instanceof MouseEvent) || click.detail === 0) return true;

@@ -5,12 +5,12 @@ import { Tappable } from './tappable';
 let timestamp = 0;
 
 /** Taps one button, and then another that is `apart` points away, `gapMs` later. */
-function secondPresses({ gapMs, apart, isRepeatable = false }) {
+function secondPresses({ gapMs, apart, steppers = [] }) {
     const [first, second] = [jest.fn(), jest.fn()];
     render(
         <>
-            <Tappable testID="first" onPress={first} />
-            <Tappable testID="second" onPress={second} isRepeatable={isRepeatable} />
+            <Tappable testID="first" onPress={first} isRepeatable={steppers.includes('first')} />
+            <Tappable testID="second" onPress={second} isRepeatable={steppers.includes('second')} />
         </>,
     );
     const tap = (id, afterMs, pageY) => {
@@ -28,7 +28,8 @@ test.each([
     [{ gapMs: 400, apart: 25 }, 0],
     [{ gapMs: 500, apart: 0 }, 1],
     [{ gapMs: 120, apart: 56 }, 1],
-    [{ gapMs: 120, apart: 0, isRepeatable: true }, 1],
+    [{ gapMs: 120, apart: 0, steppers: ['first', 'second'] }, 1],
+    [{ gapMs: 120, apart: 0, steppers: ['second'] }, 0],
 ])('on a phone, a second tap %j presses %i times', (taps, presses) => {
     expect(secondPresses(taps)).toBe(presses);
 });

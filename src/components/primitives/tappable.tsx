@@ -16,7 +16,7 @@ export function Tappable(props: TappableProps) {
             {...rest}
             role={role}
             onPress={(event) => {
-                if (isRepeatable || acceptTap(event)) onPress?.(event);
+                if (acceptTap(event, isRepeatable)) onPress?.(event);
             }}
             style={({ pressed }) => [
                 styles.target,

@@ -58,13 +58,4 @@ export const settings = {
         noPage: 'This copy of the app has no store page, so there is nowhere to rate it yet.',
         failed: 'The store could not be opened on this phone.',
     },
-    about: {
-        title: 'About',
-        version: 'Version {{version}}',
-        medical:
-            'Its readings are for training, not for diagnosing or treating anything. If you feel unwell, stop and see a doctor.',
-        readings: 'Readings may differ.',
-        local: 'Your runs are kept on this phone only.',
-        localDetail: 'There is no account and no backup. Deleting the app deletes them.',
-    },
 };
