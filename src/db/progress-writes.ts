@@ -51,12 +51,11 @@ export async function writeProgress(db: Queries, run: RunFacts, samples: readonl
     await writes.upsertRun.run({ ...run });
     for (let start = 0; start < samples.length; start += MOST_ROWS) {
         const rows = samples.slice(start, start + MOST_ROWS);
-        const values = rows.flatMap((sample, row) =>
-            Object.entries({ ...sample, workoutId: run.id }).map(([key, value]) => [
-                key + row,
-                value,
-            ]),
-        );
-        await writes.upsertSamples(rows.length).run(Object.fromEntries(values));
+        const values: Record<string, unknown> = {};
+        rows.forEach((sample, row) => {
+            for (const column of SAMPLE_COLUMNS)
+                values[column + row] = column === 'workoutId' ? run.id : sample[column];
+        });
+        await writes.upsertSamples(rows.length).run(values);
     }
 }

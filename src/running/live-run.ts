@@ -97,8 +97,8 @@ export class LiveRun {
             now[channel] === null ? null : (this.steady[channel].value ?? now[channel]),
         );
         const heldAverage = recorder.isPaused ? null : this.average.speedMps;
-        return {
-            ...steadied,
+        // A spread here would cost more than all the rest of a packet's maths.
+        return Object.assign(steadied, {
             activeMs: now.tMs,
             distanceM: now.distanceM,
             avgSpeedMps: heldAverage ?? averageSpeed(now.distanceM, now.tMs, now.unmeasuredMs),
@@ -115,7 +115,7 @@ export class LiveRun {
             pausedMs: recorder.pausedMs,
             isSelfPaused: recorder.isSelfPaused,
             stillTailMs: stillTailMs(now.tMs, recorder.movedUntilMs),
-        };
+        });
     }
 
     private takeSecond(sample: Sample): void {
