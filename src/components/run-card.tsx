@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ListedRun } from '@/db/run-reads';
 import { useDisplay } from '@/hooks/use-display';
-import { dateText } from '@/format/dates';
 import { METRICS, textWithUnit } from '@/format/metric-table';
-import { localStart } from '@/model/calendar';
+import { descriptionText } from '@/format/run-description';
+import { runName } from '@/format/run-name';
+import { startText } from '@/format/run-start';
 import { DemoBadge } from './demo-badge';
 import { Explanation } from './explanation';
 import { AppText } from './primitives/app-text';
@@ -17,8 +18,8 @@ export const openSummary = (id: string) => router.navigate(`/runs/${id}`);
 
 export function RunCard({ run, ...rest }: { run: ListedRun } & Omit<TappableProps, 'children'>) {
     const display = useDisplay();
-    const figures = [
-        textWithUnit(METRICS.distance, run.distanceM, display),
+    const { t } = display;
+    const timeAndPace = [
         textWithUnit(METRICS.time, run.activeMs, display),
         textWithUnit(METRICS.pace, run.avgSpeedMps, display),
     ];
@@ -29,16 +30,21 @@ export function RunCard({ run, ...rest }: { run: ListedRun } & Omit<TappableProp
             {...rest}
             style={styles.card}
         >
-            <View style={styles.top}>
+            <View style={styles.figures}>
+                <AppText variant="heading">
+                    {textWithUnit(METRICS.distance, run.distanceM, display)}
+                </AppText>
+                <AppText>{timeAndPace.join(' · ')}</AppText>
+            </View>
+            {run.description && (
+                <AppText variant="strong">{descriptionText(run.description, display)}</AppText>
+            )}
+            <View style={styles.footer}>
                 <AppText variant="note" color="muted" style={{ flex: 1 }}>
-                    {dateText(localStart(run), 'long', display.t)}
+                    {`${runName(run, t)} · ${startText(run, t)}`}
                 </AppText>
                 {run.isDemo && <DemoBadge />}
             </View>
-            <AppText variant="strong" numberOfLines={2}>
-                {run.name}
-            </AppText>
-            <AppText variant="note">{figures.join(' · ')}</AppText>
         </Tappable>
     );
 }
@@ -56,5 +62,11 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.corner.card,
         backgroundColor: theme.colors.card,
     },
-    top: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
+    figures: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: theme.gap(3),
+    },
+    footer: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
 }));

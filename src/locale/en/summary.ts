@@ -3,30 +3,41 @@ export const summary = {
     rename: 'Rename',
     name: 'Name',
     totals: {
-        duration: 'Duration',
-        pace: 'Average pace',
         speed: 'Average speed',
         cadence: 'Average cadence',
         avgHr: 'Average heart rate',
         maxHr: 'Max heart rate',
         stride: 'Average stride',
     },
-    unmeasured:
-        '{{time}} was not measured, because the pod was not sending. Pace and speed leave it out.',
-    match: {
-        action: 'Match the treadmill',
-        done: 'Matched · pod said {{distance}}',
-        body: 'The pod measured {{distance}}. Type what the treadmill’s console shows, and pace, speed, stride and splits will follow.',
-        field: 'Treadmill distance ({{unit}})',
-        apply: 'Match',
-        undo: 'Undo the match',
-        factorNote: 'Includes this pod’s treadmill factor of {{factor}}.',
-        offerTitle: 'Use this for future runs?',
-        offerBody:
-            'This pod’s speed and distance would be multiplied by {{factor}} from now on. You can reset that in Pod Care.',
-        offerYes: 'Use for future runs',
-        offerNo: 'Only this run',
+    analysisFailed:
+        'This run is saved, but its charts and intervals could not be worked out. The app will try again when you next open it.',
+    showAll: 'Show all {{total}}',
+    start: { time: '{{weekday}} {{time}}', dateAndTime: '{{weekday}} {{date}}, {{time}}' },
+    headline: { distance: 'Distance {{unit}}', duration: 'Time', pace: 'Pace {{unit}}' },
+    notes: {
+        time: '{{time}} was not measured, because the pod was not sending. Pace and speed leave it out.',
+        distance:
+            '{{distance}} of the treadmill’s distance was not measured by the pod. It changes no pace or split.',
+        factor: 'Includes this pod’s treadmill factor of {{factor}}.',
     },
+    description: {
+        reps: '{{total}} reps',
+        atPace: '{{set}} at {{pace}}',
+        steady: 'Steady at {{speed}}',
+        walk: 'Walk at {{speed}}',
+        mostly: 'Mostly at {{speed}}',
+        progression: 'Progression, {{speed}}',
+        varied: 'Varied, {{speed}}',
+    },
+    intervals: {
+        reps: 'Reps',
+        stages: 'Stages',
+        peak: 'Peak',
+        before: 'Warm-up',
+        between: 'Recovery',
+        after: 'Cool-down',
+    },
+    movement: { running: 'Running', walking: 'Walking', standing: 'Standing' },
     form: {
         title: 'Running form',
         explain: {
@@ -60,15 +71,14 @@ export const summary = {
         cannot: 'The start and the finish can’t be compared: that takes two minutes of the first third and of the last at paces that they share.',
     },
     splits: {
-        showAll: 'Show all {{total}} splits',
         title: 'Splits',
         unmeasured: '* Part of this split was not measured; its pace leaves that out.',
     },
     charts: {
         title: 'Over time',
-        at: '{{value}} at {{time}}',
-        hint: 'Touch a chart to read it',
+        average: 'average {{value}}',
+        hint: 'Hold a finger on a chart to read it',
         describe: '{{metric}} over {{time}}: from {{min}} to {{max}}, average {{average}}.',
     },
-    zones: 'Time in zones',
+    zones: { title: 'Time in zones', share: 'Share' },
 };

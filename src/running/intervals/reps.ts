@@ -18,7 +18,8 @@ const EASY_RUNNING_S = 60;
 const REP_SPEED_QUANTILE = 0.75;
 /** A run's first or last stretch is no rep if it outlasts every rep by this much. */
 const LONGEST_END_REP = 1.5;
-const SURGE = { leastSet: 3, timesFurther: 3, lengthShare: 0.5 };
+/** So few peaks, this much further from the rest than the reps are from each other, stand apart. */
+const SURGES = { most: 2, timesFurther: 3, leastGapS: 300 };
 
 export function pausedStretch(durationMs: number): Stretch {
     return { movement: 'paused', speedMps: 0, seconds: durationMs / SECOND_MS };
@@ -69,25 +70,27 @@ export function repsAmong(stretches: readonly Stretch[], noise: number): Effort[
     return withoutSurges(inOrder, stretches, (rep) => isFaster(rep.speedMps, repMps));
 }
 
-/** A brief surge far from the set, and no faster than it, is not one of its reps. */
+/** A surge or two far from the set, shorter than its reps and no faster, are not among them. */
 function withoutSurges(
     reps: Peak[],
     stretches: readonly Stretch[],
     standsOut: (rep: Peak) => boolean,
 ) {
-    if (reps.length <= SURGE.leastSet) return reps;
     const gapsS = reps.slice(1).map((rep, index) => {
         const between = stretches.slice((reps[index]?.last ?? 0) + 1, rep.first);
         return sum(between.map((stretch) => stretch.seconds));
     });
-    const farS = median(gapsS) * SURGE.timesFurther;
-    const briefS = median(reps.map((rep) => rep.seconds)) * SURGE.lengthShare;
-    return reps.filter(
-        (rep, index) =>
-            rep.seconds >= briefS ||
-            standsOut(rep) ||
-            Math.min(gapsS[index - 1] ?? Infinity, gapsS[index] ?? Infinity) <= farS,
-    );
+    const farS = Math.max(SURGES.leastGapS, median(gapsS) * SURGES.timesFurther);
+    const groups: Peak[][] = [];
+    reps.forEach((rep, index) => {
+        if ((gapsS[index - 1] ?? Infinity) > farS) groups.push([]);
+        groups.at(-1)?.push(rep);
+    });
+    const set = groups.filter((group) => group.length > SURGES.most).flat();
+    if (set.length === 0) return reps;
+    const briefS = median(set.map((rep) => rep.seconds)) * (1 - ALIKE.share);
+    const isSurge = (rep: Peak) => rep.seconds < briefS && !standsOut(rep);
+    return groups.filter((group) => group.length > SURGES.most || !group.every(isSurge)).flat();
 }
 
 /** The speeds that the runner kept up outside the peaks, slowest first. */

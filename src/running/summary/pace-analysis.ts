@@ -3,11 +3,13 @@ import { intervalsOf } from '../intervals/find-intervals';
 import type { Interval, RunDescription } from '../intervals/types';
 import type { CorrectedRun } from '../types';
 import { METRES_PER, perUnitSystem, type Units } from '../units';
+import { movementTimesOf, type MovementTime } from './movement-times';
 import { seriesOf, type RunSeries } from './series';
 import { splitsOf, type Split } from './splits';
 
 export interface PaceAnalysis {
     charts: RunSeries;
+    movementTimes: MovementTime[];
     splits: Record<Units, Split[]>;
     intervals: Interval[];
     description: RunDescription | null;
@@ -19,7 +21,8 @@ export function analysePace(run: CorrectedRun): PaceAnalysis {
     return {
         intervals,
         description: describeRun(intervals, end),
-        charts: seriesOf(samples),
+        charts: seriesOf(run, intervals),
+        movementTimes: movementTimesOf(samples),
         splits: perUnitSystem((units) => splitsOf(samples, end, METRES_PER[units])),
     };
 }

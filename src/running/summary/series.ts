@@ -1,117 +1,110 @@
-import { hasSpeed, isMoving } from '../gait';
+import { CHANNELS, CHANNEL_NAMES, countedValue, type Channel } from '../channels';
+import { hasSpeed } from '../gait';
+import type { Interval } from '../intervals/types';
 import type { Range } from '../limits';
-import { ascending, median, quantile } from '../statistics';
-import type { Sample } from '../types';
+import { ascending, median, sum } from '../statistics';
+import type { CorrectedRun, Sample } from '../types';
 import { SECOND_MS } from '../units';
 
-interface SeriesRule {
-    /** Null makes a gap: a dropout or a stop is never drawn as zero. */
-    valueOf(sample: Sample): number | null;
-    /** The scale is at least this tall, so that a steady run looks steady. */
-    smallestSpan: number;
-}
-
-const SERIES_RULES = {
-    speedMps: { valueOf: (s) => (hasSpeed(s.speedMps) ? s.speedMps : null), smallestSpan: 0.6 },
-    cadenceSpm: { valueOf: (s) => (isMoving(s) ? s.cadenceSpm : null), smallestSpan: 20 },
-    hr: { valueOf: (s) => s.hr, smallestSpan: 20 },
-    strideCm: { valueOf: (s) => s.strideCm, smallestSpan: 20 },
-    gctMs: { valueOf: (s) => s.gctMs, smallestSpan: 40 },
-    legSwingMs: { valueOf: (s) => s.legSwingMs, smallestSpan: 40 },
-} satisfies Record<string, SeriesRule>;
-
-export type SeriesKey = keyof typeof SERIES_RULES;
-
 export interface Series {
-    /** One for each step of the run. */
+    /** One for each step of the run. Null makes a gap: a dropout or a stop is never drawn as zero. */
     points: (number | null)[];
-    scale: Range;
-    /** The lowest and highest values, strays aside. */
+    /** The lowest and highest values, spikes aside. */
     extent: Range;
+    /** The same, widened so that a steady run looks steady. */
+    scale: Range;
 }
 
 /** Every series has the same steps, so one index reads one moment off all of them. */
 export interface RunSeries {
-    stepMs: number;
-    series: Partial<Record<SeriesKey, Series>>;
+    /** Where each step ends, in active time and in distance. */
+    endsMs: number[];
+    endsM: number[];
+    pausesMs: number[];
+    series: Partial<Record<Channel, Series>>;
 }
 
-/** About one for each point of a phone's width. */
-const MOST_POINTS = 300;
-/** A value that lasts for no more than this many seconds is a stray. */
-const STRAY_SECONDS = 2;
-/** A gap this long shows however thin the series is. */
-const VISIBLE_GAP_SECONDS = 10;
-/** The scale covers all but this share at each end, and those too if they are near. */
-const OUTER_SHARE = 0.02;
-const NEAR_SPANS = 1;
+/** A run has about this many steps, and one more for each interval. */
+const STEPS = 150;
+const SHORTEST_STEP_S = 5;
+/** A step that is briefer than this may be all spike, so it cannot set the scale alone. */
+const SPIKE_S = 10;
+/** A gap this long shows however long the steps are. */
+const VISIBLE_GAP_S = 10;
+/** A step's value is the mean of its seconds without this share at each extreme. */
+const OUTER_SHARE = 0.4;
 
-/** The active time that a point stands for: the middle of its step. */
-export function momentOf(index: number, stepMs: number): number {
-    return index * stepMs + (stepMs + SECOND_MS) / 2;
-}
-
-export function seriesOf(samples: readonly Sample[]): RunSeries {
-    const step = Math.max(1, Math.ceil(samples.length / MOST_POINTS));
+/**
+ * Averaging over a step calms the noise. No step spans two intervals, so a real change stays
+ * sharp, and the briefest rep of the longest run keeps its height.
+ */
+export function seriesOf(run: CorrectedRun, intervals: readonly Interval[]): RunSeries {
+    const { samples, pauses, end } = run;
+    const ends = stepEnds(samples.length, intervals);
+    const steps = ends.map((to, index) => samples.slice(ends[index - 1] ?? 0, to));
     const series: RunSeries['series'] = {};
-    for (const key of Object.keys(SERIES_RULES) as SeriesKey[]) {
-        const { valueOf, smallestSpan } = SERIES_RULES[key];
-        const values = withoutStrays(samples.map(valueOf));
-        const points = thin(values, step);
-        if (points.every((point) => point === null)) continue;
-        const sorted = ascending(values.filter((value) => value !== null));
-        const extent = { min: quantile(sorted, 0), max: quantile(sorted, 1) };
-        series[key] = { points, extent, scale: scaleOf(sorted, extent, smallestSpan) };
+    for (const channel of CHANNEL_NAMES) {
+        const points = steps.map((step) => pointOf(step, channel));
+        const lasting = ascending(lastingPoints(points, steps));
+        const [min, max] = [lasting[0], lasting.at(-1)];
+        if (min === undefined || max === undefined) continue;
+        const margin = Math.max(0, CHANNELS[channel].smallestSpan - (max - min)) / 2;
+        const scale = { min: Math.max(0, min - margin), max: max + margin };
+        series[channel] = { points, extent: { min, max }, scale };
     }
-    return { stepMs: step * SECOND_MS, series };
+    return {
+        endsMs: ends.map((to) => to * SECOND_MS),
+        endsM: ends.map((to) => Math.round(samples[to - 1]?.distanceM ?? 0)),
+        pausesMs: pauses.map(({ atMs }) => atMs).filter((atMs) => atMs < end.tMs),
+        series,
+    };
 }
 
-/** A running median: it removes spikes and leaves the edges of an interval where they are. */
-function withoutStrays(values: readonly (number | null)[]): (number | null)[] {
-    return values.map((value, index) => {
-        if (value === null) return null;
-        const near = values.slice(Math.max(0, index - STRAY_SECONDS), index + STRAY_SECONDS + 1);
-        return median(near.filter((other) => other !== null));
-    });
+/** The step that a moment lies in, and the distance at that moment. */
+export function readAt({ endsMs, endsM }: RunSeries, tMs: number) {
+    const found = endsMs.findIndex((endMs) => endMs >= tMs);
+    const index = found < 0 ? endsMs.length - 1 : found;
+    const [fromMs, fromM] = [endsMs[index - 1] ?? 0, endsM[index - 1] ?? 0];
+    const share = Math.min(1, (tMs - fromMs) / ((endsMs[index] ?? tMs) - fromMs));
+    return { index, distanceM: fromM + ((endsM[index] ?? 0) - fromM) * share };
 }
 
-/** Each pair of points keeps its stretch's low and high, in order, so that intervals survive. */
-function thin(values: readonly (number | null)[], step: number): (number | null)[] {
-    const points: (number | null)[] = [];
-    const presentFrom = (start: number) =>
-        values.slice(start, start + step).filter((value) => value !== null);
-    const isMostlyThere = (present: number[], start: number) =>
-        present.length * 2 > Math.min(step, values.length - start);
-
-    for (let start = 0; start < values.length; start += 2 * step) {
-        const [left, right] = [presentFrom(start), presentFrom(start + step)];
-        const both = [...left, ...right];
-        const [low, high] = [Math.min(...both), Math.max(...both)];
-        const [first, second] = both.indexOf(low) < both.indexOf(high) ? [low, high] : [high, low];
-        points.push(isMostlyThere(left, start) ? rounded(first) : null);
-        if (start + step >= values.length) break;
-        points.push(isMostlyThere(right, start + step) ? rounded(second) : null);
+/** In seconds. Each interval is cut into equal steps. */
+function stepEnds(seconds: number, intervals: readonly Interval[]): number[] {
+    const stepS = Math.max(SHORTEST_STEP_S, seconds / STEPS);
+    const changes = intervals.slice(1).map(({ fromMs }) => Math.round(fromMs / SECOND_MS));
+    const ends: number[] = [];
+    for (const to of [...changes, seconds]) {
+        const from = ends.at(-1) ?? 0;
+        const count = to > from ? Math.max(1, Math.floor((to - from) / stepS)) : 0;
+        for (let step = 1; step <= count; step += 1)
+            ends.push(from + Math.round(((to - from) * step) / count));
     }
+    return ends;
+}
 
-    let gapLength = 0;
-    values.forEach((value, index) => {
-        gapLength = value === null ? gapLength + 1 : 0;
-        if (gapLength !== VISIBLE_GAP_SECONDS) return;
-        points[Math.floor((index - VISIBLE_GAP_SECONDS / 2) / step)] = null;
+function pointOf(step: readonly Sample[], channel: Channel): number | null {
+    const values: number[] = [];
+    let gapS = 0;
+    for (const sample of step) {
+        const value = countedValue(sample, channel);
+        // Standing has no pace.
+        const isThere = channel === 'speedMps' ? hasSpeed(value) : value !== null;
+        if (isThere && value !== null) values.push(value);
+        gapS = isThere ? 0 : gapS + 1;
+        if (gapS >= VISIBLE_GAP_S) return null;
+    }
+    if (values.length * 2 < step.length) return null;
+    const outer = Math.floor(values.length * OUTER_SHARE);
+    const middle = Array.from(Float64Array.from(values).sort()).slice(outer, values.length - outer);
+    // Finer than any display, and a third of the size when stored.
+    return Number((sum(middle) / middle.length).toPrecision(5));
+}
+
+function lastingPoints(points: (number | null)[], steps: readonly Sample[][]): number[] {
+    return points.flatMap((point, index) => {
+        if (point === null) return [];
+        if ((steps[index]?.length ?? 0) >= SPIKE_S) return point;
+        return median([points[index - 1] ?? point, point, points[index + 1] ?? point]);
     });
-    return points;
-}
-
-/** Finer than any display, and a third of the size when stored. */
-function rounded(value: number): number {
-    return Number(value.toPrecision(5));
-}
-
-function scaleOf(sorted: readonly number[], extent: Range, smallestSpan: number): Range {
-    const [low, high] = [quantile(sorted, OUTER_SHARE), quantile(sorted, 1 - OUTER_SHARE)];
-    const reach = Math.max(high - low, smallestSpan) * NEAR_SPANS;
-    const min = extent.min >= low - reach / 2 ? extent.min : low;
-    const max = extent.max <= high + reach ? extent.max : high + reach;
-    const padding = Math.max(0, smallestSpan - (max - min)) / 2;
-    return { min: Math.max(0, min - padding), max: max + padding };
 }

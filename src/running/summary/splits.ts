@@ -17,6 +17,8 @@ export interface Split extends Averages {
 const ROUNDING_M = 1e-6;
 /** Distance stops at the last packet and time at Stop, which would skew the pace of less than this. */
 const SHORTEST_TIMED_M = 200;
+/** Splits must differ by this share for the slowest to get the shortest bar: an even run looks even. */
+const BARS = { shortest: 0.2, leastSpanShare: 0.15 };
 
 /** Cuts a run at each whole `lengthM`. The splits add up to `end` in distance and time. */
 export function splitsOf(samples: readonly Sample[], end: Progress, lengthM: number): Split[] {
@@ -49,6 +51,14 @@ export function splitsOf(samples: readonly Sample[], end: Progress, lengthM: num
     });
     if (end.distanceM > 0 && end.tMs > start.tMs) cut(end, samples.length, false);
     return splits;
+}
+
+/** Each split's bar as a share of the longest. They start above zero, so that differences show. */
+export function splitBars(splits: readonly Pick<Split, 'speedMps'>[]): number[] {
+    const speeds = splits.map((split) => split.speedMps);
+    const fastestMps = Math.max(...speeds);
+    const spanMps = Math.max(fastestMps - Math.min(...speeds), fastestMps * BARS.leastSpanShare);
+    return speeds.map((speedMps) => 1 - ((1 - BARS.shortest) * (fastestMps - speedMps)) / spanMps);
 }
 
 function reaching(distanceM: number, from: Progress, to: Progress): Progress {

@@ -1,5 +1,4 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,18 +8,16 @@ import { Page, PageColumn } from '@/components/page';
 import { AppText } from '@/components/primitives/app-text';
 import { useSavedRun } from '@/hooks/use-stored-runs';
 import type { StoredRun } from '@/db/run-reads';
-import { RunCharts } from './charts/run-charts';
+import { MeasurementNotes } from './components/measurement-notes';
+import { RunDetails } from './components/run-details';
 import { RunHeadline } from './components/run-headline';
 import { RunToolbar } from './components/run-toolbar';
 import { RunTotalsPanel } from './components/run-totals-panel';
-import { SplitsPanel } from './components/splits-panel';
-import { ZonesPanel } from './components/zones-panel';
-import { FormSection } from './form/form-section';
 
 export function SummaryPage({ id }: { id: string }) {
     const { t } = useTranslation();
-    const { data: run, error, refetch, isPending } = useSavedRun(id);
-    if (run) return <RunSummary {...run} />;
+    const { data: run, error, refetch, isPending, hasAnalysisFailed } = useSavedRun(id);
+    if (run) return <RunSummary {...run} hasAnalysisFailed={hasAnalysisFailed} />;
     if (isPending) return null;
     return (
         <Page title={t('common:tabs.history')}>
@@ -33,10 +30,12 @@ export function SummaryPage({ id }: { id: string }) {
     );
 }
 
-/** Each part leaves itself out when the run has no data for it. */
-function RunSummary({ workout, analysis }: StoredRun) {
-    // What is below the first screenful follows a frame later, so that the totals show at once.
-    const isWhole = useDeferredValue(true, false);
+/** A run that has just stopped shows its headline at once, and the rest when its analysis is ready. */
+function RunSummary({
+    workout,
+    analysis,
+    hasAnalysisFailed,
+}: StoredRun & { hasAnalysisFailed: boolean }) {
     const { t } = useTranslation();
     return (
         <View style={styles.screen}>
@@ -54,16 +53,12 @@ function RunSummary({ workout, analysis }: StoredRun) {
                 </View>
                 <View style={[styles.sides, styles.details]}>
                     <PageColumn>
-                        <RunTotalsPanel workout={workout} />
-                        {analysis && <FormSection workout={workout} analysis={analysis} />}
-                        {isWhole && analysis && (
+                        <MeasurementNotes workout={workout} />
+                        {analysis && <RunDetails workout={workout} analysis={analysis} />}
+                        {!analysis && hasAnalysisFailed && (
                             <>
-                                <SplitsPanel splits={analysis.splits} />
-                                <RunCharts workout={workout} charts={analysis.charts} />
-                                <ZonesPanel zoneMs={workout.zoneMs} />
-                                <AppText variant="note" color="muted" isCentred>
-                                    {`${t('common:podMayDiffer')} ${t('common:notMedical')}`}
-                                </AppText>
+                                <AppText role="alert">{t('summary:analysisFailed')}</AppText>
+                                <RunTotalsPanel workout={workout} />
                             </>
                         )}
                     </PageColumn>

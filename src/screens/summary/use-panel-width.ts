@@ -1,9 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
-/** The width inside a panel. It is worked out, so charts and tables are right in the first frame. */
-export function usePanelWidth(): number {
+/** The width of the page's column. It is worked out, so that the first frame is right. */
+export function useColumnWidth(): number {
     const { theme, rt } = useUnistyles();
     const safeWidth = useWindowDimensions().width - rt.insets.left - rt.insets.right;
-    return Math.min(safeWidth, theme.pageWidth) - 2 * (theme.gap(4) + theme.gap(5));
+    return Math.min(safeWidth, theme.pageWidth) - 2 * theme.gap(4);
+}
+
+/** The width inside a panel. */
+export function usePanelWidth(): number {
+    return useColumnWidth() - 2 * useUnistyles().theme.gap(5);
 }

@@ -1,51 +1,37 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/primitives/app-text';
-import { SectionTitle } from '@/components/primitives/panel';
+import { Panel, SectionTitle } from '@/components/primitives/panel';
 import { METRICS } from '@/format/metric-table';
-import type { RunSeries } from '@/running/summary/series';
-import type { Workout } from '@/running/types';
-import { SeriesChart } from './series-chart';
+import type { SavedRun } from '@/running/summary/summarise';
+import { SeriesChart, type ChartedMetric } from './series-chart';
 
-/** Pace is plotted by its speed, so faster is higher and a crawl cannot stretch the scale. */
-const CHARTS = [
-    { key: 'speedMps', metric: METRICS.pace, average: 'avgSpeedMps' },
-    { key: 'cadenceSpm', metric: METRICS.cadence, average: 'avgCadenceSpm' },
-    { key: 'strideCm', metric: METRICS.stride, average: 'avgStrideCm' },
-    { key: 'gctMs', metric: METRICS.groundContact, average: 'avgGctMs' },
-    { key: 'legSwingMs', metric: METRICS.legSwing, average: 'avgLegSwingMs' },
-    { key: 'hr', metric: METRICS.heartRate, average: 'avgHr' },
-] as const;
-
-/** Touching any chart reads that moment off all of them. */
-export function RunCharts({ workout, charts }: { workout: Workout; charts: RunSeries }) {
+/** Every chart but pace, which leads the summary. */
+export function RunCharts(run: SavedRun) {
     const { t } = useTranslation();
-    const [cursor, setCursor] = useState<number | null>(null);
-    if (Object.keys(charts.series).length === 0) return null;
+    const { workout, analysis } = run;
+    const all: ChartedMetric[] = [
+        { channel: 'cadenceSpm', metric: METRICS.cadence, average: workout.avgCadenceSpm },
+        { channel: 'strideCm', metric: METRICS.stride, average: workout.avgStrideCm },
+        { channel: 'gctMs', metric: METRICS.groundContact, average: workout.avgGctMs },
+        { channel: 'legSwingMs', metric: METRICS.legSwing, average: workout.avgLegSwingMs },
+        { channel: 'hr', metric: METRICS.heartRate, average: workout.avgHr },
+    ];
+    const charts = all.flatMap((chart) => {
+        const series = analysis.charts.series[chart.channel];
+        return series ? { ...chart, series } : [];
+    });
+    if (charts.length === 0) return null;
     return (
         <>
             <SectionTitle title={t('summary:charts.title')} />
             <AppText variant="note" color="muted">
                 {t('summary:charts.hint')}
             </AppText>
-            {CHARTS.map(({ key, metric, average }) => {
-                const series = charts.series[key];
-                return (
-                    series && (
-                        <SeriesChart
-                            key={key}
-                            seriesKey={key}
-                            series={series}
-                            metric={metric}
-                            average={workout[average]}
-                            activeMs={workout.activeMs}
-                            stepMs={charts.stepMs}
-                            cursor={cursor}
-                            onCursor={setCursor}
-                        />
-                    )
-                );
-            })}
+            {charts.map((chart) => (
+                <Panel key={chart.channel}>
+                    <SeriesChart {...run} {...chart} />
+                </Panel>
+            ))}
         </>
     );
 }

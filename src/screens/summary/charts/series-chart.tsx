@@ -1,139 +1,153 @@
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/primitives/app-text';
+import { metricAxis, timeAxis } from '@/components/charts/axes';
+import { ChartFrame, plotOf, type Plot } from '@/components/charts/chart-frame';
 import { FittedLine } from '@/components/primitives/fitted-line';
-import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { formatDuration } from '@/format/durations';
-import { labelOf, textOf, textWithUnit, type Metric } from '@/format/metric-table';
-import { clampTo } from '@/running/limits';
-import { momentOf, type Series, type SeriesKey } from '@/running/summary/series';
+import { METRICS, labelOf, textWithUnit, type Metric } from '@/format/metric-table';
+import { sizeToFit } from '@/layout/text-fit';
+import { LEADING } from '@/model/scripts';
+import type { Channel } from '@/running/channels';
+import { isWithin } from '@/running/limits';
+import { readAt, type RunSeries, type Series } from '@/running/summary/series';
+import type { SavedRun } from '@/running/summary/summarise';
 import { usePanelWidth } from '../use-panel-width';
-import { PLOT, SeriesPlot } from './series-plot';
+import { useCursor, useMoveCursor } from './chart-cursor';
+import { RepNumbers, SeriesMarks } from './series-marks';
 
-const AXIS = { width: 40, fontSize: 12 };
-/** A finger that goes this far sideways first is reading; one that goes up or down is scrolling. */
-const READ_AFTER = 6;
-const SCROLL_AFTER = 10;
+const HEIGHT = { leading: 156, plain: 112 };
+/** Room above and below the line, as a share of its scale. Reps' numbers need more. */
+const ROOM = { plain: 0.1, numbers: 0.22 };
+const TIME_TICK_WIDTH = 56;
+const READING_SIZE = 15;
+const DOT_SIZE = 10;
 
-interface SeriesChartProps {
-    seriesKey: SeriesKey;
-    series: Series;
+export interface ChartedMetric {
+    channel: Channel;
     metric: Metric;
     average: number | null;
-    activeMs: number;
-    stepMs: number;
-    /** The point being read, on every chart at once. */
-    cursor: number | null;
-    onCursor: (index: number) => void;
+}
+
+interface SeriesChartProps extends SavedRun, ChartedMetric {
+    series: Series;
+    /** The run's first chart is taller, and numbers the reps. */
+    isLeading?: boolean;
 }
 
 export function SeriesChart(props: SeriesChartProps) {
-    const { seriesKey, series, metric, average, activeMs, stepMs, cursor, onCursor } = props;
-    const { points, scale, extent } = series;
+    const { workout, analysis, channel, metric, series, isLeading } = props;
+    const { charts } = analysis;
     const display = useDisplay();
     const { t } = display;
-    const width = usePanelWidth() - AXIS.width;
+    const width = usePanelWidth();
+    const moveCursor = useMoveCursor();
+    const reps = analysis.intervals.filter((interval) => interval.isRep);
+    const isNumbered = isLeading && reps.length > 0;
+
+    const { min, max } = series.scale;
+    const below = (max - min) * (isNumbered ? ROOM.numbers : ROOM.plain);
+    const range = { min: min - below, max: max + (max - min) * ROOM.plain };
+    const plot = plotOf(
+        width,
+        isLeading ? HEIGHT.leading : HEIGHT.plain,
+        timeAxis(workout.activeMs, Math.floor(width / TIME_TICK_WIDTH)),
+        metricAxis(metric, range, display),
+    );
     const withUnit = (value: number | null) => textWithUnit(metric, value, display);
-
-    const read = ({ x }: { x: number }) => {
-        const index = Math.floor(((x / width) * activeMs) / stepMs);
-        onCursor(clampTo(index, { min: 0, max: points.length - 1 }));
-    };
-    const drag = Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-READ_AFTER, READ_AFTER])
-        .failOffsetY([-SCROLL_AFTER, SCROLL_AFTER])
-        .onStart(read)
-        .onUpdate(read);
-    const tap = Gesture.Tap()
-        .runOnJS(true)
-        .maxDistance(SCROLL_AFTER)
-        .maxDuration(5000)
-        .onStart(read);
-
-    const cursorMs = cursor === null ? 0 : Math.min(activeMs, momentOf(cursor, stepMs));
-    const reading =
-        cursor === null
-            ? t('workout:average', { value: withUnit(average) })
-            : t('summary:charts.at', {
-                  value: withUnit(points[cursor] ?? null),
-                  time: formatDuration(cursorMs),
-              });
-    const description = t('summary:charts.describe', {
+    const label = t('summary:charts.describe', {
         metric: labelOf(metric, t),
-        time: formatDuration(activeMs),
-        min: withUnit(extent.min),
-        max: withUnit(extent.max),
-        average: withUnit(average),
+        time: formatDuration(workout.activeMs),
+        min: withUnit(series.extent.min),
+        max: withUnit(series.extent.max),
+        average: withUnit(props.average),
     });
 
     return (
-        <Panel testID={`chart-${metric.id}`}>
-            <View style={styles.heading}>
-                <AppText variant="strong" role="heading">
-                    {labelOf(metric, t)}
-                </AppText>
-                <AppText
-                    testID="reading"
-                    variant="label"
-                    color={cursor === null ? 'muted' : 'text'}
-                >
-                    {reading}
-                </AppText>
-            </View>
-            <View accessible role="img" aria-label={description} style={styles.chart}>
-                <View style={styles.valueAxis}>
-                    {[scale.max, (scale.max + scale.min) / 2, scale.min].map((value) => (
-                        <Tick key={value} text={textOf(metric, value, display)} />
-                    ))}
-                </View>
-                <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-                    <View testID="plot" collapsable={false}>
-                        <SeriesPlot {...{ seriesKey, series, width, activeMs, stepMs }} />
-                        {cursor !== null && (
-                            <View
-                                style={[styles.cursor, { left: (width * cursorMs) / activeMs }]}
-                            />
-                        )}
-                        <View style={styles.timeAxis}>
-                            {[0, activeMs / 2, activeMs].map((atMs) => (
-                                <Tick key={atMs} text={formatDuration(atMs)} />
-                            ))}
-                        </View>
-                    </View>
-                </GestureDetector>
-            </View>
-        </Panel>
+        <View testID={`chart-${metric.id}`} style={styles.chart}>
+            <Reading metric={metric} average={props.average} charts={charts} series={series} />
+            <ChartFrame
+                plot={plot}
+                label={label}
+                onRead={moveCursor}
+                overlay={
+                    <>
+                        {isNumbered && <RepNumbers plot={plot} reps={reps} />}
+                        <Cursor plot={plot} charts={charts} series={series} />
+                    </>
+                }
+            >
+                <SeriesMarks plot={plot} channel={channel} charts={charts} reps={reps} />
+            </ChartFrame>
+        </View>
     );
 }
 
-function Tick({ text }: { text: string }) {
-    return <FittedLine text={text} fontSize={AXIS.fontSize} weight="regular" color="muted" />;
+interface ReadProps {
+    charts: RunSeries;
+    series: Series;
+}
+
+/** The average, or what is under the finger. It keeps to one line, so the chart holds still. */
+function Reading({ metric, average, charts, series }: ReadProps & Omit<ChartedMetric, 'channel'>) {
+    const display = useDisplay();
+    const { t } = display;
+    const atMs = useCursor();
+    const width = usePanelWidth();
+    const largest = READING_SIZE * useFontScale();
+    let value = labelOf(metric, t);
+    let note = t('summary:charts.average', { value: textWithUnit(metric, average, display) });
+    if (atMs !== null) {
+        const { index, distanceM } = readAt(charts, atMs);
+        const point = series.points[index] ?? null;
+        const shown = metric.id === 'pace' && point !== null ? [metric, METRICS.speed] : [metric];
+        value = shown.map((each) => textWithUnit(each, point, display)).join(' · ');
+        note = `${formatDuration(atMs)} · ${textWithUnit(METRICS.distance, distanceM, display)}`;
+    }
+    const fontSize = Math.min(largest, sizeToFit(`${value}  ${note}`, width));
+    return (
+        <View style={[styles.reading, { height: largest * LEADING.thai }]}>
+            <FittedLine testID="reading" role="heading" text={value} fontSize={fontSize} />
+            <FittedLine
+                testID="reading-note"
+                text={note}
+                fontSize={fontSize}
+                weight="regular"
+                color="muted"
+            />
+        </View>
+    );
+}
+
+function Cursor({ plot, charts, series }: ReadProps & { plot: Plot }) {
+    const atMs = useCursor();
+    if (atMs === null) return null;
+    const point = series.points[readAt(charts, atMs).index] ?? null;
+    return (
+        <View style={[styles.cursor, { left: plot.x(atMs), height: plot.height }]}>
+            {point !== null && isWithin(point, plot.yAxis.range) && (
+                <View style={[styles.dot, { top: plot.y(point) - DOT_SIZE / 2 }]} />
+            )}
+        </View>
+    );
 }
 
 const styles = StyleSheet.create((theme) => ({
-    heading: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        justifyContent: 'space-between',
-        columnGap: theme.gap(2),
-    },
-    chart: { flexDirection: 'row' },
-    valueAxis: {
-        width: AXIS.width,
-        height: PLOT.height,
-        alignItems: 'flex-start',
-        justifyContent: 'space-between',
-    },
-    timeAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+    chart: { gap: theme.gap(2) },
+    reading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     cursor: {
         position: 'absolute',
         width: 1,
-        height: PLOT.height,
         backgroundColor: theme.colors.text,
         pointerEvents: 'none',
+    },
+    dot: {
+        position: 'absolute',
+        left: (1 - DOT_SIZE) / 2,
+        width: DOT_SIZE,
+        height: DOT_SIZE,
+        borderRadius: theme.corner.pill,
+        backgroundColor: theme.colors.text,
     },
 }));

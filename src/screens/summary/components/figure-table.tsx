@@ -1,16 +1,21 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
+import { PillButton } from '@/components/primitives/pill-button';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { labelOf, textOf, unitOf, type Display, type Metric } from '@/format/metric-table';
+import { sizeToFit, widthInEms } from '@/layout/text-fit';
 import { sum } from '@/running/statistics';
-import { widthInEms } from '@/layout/text-fit';
 import { usePanelWidth } from '../use-panel-width';
 
 export interface Column {
     title: string;
     unit: string;
     cells: string[];
+    /** Shown under these cells on a narrow screen, and beside them on a wide one. */
+    below?: Column;
 }
 
 /** A metric's column, or none if no row has a value for it. */
@@ -25,86 +30,159 @@ export function metricColumn(
 }
 
 const CELL_SIZE = 15;
-const HEADING_SHARE = 0.8;
-const GAP_EMS = 0.3;
-const BAR_EMS = 3;
+/** Headings and notes are this share of the cells' size. */
+const SMALL_SHARE = 0.82;
+const GAP_EMS = 0.5;
+const BAR_EMS = 3.5;
+/** Past the limit, all but the first rows wait behind a button, so that any run opens as fast. */
+const ROWS = { first: 12, limit: 16 };
 
 interface FigureTableProps {
     columns: Column[];
+    /** The column that answers the table's question, if not the first. */
+    strongColumn?: number;
     /** Draws a bar after the second column: a share of the longest for each row. */
     bars?: number[];
+    barColors?: string[];
+    /** A muted line before each row, and one after the last. */
+    asides?: (string | null)[];
 }
 
 /** A table of numbers that takes the largest text at which all its columns fit. */
-export function FigureTable({ columns, bars }: FigureTableProps) {
-    const widths = columns.map(({ title, unit, cells }) => {
-        const heading = Math.max(widthInEms(title), widthInEms(unit)) * HEADING_SHARE;
-        return Math.max(heading, ...cells.map(widthInEms)) + GAP_EMS;
-    });
+export function FigureTable(props: FigureTableProps) {
+    const { columns: given, strongColumn = 0, bars, barColors, asides } = props;
+    const { t } = useTranslation();
+    const [showsAll, setShowsAll] = useState(false);
     const panelWidth = usePanelWidth();
-    const fitting = panelWidth / (sum(widths) + (bars ? BAR_EMS : 0));
-    const fontSize = Math.min(CELL_SIZE * useFontScale(), fitting);
-    const cellStyle = (column: number) => ({
-        width: (widths[column] ?? 0) * fontSize,
-        alignItems: column === 0 ? ('flex-start' as const) : ('flex-end' as const),
+    const largest = CELL_SIZE * useFontScale();
+    const sizeFor = (some: Column[]) =>
+        panelWidth / (sum(some.map(emsOf)) + GAP_EMS * (some.length - 1) + (bars ? BAR_EMS : 0));
+    const spread = given.flatMap(({ below, ...column }): Column[] =>
+        below ? [column, below] : [column],
+    );
+    const columns = sizeFor(spread) >= largest ? spread : given;
+    const fontSize = Math.min(largest, sizeFor(columns));
+    const widths = columns.map((column) => emsOf(column) * fontSize);
+
+    const total = given[0]?.cells.length ?? 0;
+    const shown = showsAll || total <= ROWS.limit ? total : ROWS.first;
+    const cellStyle = (index: number) => ({
+        width: widths[index],
+        alignItems: index === 0 ? ('flex-start' as const) : ('flex-end' as const),
     });
+    const small = (text: string, size = fontSize * SMALL_SHARE) => (
+        <FittedLine text={text || ' '} fontSize={size} weight="regular" color="muted" />
+    );
+    const aside = (text: string | null | undefined) =>
+        !!text && (
+            <View role="row" testID="aside" style={styles.aside}>
+                <View role="cell">
+                    {small(text, Math.min(largest * SMALL_SHARE, sizeToFit(text, panelWidth)))}
+                </View>
+                <View style={styles.rule} />
+            </View>
+        );
 
     return (
-        <View role="table" style={styles.table}>
-            <View role="row" style={styles.row}>
-                {columns.flatMap(({ title, unit }, column) => [
-                    <View key={title} role="columnheader" style={cellStyle(column)}>
-                        {[title, unit].map((text) => (
-                            <FittedLine
-                                key={text}
-                                text={text || ' '}
-                                fontSize={fontSize * HEADING_SHARE}
-                                weight="regular"
-                                color="muted"
-                            />
-                        ))}
-                    </View>,
-                    bars && column === 1 && <View key="bar" aria-hidden style={styles.track} />,
-                ])}
-            </View>
-            {columns[0]?.cells.map((_, row) => (
-                <View
-                    key={row}
-                    accessible
-                    role="row"
-                    aria-label={columns
-                        .map((c) => `${c.title} ${c.cells[row]} ${c.unit}`)
-                        .join(', ')}
-                    style={styles.row}
-                >
-                    {columns.flatMap(({ title, cells }, column) => [
-                        <View key={title} role="cell" style={cellStyle(column)}>
-                            <FittedLine
-                                text={cells[row] ?? ''}
-                                fontSize={fontSize}
-                                weight={column === (bars ? 1 : 0) ? 'semibold' : 'regular'}
-                            />
-                        </View>,
-                        bars && column === 1 && <Bar key="bar" share={bars[row] ?? 0} />,
-                    ])}
+        <>
+            <View role="table" style={styles.table}>
+                <View role="row" style={styles.row}>
+                    {columns.map(({ title, unit }, index) => (
+                        <Fragment key={index}>
+                            <View role={title ? 'columnheader' : 'cell'} style={cellStyle(index)}>
+                                {small(title)}
+                                {columns.some((column) => column.unit) && small(unit)}
+                            </View>
+                            {bars && index === 1 && <View aria-hidden style={styles.track} />}
+                        </Fragment>
+                    ))}
                 </View>
-            ))}
-        </View>
+                {Array.from({ length: shown }, (_, row) => (
+                    <Fragment key={row}>
+                        {aside(asides?.[row])}
+                        <View
+                            accessible
+                            role="row"
+                            aria-label={spoken(spread, row)}
+                            style={styles.row}
+                        >
+                            {columns.map(({ title, cells, below }, index) => (
+                                <Fragment key={index}>
+                                    <View role="cell" style={cellStyle(index)}>
+                                        <FittedLine
+                                            text={cells[row] ?? ''}
+                                            fontSize={fontSize}
+                                            weight={
+                                                title === given[strongColumn]?.title
+                                                    ? 'heavy'
+                                                    : 'regular'
+                                            }
+                                        />
+                                        {below && small(withUnit(below, row))}
+                                    </View>
+                                    {bars && index === 1 && (
+                                        <Bar share={bars[row] ?? 0} color={barColors?.[row]} />
+                                    )}
+                                </Fragment>
+                            ))}
+                        </View>
+                    </Fragment>
+                ))}
+                {shown === total && aside(asides?.[total])}
+            </View>
+            {shown < total && (
+                <PillButton
+                    size="small"
+                    label={t('summary:showAll', { total })}
+                    onPress={() => setShowsAll(true)}
+                />
+            )}
+        </>
     );
 }
 
-function Bar({ share }: { share: number }) {
+function withUnit({ cells, unit }: Column, row: number): string {
+    return `${cells[row]} ${unit}`.trim();
+}
+
+function spoken(columns: Column[], row: number): string {
+    return columns.map((column) => `${column.title} ${withUnit(column, row)}`.trim()).join(', ');
+}
+
+function emsOf({ title, unit, cells, below }: Column): number {
+    const smallTexts = [title, unit, ...(below?.cells.map((_, row) => withUnit(below, row)) ?? [])];
+    return Math.max(
+        ...smallTexts.map((text) => widthInEms(text) * SMALL_SHARE),
+        ...cells.map(widthInEms),
+    );
+}
+
+function Bar({ share, color }: { share: number; color?: string }) {
     return (
         <View aria-hidden style={styles.track}>
-            <View style={[styles.bar, { width: `${share * 100}%` }]} />
+            <View
+                testID="bar"
+                style={[
+                    styles.bar,
+                    { width: `${share * 100}%` },
+                    !!color && { backgroundColor: color },
+                ]}
+            />
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
     table: { gap: theme.gap(2) },
-    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    track: { flex: 1, paddingLeft: theme.gap(2) },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
+        columnGap: theme.gap(1),
+    },
+    aside: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
+    rule: { flex: 1, height: 1, backgroundColor: theme.colors.raised },
+    track: { flex: 1, alignSelf: 'center', paddingLeft: theme.gap(1) },
     bar: {
         height: theme.gap(2.5),
         borderRadius: theme.corner.pill,

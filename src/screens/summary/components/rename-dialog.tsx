@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Dialog } from '@/components/overlays/dialog';
 import { TextField } from '@/components/primitives/text-field';
+import { nameToStore, runName } from '@/format/run-name';
 import { runNameSchema } from '@/format/typed-input';
 import type { Workout } from '@/running/types';
 import { runtime } from '@/runtime';
@@ -13,10 +14,10 @@ export function RenameDialog({ workout, onClose }: { workout: Workout; onClose: 
     const { t } = useTranslation();
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(z.object({ name: runNameSchema(t) })),
-        defaultValues: { name: workout.name },
+        defaultValues: { name: runName(workout, t) },
     });
     const renaming = useMutation({
-        mutationFn: (name: string) => runtime.library.rename(workout.id, name),
+        mutationFn: (name: string) => runtime.library.rename(workout.id, nameToStore(name, workout, t)),
         onSuccess: onClose,
     });
     const submit = handleSubmit(({ name }) => renaming.mutate(name));

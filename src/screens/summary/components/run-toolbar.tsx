@@ -10,6 +10,7 @@ import { BackControl, goBack } from '@/components/page';
 import { RoundButton } from '@/components/primitives/pill-button';
 import type { Workout } from '@/running/types';
 import { RenameDialog } from './rename-dialog';
+import { ShareRunButton } from './share-run-button';
 
 export function RunToolbar({ workout }: { workout: Workout }) {
     const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function RunToolbar({ workout }: { workout: Workout }) {
         <View style={styles.bar}>
             <BackControl look="tinted" />
             <View style={styles.middle}>{workout.isDemo && <DemoBadge />}</View>
+            <ShareRunButton runId={workout.id} />
             <RoundButton
                 testID="rename"
                 label={t('summary:rename')}

@@ -1,34 +1,30 @@
-import { useState } from 'react';
 import { AppText } from '@/components/primitives/app-text';
-import { Panel, SectionTitle } from '@/components/primitives/panel';
-import { PillButton } from '@/components/primitives/pill-button';
+import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
 import { METRICS, textOf, unitOf } from '@/format/metric-table';
-import type { Split } from '@/running/summary/splits';
+import { splitBars, type Split } from '@/running/summary/splits';
 import type { RunAnalysis } from '@/running/summary/summarise';
-import { SECOND_MS } from '@/running/units';
 import { FigureTable, metricColumn } from './figure-table';
 
-/** Past the limit, all but the first wait behind a button, so that any run opens as fast. */
-const SPLITS = { first: 12, limit: 16 };
 const UNMEASURED_MARK = '*';
+/** Every run has a second or two unmeasured at its ends. */
+const MARKED_FROM_MS = 5000;
+/** Less than this after the last whole split is the belt running out. */
+const SHORTEST_SPLIT_M = 50;
 
-const isMarked = (split: Split) => split.unmeasuredMs >= SECOND_MS;
+const isMarked = (split: Split) => split.unmeasuredMs >= MARKED_FROM_MS;
 
 export function SplitsPanel({ splits: byUnits }: Pick<RunAnalysis, 'splits'>) {
     const display = useDisplay();
     const { t, units } = display;
-    const [showsAll, setShowsAll] = useState(false);
-    const lengthOf = (split: Split) => textOf(METRICS.distance, split.distanceM, display);
-    // A last part that rounds to nothing has no pace worth reading.
-    const all = byUnits[units].filter((split) => Number(lengthOf(split)) > 0);
-    if (all.length === 0) return null;
+    const splits = byUnits[units].filter((split) => split.distanceM >= SHORTEST_SPLIT_M);
+    if (splits.length === 0) return null;
 
-    const splits = showsAll || all.length <= SPLITS.limit ? all : all.slice(0, SPLITS.first);
-    const fastest = Math.max(...all.map((split) => split.speedMps));
     const names = splits.map(
         (split, index) =>
-            (split.isWhole ? String(index + 1) : lengthOf(split)) +
+            (split.isWhole
+                ? String(index + 1)
+                : textOf(METRICS.distance, split.distanceM, display)) +
             (isMarked(split) ? UNMEASURED_MARK : ''),
     );
     const valuesOf = (key: 'speedMps' | 'cadenceSpm' | 'hr' | 'gctMs') => splits.map((s) => s[key]);
@@ -40,23 +36,13 @@ export function SplitsPanel({ splits: byUnits }: Pick<RunAnalysis, 'splits'>) {
         ...metricColumn(METRICS.groundContact, valuesOf('gctMs'), display),
     ];
     return (
-        <>
-            <SectionTitle title={t('summary:splits.title')} />
-            <Panel testID="splits">
-                <FigureTable columns={columns} bars={splits.map((s) => s.speedMps / fastest)} />
-                {splits.some(isMarked) && (
-                    <AppText variant="note" color="muted">
-                        {t('summary:splits.unmeasured')}
-                    </AppText>
-                )}
-                {splits.length < all.length && (
-                    <PillButton
-                        size="small"
-                        label={t('summary:splits.showAll', { total: all.length })}
-                        onPress={() => setShowsAll(true)}
-                    />
-                )}
-            </Panel>
-        </>
+        <Panel testID="splits" title={t('summary:splits.title')}>
+            <FigureTable columns={columns} bars={splitBars(splits)} strongColumn={1} />
+            {splits.some(isMarked) && (
+                <AppText variant="note" color="muted">
+                    {t('summary:splits.unmeasured')}
+                </AppText>
+            )}
+        </Panel>
     );
 }

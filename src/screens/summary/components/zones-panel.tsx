@@ -1,58 +1,42 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
-import { useFontScale } from '@/hooks/use-font-scale';
-import { formatDuration } from '@/format/durations';
-import { ZONES, type ZoneTimes } from '@/running/types';
+import { useDisplay } from '@/hooks/use-display';
+import { METRICS, unitOf } from '@/format/metric-table';
+import { sum, wholePercentages } from '@/running/statistics';
+import { ZONES, type Workout } from '@/running/types';
+import { zoneStarts } from '@/running/zones';
 import { ZONE_COLORS } from '@/theme/tokens';
+import { FigureTable, metricColumn } from './figure-table';
 
-const COLUMN_WIDTH = { name: 26, time: 60 };
+export function ZonesPanel({ zoneMs, zoneSetup }: Pick<Workout, 'zoneMs' | 'zoneSetup'>) {
+    const display = useDisplay();
+    const { t } = display;
+    const totalMs = sum(zoneMs);
+    if (totalMs === 0) return null;
 
-export function ZonesPanel({ zoneMs }: { zoneMs: ZoneTimes }) {
-    const { t } = useTranslation();
-    const fontScale = useFontScale();
-    const longestMs = Math.max(...zoneMs);
-    if (longestMs === 0) return null;
+    const starts = zoneStarts(zoneSetup);
+    const ranges = ZONES.map((_, index) => {
+        const [from, next] = [starts[index - 1], starts[index]];
+        if (from === undefined) return `< ${next}`;
+        return next === undefined ? `${from}+` : `${from}–${Math.max(from, next - 1)}`;
+    });
+    const shares = wholePercentages(zoneMs.map((durationMs) => durationMs / totalMs));
+    const highestFirst = <Item,>(items: readonly Item[]) => [...items].reverse();
+    const columns = [
+        { title: '', unit: '', cells: ZONES.map((zone) => t('metrics:zoneShort', { zone })) },
+        { title: unitOf(METRICS.heartRate, display), unit: '', cells: ranges },
+        ...metricColumn(METRICS.time, zoneMs, display),
+        { title: t('summary:zones.share'), unit: '', cells: shares.map((share) => `${share}%`) },
+    ];
     return (
-        <Panel testID="zones" title={t('summary:zones')}>
-            {[...ZONES].reverse().map((zone) => {
-                const durationMs = zoneMs[zone - 1] ?? 0;
-                const time = formatDuration(durationMs);
-                const bar = {
-                    width: `${(100 * durationMs) / longestMs}%`,
-                    backgroundColor: ZONE_COLORS[zone - 1],
-                } as const;
-                return (
-                    <View
-                        key={zone}
-                        accessible
-                        role="img"
-                        aria-label={`${t('metrics:zoneLong', { zone })}: ${time}`}
-                        style={styles.row}
-                    >
-                        <AppText variant="label" style={{ width: COLUMN_WIDTH.name * fontScale }}>
-                            {t('metrics:zoneShort', { zone })}
-                        </AppText>
-                        <View style={styles.track}>
-                            <View style={[styles.bar, bar]} />
-                        </View>
-                        <AppText
-                            variant="note"
-                            style={{ width: COLUMN_WIDTH.time * fontScale, textAlign: 'right' }}
-                        >
-                            {time}
-                        </AppText>
-                    </View>
-                );
-            })}
+        <Panel testID="zones" title={t('summary:zones.title')}>
+            <FigureTable
+                columns={columns.map((column) => ({
+                    ...column,
+                    cells: highestFirst(column.cells),
+                }))}
+                bars={highestFirst(zoneMs).map((durationMs) => durationMs / Math.max(...zoneMs))}
+                barColors={highestFirst(ZONE_COLORS)}
+            />
         </Panel>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(1) },
-    track: { flex: 1 },
-    bar: { height: theme.gap(3.5), borderRadius: theme.corner.pill },
-}));

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { FittedLine } from '@/components/primitives/fitted-line';
+import { useDisplay } from '@/hooks/use-display';
+import { METRICS, textOf, unitOf } from '@/format/metric-table';
+import { widthInEms } from '@/layout/text-fit';
+import { sum } from '@/running/statistics';
+import type { Workout } from '@/running/types';
+import { useColumnWidth } from '../use-panel-width';
+
+const SIZE = { lead: 52, other: 30, caption: 14 };
+const LEAST_GAP = 16;
+
+/** Distance, time and pace on one line, as large as the screen's width allows. */
+export function HeadlineFigures({ workout }: { workout: Workout }) {
+    const display = useDisplay();
+    const { t } = display;
+    const figures = [
+        { id: 'distance', metric: METRICS.distance, value: workout.distanceM, size: SIZE.lead },
+        { id: 'duration', metric: METRICS.time, value: workout.activeMs, size: SIZE.other },
+        { id: 'pace', metric: METRICS.pace, value: workout.avgSpeedMps, size: SIZE.other },
+    ] as const;
+    const texts = figures.map(({ id, metric, value, size }) => {
+        const text = textOf(metric, value, display);
+        const caption = t(`summary:headline.${id}`, { unit: unitOf(metric, display) });
+        const width = Math.max(widthInEms(text) * size, widthInEms(caption) * SIZE.caption);
+        return { id, text, caption, size, width };
+    });
+    const room = useColumnWidth() - LEAST_GAP * (figures.length - 1);
+    const scale = Math.min(1, room / sum(texts.map(({ width }) => width)));
+    return (
+        <View style={styles.row}>
+            {texts.map(({ id, text, caption, size }) => (
+                <View key={id} accessible testID={`total-${id}`} style={styles.figure}>
+                    {/* The offset stands digits of two sizes on one line. */}
+                    <View style={{ marginBottom: -size * scale * 0.14 }}>
+                        <FittedLine
+                            testID={`summary-${id}`}
+                            text={text}
+                            fontSize={size * scale}
+                            weight="heavy"
+                            color="onFill"
+                            leading={1.15}
+                        />
+                    </View>
+                    <FittedLine
+                        text={caption}
+                        fontSize={SIZE.caption * scale}
+                        weight="regular"
+                        color="onFill"
+                    />
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between',
+        maxWidth: theme.gap(110),
+        marginBottom: theme.gap(2),
+    },
+    figure: { alignItems: 'flex-start', gap: theme.gap(0.5) },
+}));

@@ -1,0 +1,63 @@
+import { Panel } from '@/components/primitives/panel';
+import { useDisplay } from '@/hooks/use-display';
+import { formatDuration } from '@/format/durations';
+import { METRICS, textWithUnit, type Display, type Metric } from '@/format/metric-table';
+import { rowsAndBreaks, type Break } from '@/running/intervals/breaks';
+import type { Interval } from '@/running/intervals/types';
+import type { RunAnalysis } from '@/running/summary/summarise';
+import { FigureTable, metricColumn } from './figure-table';
+
+const IS_ROW = {
+    reps: (interval: Interval) => interval.isRep,
+    stages: (interval: Interval) => interval.movement !== 'standing',
+};
+type TableKind = keyof typeof IS_ROW;
+
+/** Null for a run at one speed, whose splits say more. */
+export function tableKindOf({ description }: RunAnalysis): TableKind | null {
+    if (!description || description.kind === 'steady' || description.kind === 'walk') return null;
+    return description.kind === 'reps' ? 'reps' : 'stages';
+}
+
+export function IntervalsPanel({ kind, analysis }: { kind: TableKind; analysis: RunAnalysis }) {
+    const display = useDisplay();
+    const { t } = display;
+    const { rows, breaks } = rowsAndBreaks(analysis.intervals, IS_ROW[kind]);
+    const column = (metric: Metric, valueOf: (row: Interval) => number | null) =>
+        metricColumn(metric, rows.map(valueOf), display);
+    const [distance] = column(METRICS.distance, (row) => row.distanceM);
+    const [speed] = column(METRICS.speed, (row) => row.speedMps);
+    const columns = [
+        { title: '', unit: '', cells: rows.map((_, index) => String(index + 1)) },
+        ...column(METRICS.time, (row) => row.toMs - row.fromMs).map((time) => ({
+            ...time,
+            below: distance,
+        })),
+        ...column(METRICS.pace, (row) => row.speedMps).map((pace) => ({ ...pace, below: speed })),
+        ...column(METRICS.cadence, (row) => row.cadenceSpm),
+        ...column(METRICS.groundContact, (row) => row.gctMs),
+        ...column(METRICS.heartRate, (row) => row.peakHr).map((hr) => ({
+            ...hr,
+            title: t('summary:intervals.peak'),
+        })),
+    ];
+    const asides = breaks.map((each, index) => {
+        if (!each) return null;
+        const place = index === 0 ? 'before' : index === rows.length ? 'after' : 'between';
+        return breakText(each, place, display);
+    });
+    return (
+        <Panel testID={kind} title={t(`summary:intervals.${kind}`)}>
+            <FigureTable columns={columns} asides={asides} strongColumn={2} />
+        </Panel>
+    );
+}
+
+function breakText(each: Break, place: 'before' | 'between' | 'after', display: Display): string {
+    const { t } = display;
+    const time = formatDuration(each.durationMs);
+    if (each.movement === 'standing') return `${t('summary:movement.standing')} ${time}`;
+    const isWalk = place === 'between' && each.movement === 'walking';
+    const name = isWalk ? t('summary:movement.walking') : t(`summary:intervals.${place}`);
+    return `${name} ${time} · ${textWithUnit(METRICS.pace, each.speedMps, display)}`;
+}

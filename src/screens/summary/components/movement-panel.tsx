@@ -1,0 +1,35 @@
+import { Panel } from '@/components/primitives/panel';
+import { useDisplay } from '@/hooks/use-display';
+import { METRICS } from '@/format/metric-table';
+import type { MovementTime } from '@/running/summary/movement-times';
+import { FigureTable, metricColumn } from './figure-table';
+
+/** The averages of a run that mixes running, walking and standing describe none of them. */
+export function MovementPanel({ times }: { times: MovementTime[] }) {
+    const display = useDisplay();
+    if (times.length < 2) return null;
+    const names = times.map(({ movement }) => display.t(`summary:movement.${movement}`));
+    const columns = [
+        { title: '', unit: '', cells: names },
+        ...metricColumn(
+            METRICS.time,
+            times.map((time) => time.durationMs),
+            display,
+        ),
+        ...metricColumn(
+            METRICS.pace,
+            times.map((time) => time.speedMps),
+            display,
+        ),
+        ...metricColumn(
+            METRICS.cadence,
+            times.map((time) => time.cadenceSpm),
+            display,
+        ),
+    ];
+    return (
+        <Panel testID="movement">
+            <FigureTable columns={columns} />
+        </Panel>
+    );
+}

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/primitives/app-text';
+import { Panel } from '@/components/primitives/panel';
+import { useDisplay } from '@/hooks/use-display';
+import { METRICS } from '@/format/metric-table';
+import { descriptionDetail, descriptionText } from '@/format/run-description';
+import type { SavedRun } from '@/running/summary/summarise';
+import { SeriesChart } from '../charts/series-chart';
+
+/** The run in one line, and the pace chart that bears it out. */
+export function OverviewPanel(run: SavedRun) {
+    const display = useDisplay();
+    const { description, charts } = run.analysis;
+    const series = charts.series.speedMps;
+    if (!series) return null;
+    return (
+        <Panel>
+            {description && (
+                <View>
+                    <AppText testID="description" variant="heading" role="heading">
+                        {descriptionText(description, display)}
+                    </AppText>
+                    <AppText variant="note" color="muted">
+                        {descriptionDetail(description, display)}
+                    </AppText>
+                </View>
+            )}
+            <SeriesChart
+                {...run}
+                channel="speedMps"
+                metric={METRICS.pace}
+                average={run.workout.avgSpeedMps}
+                series={series}
+                isLeading
+            />
+        </Panel>
+    );
+}
