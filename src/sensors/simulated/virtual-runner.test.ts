@@ -1,4 +1,5 @@
 import { meanOf } from '@/running/statistics';
+import { analysePace } from '@/running/summary/pace-analysis';
 import { seededRandom } from '@test/seeded-random';
 import { VirtualRunner } from './virtual-runner';
 
@@ -16,16 +17,16 @@ test.each([
     expect(Math.max(...values) - Math.min(...values)).toBeGreaterThan((max - min) * 0.7);
 });
 
-test('the belt holds a speed for a minute or two, then ramps', () => {
-    const isRamping = seconds.map(
-        (s, i) => i > 0 && Math.abs(s.speedMps - seconds[i - 1].speedMps) > 0.04,
-    );
-    const starts = isRamping.flatMap((ramps, index) =>
-        ramps && !isRamping[index - 1] ? index : [],
-    );
-    const holds = starts.slice(1).map((start, index) => start - starts[index]);
-    expect(Math.min(...holds)).toBeGreaterThanOrEqual(60);
-    expect(Math.max(...holds)).toBeLessThanOrEqual(130);
+test('five minutes from starting over hold a set of reps', () => {
+    const totalM = seconds.at(-1).totalM;
+    runner.startOver();
+    const samples = Array.from({ length: 300 }, (_, second) => {
+        const now = runner.nextSecond();
+        const progress = { tMs: (second + 1) * 1000, distanceM: now.totalM - totalM, unmeasuredMs: 0 };
+        return { ...now, ...progress, strideCm: null };
+    });
+    const { description } = analysePace({ samples, end: samples.at(-1), pauses: [], factor: 1 });
+    expect(description).toMatchObject({ kind: 'reps', count: 3, repMs: expect.closeTo(45_000, -3.5) });
 });
 
 test('form follows speed, and heart rate lags it', () => {
