@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { formatDuration } from '@/format/durations';
 import { textOf, type Display, type Metric } from '@/format/metric-table';
 import { isWithin, type Range } from '@/running/limits';
@@ -15,6 +16,9 @@ export interface Axis {
 }
 
 const MOST_TICKS = 4;
+const MINUTE_MS = 60 * SECOND_MS;
+/** A pace below a stroll's means nothing to a runner, and is marked only if little else is. */
+const STROLL_MPS = 0.9;
 const PACE_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600];
 const TIME_STEPS_S = [10, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 14_400, 43_200];
 /** Paces crowd together as they slow. Ticks start this share of the axis apart, and stay that far. */
@@ -48,11 +52,18 @@ export function metricAxis(
     return { range, ticks };
 }
 
-export function timeAxis(durationMs: number, most: number): Axis {
+export function timeAxis(durationMs: number, most: number, t: TFunction): Axis {
     const range = { min: 0, max: durationMs };
     const steps = TIME_STEPS_S.map((seconds) => seconds * SECOND_MS);
     const values = fewEnough(steps, range, most);
-    return { range, ticks: values.map((value) => ({ value, text: formatDuration(value) })) };
+    // Whole minutes are plain numbers, so that they cannot be taken for paces.
+    const isInMinutes = values.every((value) => value % MINUTE_MS === 0);
+    const textOfTime = (value: number) => {
+        if (!isInMinutes) return formatDuration(value);
+        const minutes = String(value / MINUTE_MS);
+        return value === values.at(-1) ? t('summary:charts.minutes', { minutes }) : minutes;
+    };
+    return { range, ticks: values.map((value) => ({ value, text: textOfTime(value) })) };
 }
 
 /** A range with room at both ends, so that no line or dot touches the chart's edge. */
@@ -81,6 +92,7 @@ function roundPaces(range: Range, metres: number): number[] {
     const ticks: number[] = [];
     for (const speedMps of speeds ?? speedsAt(PACE_STEPS_S.at(-1) ?? 1)) {
         const gapMps = (ticks.at(-1) ?? Infinity) - speedMps;
+        if (speedMps < STROLL_MPS && ticks.length > 1) break;
         if (isWithin(speedMps, range) && gapMps >= spanMps * PACE_TICK_GAP.least)
             ticks.push(speedMps);
     }

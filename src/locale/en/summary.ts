@@ -33,9 +33,9 @@ export const summary = {
         reps: 'Reps',
         stages: 'Stages',
         peak: 'Peak',
-        before: 'Warm-up',
+        before: 'Warm up',
         between: 'Recovery',
-        after: 'Cool-down',
+        after: 'Cool down',
     },
     movement: { running: 'Running', walking: 'Walking', standing: 'Standing' },
     form: {
@@ -77,6 +77,7 @@ export const summary = {
     charts: {
         title: 'Over time',
         average: 'average {{value}}',
+        minutes: '{{minutes}} min',
         hint: 'Hold a finger on a chart to read it',
         describe: '{{metric}} over {{time}}: from {{min}} to {{max}}, average {{average}}.',
     },

@@ -76,6 +76,7 @@ export const summary: typeof english = {
     charts: {
         title: 'ตลอดการวิ่ง',
         average: 'เฉลี่ย {{value}}',
+        minutes: '{{minutes}} นาที',
         hint: 'แตะค้างบนกราฟเพื่ออ่านค่า',
         describe: '{{metric}}ตลอด {{time}} ตั้งแต่ {{min}} ถึง {{max}} เฉลี่ย {{average}}',
     },

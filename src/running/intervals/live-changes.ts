@@ -54,7 +54,7 @@ function largeChange(speeds: readonly number[], ramp: Ramp, noise: number): Chan
     const [earlier, latest] = [speeds.slice(0, -LARGE_CHANGE_S), speeds.slice(-LARGE_CHANGE_S)];
     if (earlier.length < LARGE_CHANGE_S) return null;
     // On a ramp only a turn back is a change, so it is measured from the furthest point.
-    const fromMps = ramp === 0 ? median(earlier) : furthestSpeed(earlier, ramp);
+    const fromMps = ramp === 0 ? meanSpeed(earlier) : furthestSpeed(earlier, ramp);
     const direction = ramp === 0 ? Math.sign(meanSpeed(latest) - fromMps) : -ramp;
     const toMps = direction > 0 ? Math.min(...latest) : Math.max(...latest);
     const leastMps = leastChangeMps(
@@ -69,7 +69,9 @@ function largeChange(speeds: readonly number[], ramp: Ramp, noise: number): Chan
 function smallChange(speeds: readonly number[], noise: number): Change | null {
     for (const seconds of SMALL_CHANGE_S) {
         if (speeds.length < seconds + SMALL_CHANGE_HELD_S) break;
-        const [from, latest] = [typicalLevel(speeds.slice(0, -seconds)), speeds.slice(-seconds)];
+        const heldS = speeds.length - seconds;
+        const from = { speedMps: meanSpeed(speeds, 0, heldS), seconds: heldS };
+        const latest = speeds.slice(heldS);
         const to = { speedMps: meanSpeed(latest), seconds };
         // A spike would move the mean alone, and a brief wander the median alone.
         if (isChange(from, to, noise) && isChange(from, typicalLevel(latest), noise))

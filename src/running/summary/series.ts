@@ -27,8 +27,11 @@ export interface RunSeries {
 /** A run has about this many steps, and one more for each interval. */
 const STEPS = 150;
 const SHORTEST_STEP_S = 5;
-/** A step that is briefer than this may be all spike, so it cannot set the scale alone. */
-const SPIKE_S = 10;
+/**
+ * A step that is briefer than this may be all spike, so outside a rep it cannot set the scale
+ * alone. Form goes astray for longer than speed does, wherever a walk turns into a run.
+ */
+const SPIKE_S = { speed: 10, other: 45 };
 /** A gap this long shows however long the steps are. */
 const VISIBLE_GAP_S = 10;
 /** A step's value is the mean of its seconds without this share at each extreme. */
@@ -42,10 +45,14 @@ export function seriesOf(run: CorrectedRun, intervals: readonly Interval[]): Run
     const { samples, pauses, end } = run;
     const ends = stepEnds(samples.length, intervals);
     const steps = ends.map((to, index) => samples.slice(ends[index - 1] ?? 0, to));
+    const repEnds = new Set(intervals.filter((interval) => interval.isRep).map(({ toMs }) => toMs));
+    const isSure = (index: number, channel: Channel) =>
+        repEnds.has((ends[index] ?? 0) * SECOND_MS) ||
+        (steps[index]?.length ?? 0) >= SPIKE_S[channel === 'speedMps' ? 'speed' : 'other'];
     const series: RunSeries['series'] = {};
     for (const channel of CHANNEL_NAMES) {
         const points = steps.map((step) => pointOf(step, channel));
-        const lasting = ascending(lastingPoints(points, steps));
+        const lasting = ascending(lastingPoints(points, (index) => isSure(index, channel)));
         const [min, max] = [lasting[0], lasting.at(-1)];
         if (min === undefined || max === undefined) continue;
         const margin = Math.max(0, CHANNELS[channel].smallestSpan - (max - min)) / 2;
@@ -101,10 +108,11 @@ function pointOf(step: readonly Sample[], channel: Channel): number | null {
     return Number((sum(middle) / middle.length).toPrecision(5));
 }
 
-function lastingPoints(points: (number | null)[], steps: readonly Sample[][]): number[] {
-    return points.flatMap((point, index) => {
-        if (point === null) return [];
-        if ((steps[index]?.length ?? 0) >= SPIKE_S) return point;
-        return median([points[index - 1] ?? point, point, points[index + 1] ?? point]);
+/** The points, with each that may be a spike brought back to the nearer of its neighbours. */
+function lastingPoints(points: (number | null)[], isSure: (index: number) => boolean): number[] {
+    const present = points.flatMap((value, index) => (value === null ? [] : { value, index }));
+    return present.map(({ value, index }, at) => {
+        if (isSure(index)) return value;
+        return median([present[at - 1]?.value ?? value, value, present[at + 1]?.value ?? value]);
     });
 }

@@ -6,7 +6,7 @@ import type { Channel } from '@/running/channels';
 import type { Interval } from '@/running/intervals/types';
 import type { RunSeries } from '@/running/summary/series';
 
-const REP_SHADE = 0.16;
+const REP_SHADE = { dark: 0.13, light: 0.32 };
 /** The two bars of a pause sign, at the top of its line. */
 const PAUSE_SIGN = { offsets: [-3.5, 1], width: 2.5, height: 9 };
 
@@ -32,8 +32,8 @@ export function SeriesMarks({ plot, channel, charts, reps }: SeriesMarksProps) {
                     width={plot.x(toMs) - plot.x(fromMs)}
                     height={plot.height}
                     rx={3}
-                    fill={ink}
-                    opacity={REP_SHADE}
+                    fill={theme.colors.accent}
+                    opacity={REP_SHADE[theme.isDark ? 'dark' : 'light']}
                 />
             ))}
             {charts.pausesMs.map(plot.x).map((x, index) => (

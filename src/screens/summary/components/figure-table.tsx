@@ -32,8 +32,8 @@ export function metricColumn(
 const CELL_SIZE = 15;
 /** Headings and notes are this share of the cells' size. */
 const SMALL_SHARE = 0.82;
-const GAP_EMS = 0.5;
-const BAR_EMS = 3.5;
+const GAP_EMS = 0.6;
+const BAR_EMS = 3;
 /** Past the limit, all but the first rows wait behind a button, so that any run opens as fast. */
 const ROWS = { first: 12, limit: 16 };
 

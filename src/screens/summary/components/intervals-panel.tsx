@@ -5,6 +5,7 @@ import { METRICS, textWithUnit, type Display, type Metric } from '@/format/metri
 import { rowsAndBreaks, type Break } from '@/running/intervals/breaks';
 import type { Interval } from '@/running/intervals/types';
 import type { RunAnalysis } from '@/running/summary/summarise';
+import { METRES_PER } from '@/running/units';
 import { FigureTable, metricColumn } from './figure-table';
 
 const IS_ROW = {
@@ -25,7 +26,12 @@ export function IntervalsPanel({ kind, analysis }: { kind: TableKind; analysis: 
     const { rows, breaks } = rowsAndBreaks(analysis.intervals, IS_ROW[kind]);
     const column = (metric: Metric, valueOf: (row: Interval) => number | null) =>
         metricColumn(metric, rows.map(valueOf), display);
-    const [distance] = column(METRICS.distance, (row) => row.distanceM);
+    // Short reps are counted in metres.
+    const isInMetres = display.units === 'km' && rows.every((row) => row.distanceM < METRES_PER.km);
+    const [distance] = column(METRICS.distance, (row) => row.distanceM).map((inKm) => {
+        const cells = rows.map((row) => String(Math.round(row.distanceM)));
+        return isInMetres ? { ...inKm, unit: t('metrics:unit.m'), cells } : inKm;
+    });
     const [speed] = column(METRICS.speed, (row) => row.speedMps);
     const columns = [
         { title: '', unit: '', cells: rows.map((_, index) => String(index + 1)) },

@@ -1,0 +1,24 @@
+import { METRICS } from '@/format/metric-table';
+import { createTranslator } from '@/locale/translator';
+import { metricAxis, timeAxis } from './axes';
+
+const { t } = createTranslator('en');
+const textsOf = ({ ticks }) => ticks.map((tick) => tick.text);
+
+test.each([
+    ['pace', 'km', 2.7, 3.3, ['5:15', '5:30', '5:45', '6:00']],
+    ['pace', 'km', 0.4, 5, ['4:00', '6:00', '10:00']],
+    ['pace', 'mi', 2, 4.3, ['7:00', '9:00', '11:00']],
+    ['speed', 'km', 2.2, 4.3, ['8', '10', '12', '14']],
+    ['stride', 'mi', 95, 125, ['3.50', '4.00']],
+    ['cadence', 'km', 158, 182, ['160', '170', '180']],
+])('%s in %s from %d to %d has round ticks', (id, units, min, max, texts) => {
+    const axis = metricAxis(METRICS[id], { min, max }, { units, t });
+    expect(textsOf(axis)).toEqual(texts);
+    for (const { value } of axis.ticks) expect(value >= min && value <= max).toBe(true);
+});
+
+test('time is marked at round minutes, no more often than there is room for', () => {
+    expect(textsOf(timeAxis(1_410_000, 5, t))).toEqual(['0', '5', '10', '15', '20 min']);
+    expect(textsOf(timeAxis(7_380_000, 4, t))).toEqual(['0', '60', '120 min']);
+});
