@@ -1,6 +1,6 @@
 import { GATT } from '../../src/sensors/protocol/identifiers';
 
-/** Runs in the page: a `navigator.bluetooth` with one pod and one strap, driven by `window.air`. */
+/** Runs in the page: a `navigator.bluetooth` with a pod, a strap and a watch, driven by `window.air`. */
 function install({ gatt, firmware, hasForm, isAvailable }) {
     const viewOf = (bytes) => new DataView(Uint8Array.from(bytes).buffer);
     const missing = () => Promise.reject(new DOMException('Not found', 'NotFoundError'));
@@ -45,7 +45,11 @@ function install({ gatt, firmware, hasForm, isAvailable }) {
     });
     const strap = makeDevice('strap-1', 'Chest Strap', { heartRate: [] });
 
+    const watch = makeDevice('watch-1', 'Track Watch', { runningSpeed: [], heartRate: [] });
+
     window.air = {
+        /** Makes the chooser give the watch, which offers both services. */
+        choosesWatch: false,
         notify(key, bytes) {
             const target = (key === 'heartRate' ? strap : pod).targets[key];
             if (!target?.isNotifying) return;
@@ -71,9 +75,11 @@ function install({ gatt, firmware, hasForm, isAvailable }) {
     };
     const bluetooth = {
         getAvailability: async () => isAvailable,
-        getDevices: async () => [pod, strap],
-        requestDevice: async ({ filters }) =>
-            filters[0].services[0] === gatt.heartRate.service ? strap : pod,
+        getDevices: async () => [pod, strap, watch],
+        async requestDevice({ filters }) {
+            if (window.air.choosesWatch) return watch;
+            return filters[0].services[0] === gatt.heartRate.service ? strap : pod;
+        },
     };
     Object.defineProperty(navigator, 'bluetooth', { value: bluetooth });
 }

@@ -24,7 +24,7 @@ export const devices = {
     },
     held: 'Connected to this phone',
     role: {
-        title: 'Use {{name}} as what?',
+        title: 'How will you use {{name}}?',
         body: 'It sends both running speed and heart rate.',
         both: 'Both',
         add: { pod: 'Also use as your foot pod', hr: 'Also use for heart rate' },

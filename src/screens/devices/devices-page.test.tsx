@@ -105,7 +105,7 @@ describe('with a pod and a strap paired', () => {
         inAir(virtualDevice('tickr', 'Chest X', GATT.runningSpeed, GATT.heartRate));
         await openDevices();
         await press('Chest X');
-        expect(screen.getByText('Use Chest X as what?')).toBeOnTheScreen();
+        expect(screen.getByText('How will you use Chest X?')).toBeOnTheScreen();
         await answer('Heart rate monitor');
         await press('Replace');
         expect([paired('pod').id, paired('hr').id]).toEqual(['pod-1', 'tickr']);
