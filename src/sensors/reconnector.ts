@@ -13,7 +13,8 @@ const QUICK_FAILURE_MS = 2000;
 export class Reconnector {
     private currentLink: Link | null = null;
     private attempt: AbortController | null = null;
-    private retry: { dueAtMs: number; cancels: (Cancel | undefined)[] } | null = null;
+    private retry: { dueAtMs: number; cancel: Cancel } | null = null;
+    private stopListening: Cancel | undefined;
     private cancelDrop: Cancel | null = null;
     private quickFailures = 0;
     private isRadioOn = false;
@@ -61,6 +62,7 @@ export class Reconnector {
             (link) => {
                 if (attempt.signal.aborted) return link.close();
                 this.attempt = null;
+                this.stopTrying();
                 this.adopt(link);
                 this.onLinkChange();
             },
@@ -90,22 +92,21 @@ export class Reconnector {
         this.quickFailures += 1;
         if (!delayMs) return this.connect();
         if (!this.isRadioOn) return;
-        this.retry = {
-            dueAtMs: nowMs + delayMs,
-            cancels: [
-                this.clock.after(delayMs, () => this.connect()),
-                this.radio.listenFor?.(this.id, () => this.retryIfDue()),
-            ],
-        };
+        const cancel = this.clock.after(delayMs, () => this.connect());
+        this.retry = { dueAtMs: nowMs + delayMs, cancel };
+        // It stays on from one retry to the next, since Android limits how often scans may start.
+        this.stopListening ??= this.radio.listenFor?.(this.id, () => this.retryIfDue());
     }
 
     private cancelRetry(): void {
-        this.retry?.cancels.forEach((cancel) => cancel?.());
+        this.retry?.cancel();
         this.retry = null;
     }
 
     private stopTrying(): void {
         this.cancelRetry();
+        this.stopListening?.();
+        this.stopListening = undefined;
         this.attempt?.abort();
         this.attempt = null;
     }

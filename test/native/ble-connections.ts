@@ -53,7 +53,10 @@ export function connectionMethods(phone, bluetooth, devices) {
             const limitMs = options?.timeout ?? (isDirect ? DIRECT_CONNECT_MS : null);
             const timer = limitMs && setTimeout(() => connection.end('timedOut'), limitMs);
 
+            // Android dials an address that it has not scanned as a public one, which never answers.
+            const isKnown = bluetooth.scanned.has(id) || bluetooth.heldElsewhere.has(device);
             const check = () => {
+                if (isAndroid && !isKnown) return;
                 if (device?.presence === 'refusing') connection.end('connectionFailed');
                 if (device?.presence !== 'near') return;
                 stopWaiting();

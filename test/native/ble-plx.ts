@@ -1,6 +1,7 @@
 // Stands in for react-native-ble-plx's native module, with virtual devices in the air.
 // Android follows BlePlxModule.java and BleModule.java. iOS follows BlePlx.m; the Swift adapter
 // behind it is a separate pod, so there it follows the package's documented behaviour.
+// What Android's own stack does with an address that it has not scanned follows its users' reports.
 import { bleError, connectionMethods } from './ble-connections';
 import { cross, nativeMethod } from './phone';
 
@@ -22,6 +23,12 @@ export function installBlePlx(phone, devices) {
         monitors: new Map(),
         dials: [],
         scans: 0,
+        /** The filter of each scan that was asked for. */
+        scanFilters: [],
+        /** The ids that a scan has seen since Bluetooth came on. */
+        scanned: new Set(),
+        /** Devices that another app on the phone is connected to. */
+        heldElsewhere: new Set(),
         refusesMtu: false,
         stateReplyMs: 0,
         setPower(power) {
@@ -29,6 +36,7 @@ export function installBlePlx(phone, devices) {
             if (bluetooth.clients > 0) phone.emit('StateChangeEvent', state());
             // A connect that is still pending is left waiting, which is the harder case.
             if (power === 'PoweredOn') return;
+            bluetooth.scanned.clear();
             bluetooth.connections.forEach((each) => each.link && each.end('poweredOff'));
         },
         failScan: () => phone.emit('ScanEvent', [bleError('scanFailed').message, null]),
@@ -42,17 +50,24 @@ export function installBlePlx(phone, devices) {
     }
 
     function startDeviceScan(filter, options) {
+        bluetooth.scanFilters.push(filter);
         scanStarts = [...scanStarts.filter((atMs) => Date.now() - atMs < 30_000), Date.now()];
         if (state() !== 'PoweredOn' || (!isIos && scanStarts.length > 5)) {
             return bluetooth.failScan();
         }
         const heard = new Set();
         const listen = () => {
-            for (const { advert, presence, isConnected } of devices) {
-                const isRepeat = isIos && !options?.allowDuplicates && heard.has(advert.id);
+            // Both systems hold back an unfiltered scan behind a locked screen.
+            if (!filter && !phone.isInFront) return;
+            for (const device of devices) {
+                const { advert, presence } = device;
+                const isConnected = device.isConnected || bluetooth.heldElsewhere.has(device);
+                const getsRepeats = !isIos || (options?.allowDuplicates && phone.isInFront);
+                const isRepeat = !getsRepeats && heard.has(advert.id);
                 const isWanted = !filter || filter.some((uuid) => advert.services.includes(uuid));
                 if (presence === 'away' || isConnected || isRepeat || !isWanted) continue;
                 heard.add(advert.id);
+                bluetooth.scanned.add(advert.id);
                 const { id, name: localName, rssi, services } = advert;
                 const serviceUUIDs = services.length > 0 ? services : null;
                 phone.emit('ScanEvent', [null, { id, name: null, localName, rssi, serviceUUIDs }]);
@@ -72,6 +87,15 @@ export function installBlePlx(phone, devices) {
             clearInterval(scanTimer);
             scanTimer = null;
         },
+        // Android's is the patched one, which lists the system's links when given no service.
+        connectedDevices: (services) =>
+            [...bluetooth.heldElsewhere]
+                .filter(({ advert }) =>
+                    isIos
+                        ? services.some((uuid) => advert.services.includes(uuid))
+                        : !services.length,
+                )
+                .map(({ advert: { id, name } }) => ({ id, name, rssi: null, serviceUUIDs: null })),
         async state() {
             const reply = state();
             await new Promise((resolve) => setTimeout(resolve, bluetooth.stateReplyMs));

@@ -32,6 +32,8 @@ export const MAIN_CHARACTERISTIC: Record<DeviceKind, Characteristic> = {
     hr: GATT.heartRate,
 };
 
+export const SENSOR_SERVICES = DEVICE_KINDS.map((kind) => MAIN_CHARACTERISTIC[kind].service);
+
 /** The roles that a connected device can fill. */
 export function rolesOffered(link: Link): DeviceKind[] {
     return DEVICE_KINDS.filter((kind) => link.has(MAIN_CHARACTERISTIC[kind]));

@@ -111,6 +111,20 @@ describe('the native side', () => {
         expect(bluetooth.scans).toBe(0);
     });
 
+    it('lists a sensor that another app holds, and connects to it', async () => {
+        const { bluetooth, radio, pod } = await launchReady();
+        const heard = jest.fn();
+        bluetooth.heldElsewhere.add(pod);
+        const cancel = radio.scan(heard, jest.fn());
+        await pass(6000);
+        cancel();
+        await pass(6000);
+        const services = Platform.OS === 'android' ? [] : pod.advert.services;
+        const held = { id: 'pod', name: 'Pod', rssi: null, services, isHeld: true };
+        expect(heard.mock.calls).toEqual([[held], [held]]);
+        expect((await finish(radio.connect('pod', never()))).has(GATT.runningSpeed)).toBe(true);
+    });
+
     it('holds a sixth scan in 30 s until the system allows it', async () => {
         const { radio } = await launchReady();
         const [heard, failed] = [jest.fn(), jest.fn()];

@@ -1,3 +1,4 @@
+import { logError } from '@/model/log-error';
 import { GATT } from '../protocol/identifiers';
 import type { Characteristic, Link } from './radio';
 
@@ -50,7 +51,9 @@ export async function openWebLink(device: BluetoothDevice, signal: AbortSignal):
         read: (characteristic) =>
             inTurn(characteristic, async (target) => bytesOf(await target.readValue())),
         subscribe(characteristic, onValue) {
-            inTurn(characteristic, (target) => target.startNotifications()).catch(absent);
+            inTurn(characteristic, (target) => target.startNotifications()).catch((error) => {
+                if (gatt.connected) logError('subscribing to a sensor', error);
+            });
             const target = found.get(characteristic.uuid);
             return listen(target ?? device, 'characteristicvaluechanged', () => {
                 if (target?.value) onValue(bytesOf(target.value));

@@ -1,6 +1,5 @@
 import type { Cancel, Clock } from '@/model/clock';
 import { DEVICE_KINDS, visibleName, type NearbyDevice } from '@/model/device';
-import { logError } from '@/model/log-error';
 import { MAIN_CHARACTERISTIC } from '@/sensors/protocol/identifiers';
 import type { Advert, Radio } from '@/sensors/radio/radio';
 import type { Stores } from '@/stores';
@@ -41,10 +40,7 @@ export function scanNearby(radio: Radio, clock: Clock, store: Stores['devices'])
             const isRecognisable = device.name !== null || device.kinds.length > 0;
             if (isRecognisable) heard.set(advert.id, { device, atMs: clock.now() });
         },
-        (error) => {
-            logError('searching for devices', error);
-            store.setState({ hasScanFailed: true });
-        },
+        () => store.setState({ hasScanFailed: true }),
     );
 
     const publish = () => {

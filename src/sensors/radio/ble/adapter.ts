@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { BleManager, type State } from 'react-native-ble-plx';
 import type { Cancel } from '@/model/clock';
 import type { BluetoothState } from '@/model/device';
+import { logError } from '@/model/log-error';
 import { Listeners } from '../../listeners';
 import { askPermission, checkPermission, type Permission } from './permission';
 
@@ -25,10 +26,12 @@ export class Adapter {
     private request: Promise<void> | null = null;
 
     constructor() {
-        void this.recheck();
+        const recheck = () =>
+            this.recheck().catch((error) => logError('checking Bluetooth', error));
+        void recheck();
         // Settings can grant permission behind the app's back, and Android sends no event for it.
         AppState.addEventListener('change', (status) => {
-            if (status === 'active') void this.recheck();
+            if (status === 'active') void recheck();
         });
     }
 

@@ -36,6 +36,10 @@ export class Connection {
         this.released = new Promise((resolve) => this.ended.add(() => resolve(this.release())));
     }
 
+    get hasReachedDevice(): boolean {
+        return this.disconnection !== null;
+    }
+
     async open(signal: AbortSignal): Promise<Link> {
         const end = () => this.end();
         signal.addEventListener('abort', end);
@@ -63,6 +67,7 @@ export class Connection {
 
     private async establish(): Promise<Link> {
         await this.previousReleased;
+        // A direct try that fails is usual: the device is asleep or out of reach.
         const direct = DIRECT_TRY && (await this.dial(DIRECT_TRY).catch(() => null));
         const device = direct ?? (await this.dial(PENDING));
         this.throwIfOver();

@@ -1,12 +1,23 @@
+import { Platform } from 'react-native';
 import type { Link } from '../radio';
 import type { Adapter } from './adapter';
 import { Connection } from './connection';
+import type { Scanner } from './scanner';
+
+/**
+ * Android takes an address for a public one until a scan has seen it since Bluetooth came on. Most
+ * pods have a random one, so a connect by id alone would wait for ever.
+ */
+const NEEDS_ADVERT = Platform.OS === 'android';
 
 /** Keeps one connection a device, since the library tells connections apart by device alone. */
 export class Connector {
     private readonly latest = new Map<string, Connection>();
 
-    constructor(private readonly adapter: Adapter) {
+    constructor(
+        private readonly adapter: Adapter,
+        private readonly scanner: Scanner,
+    ) {
         adapter.changed.add((state) => {
             if (state === 'on') return;
             // Not left to the library: a pending connect may never hear that Bluetooth went off.
@@ -28,7 +39,29 @@ export class Connector {
         const opening = connection.open(signal);
         // Last, because its drop listeners may connect again.
         previous?.end();
-        return opening;
+        if (!NEEDS_ADVERT || this.scanner.heard.has(id)) return opening;
+        return (await this.openUnlessHeard(id, connection, opening)) ?? this.connect(id, signal);
+    }
+
+    /**
+     * Gives null if the device's first advert comes first, so that it is dialled afresh. The blind
+     * try still serves a public address, and a device that another app keeps from advertising.
+     */
+    private async openUnlessHeard(id: string, connection: Connection, opening: Promise<Link>) {
+        let isHeard = false;
+        const stopListening = this.scanner.listenFor(id, () => {
+            if (connection.hasReachedDevice) return;
+            isHeard = true;
+            connection.end();
+        });
+        try {
+            return await opening;
+        } catch (error) {
+            if (!isHeard) throw error;
+            return null;
+        } finally {
+            stopListening();
+        }
     }
 
     private nextStateOrAbort(signal: AbortSignal): Promise<void> {
