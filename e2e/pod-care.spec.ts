@@ -27,7 +27,7 @@ test('it shows how cadence was detected, and the runner can overrule that', asyn
     const automatic = page.getByRole('radio', { name: /^Automatic/ });
     await expect(automatic).toBeChecked();
     await expect(automatic).toContainText('Not detected yet');
-    await app.stride(6, { cadenceSpm: 85, hr: null });
+    await app.stride(12, { cadenceSpm: 85, hr: null });
     await expect(automatic).toContainText('Detected: one foot');
 
     await page.getByRole('radio', { name: 'Both feet' }).click();

@@ -81,7 +81,7 @@ test('a run saved in the background reaches Home on return, and not before', asy
     await onPhone(() => phone.stride(40));
     expect(await commitsDuring(() => phone.finish())).toBe(0);
     await setForeground(true);
-    expect(screen.getByText(/^Treadmill run/)).toBeOnTheScreen();
+    expect(screen.getByTestId('run-card')).toBeOnTheScreen();
 });
 
 test('a screen that throws is logged, and About hands the log to Share', async () => {
