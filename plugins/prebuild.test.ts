@@ -136,12 +136,7 @@ describe('Android', () => {
             expect(unblocked).toHaveProperty(name);
             expect(merged).not.toHaveProperty(name);
         }
-        const libraries = [
-            'expo-document-picker',
-            'expo-file-system',
-            'expo-sharing',
-            'react-native-keyboard-controller',
-        ];
+        const libraries = ['expo-document-picker', 'expo-file-system', 'expo-sharing'];
         const isRead = (name) => fs.existsSync(manifestIn(linked.android.get(name)));
         expect(libraries.filter(isRead)).toEqual(libraries);
     });
