@@ -126,6 +126,28 @@ describe('distance and unmeasured time', () => {
             210,
             0,
         ],
+        [
+            'a slow pod’s stuck total is credited from speed, once one wait has shown it slow',
+            eachSecond(0, 50, (_, packet) => motion(packet * 6000, 3, 7)),
+            882,
+            6000,
+        ],
+        [
+            'a pod that stops counting for 8 s has that time unmeasured',
+            [...withTotal(0, 10), ...withTotal(18, 30, 476)],
+            66,
+            8000,
+        ],
+        [
+            'a burst after a short wait loses nothing',
+            [
+                motion(0, 6, 0),
+                ...eachSecond(1, 4, (_, s) => motion(4500, 6, 6 * s)),
+                motion(5000, 6, 30),
+            ],
+            30,
+            0,
+        ],
         ['a gap of up to 10 s is credited whole', [motion(0), motion(10_000)], 30, 0],
         ['a longer one earns 5 s', [motion(0), motion(10_001)], 15, 5001],
         ['silence after standing is unmeasured', [motion(0, 0), motion(60_000)], 0, 55_000],

@@ -14,9 +14,13 @@ import { PodTotal } from './pod-total';
 
 /** A wait for a packet up to this long is a slow pod, and its last speed covers all of it. */
 const BRIDGED_WAIT_MS = 10_000;
+/** Long waits that come closer together than this are a slow pod's habit, and no silence. */
+const SLOW_POD_MS = 30_000;
+/** A packet this late may have others close behind it. */
+const LATE_MS = 2000;
 /** Packets this close together were held back somewhere, and delivered at once. */
 const TOGETHER_MS = 200;
-/** For this long after a silence ends, a packet can still belong to it. */
+/** For this long after a late packet, others can still belong to its gap. */
 const CATCH_UP_MS = 10_000;
 
 /** The time since the last packet. */
@@ -31,8 +35,8 @@ interface OpenGap {
     gap: Gap;
     gapCase: GapCase;
     credit: Credit;
-    /** Time since the packet that ended its silence. */
-    sinceReturnMs: number;
+    /** Time since its late packet, and infinite if it had none. */
+    sinceLateMs: number;
     /** How far the run had come at its last packet. */
     progress: PodProgress;
 }
@@ -47,6 +51,7 @@ export class DistanceMeter {
     private open: OpenGap | null = null;
     private wait: Wait = { elapsedMs: 0, activeMs: 0, freshMs: 0 };
     private speedMps: number | null = null;
+    private sinceLongWaitMs = Infinity;
     private isFromSpeed = false;
     private total = new PodTotal();
     /** A gap can end up earning less than it showed. Distance then holds still, and never falls. */
@@ -110,12 +115,15 @@ export class DistanceMeter {
         const { open: before } = this;
         const gap = before ? joined(before.gap, latest) : latest;
         const gapCase = classifyGap(gap, this.total.fairStretchM);
-        const sinceReturnMs = before?.gap.hasSilence ? before.sinceReturnMs + latest.elapsedMs : 0;
+        const sinceLateMs =
+            latest.elapsedMs >= LATE_MS ? 0 : (before?.sinceLateMs ?? Infinity) + latest.elapsedMs;
+        this.sinceLongWaitMs =
+            latest.elapsedMs >= POD_FRESH_MS ? 0 : this.sinceLongWaitMs + latest.elapsedMs;
         this.open = {
             gap,
             gapCase,
             credit: creditFor(gapCase, gap),
-            sinceReturnMs,
+            sinceLateMs,
             progress: this.settled,
         };
         this.wait = { elapsedMs: 0, activeMs: 0, freshMs: 0 };
@@ -128,7 +136,8 @@ export class DistanceMeter {
         this.isFromSpeed = this.speedMps !== null && !this.total.isBelieved;
 
         this.open.progress = this.progress;
-        if (gapCase === 'undecided' || gap.hasSilence) this.onProgress(this.open.progress, false);
+        if (gapCase === 'undecided' || sinceLateMs < CATCH_UP_MS)
+            this.onProgress(this.open.progress, false);
         else this.settle(this.open);
     }
 
@@ -149,7 +158,8 @@ export class DistanceMeter {
             speedBeforeMps,
             speedAfterMps,
             isStepping: hasSpeed(speedAfterMps) && reading.cadenceSpm !== 0,
-            hasSilence: elapsedMs >= POD_FRESH_MS,
+            hasSilence:
+                !isBridged || (elapsedMs >= POD_FRESH_MS && this.sinceLongWaitMs > SLOW_POD_MS),
             hasPause: isPaused || activeMs < elapsedMs,
         };
     }
@@ -167,10 +177,10 @@ export class DistanceMeter {
 }
 
 /** Whether a packet adds to the gap before it: by coming in its burst, or with its late total. */
-function continues({ gap, gapCase, sinceReturnMs }: OpenGap, latest: Gap): boolean {
+function continues({ gap, gapCase, sinceLateMs }: OpenGap, latest: Gap): boolean {
     if (gapCase === 'undecided') return true;
-    if (gap.increaseM === null || sinceReturnMs + latest.elapsedMs > CATCH_UP_MS) return false;
-    if (gapCase === 'brokenTotal' || latest.hasSilence) return false;
+    if (gap.increaseM === null || sinceLateMs + latest.elapsedMs > CATCH_UP_MS) return false;
+    if (gapCase === 'brokenTotal' || latest.elapsedMs >= LATE_MS) return false;
     const expectedM = latest.fromSpeedM + latest.pausedFromSpeedM;
     const increaseM = latest.increaseM ?? -1;
     return (
