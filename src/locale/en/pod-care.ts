@@ -14,7 +14,7 @@ export const podCare = {
         one: 'One foot',
         both: 'Both feet',
         detected: {
-            none: 'Not detected yet. A few seconds of running settles it.',
+            none: 'Not detected yet. About 10 seconds of running at a steady speed settles it.',
             one: 'Detected: one foot',
             both: 'Detected: both feet',
         },
