@@ -37,7 +37,7 @@ export function WorkoutHeader({ orientation, status }: WorkoutHeaderProps) {
     const isDemo = useRunState(({ header }) => header?.isDemo);
     const hasHrMonitor = useHasHrMonitor();
     const { width, height } = useWindowDimensions();
-    const stripHeight = clampTo(Math.max(width, height) * STRIP_SHARE, STRIP_HEIGHT);
+    const stripHeight = clampTo(Math.round(Math.max(width, height) * STRIP_SHARE), STRIP_HEIGHT);
     const isLandscape = orientation === 'landscape';
     return (
         <View style={[styles.header, (isPaused || isWaiting) && styles.paused]}>

@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FittedLine } from '@/components/primitives/fitted-line';
+import { NO_VALUE } from '@/format/durations';
 import type { Metric } from '@/format/metric-table';
 import { useRunState } from '@/hooks/use-stores';
 import { VALUE_LEADING, VALUE_TRACKING, valueEms } from '@/layout/text-fit';
@@ -41,7 +42,7 @@ export function TileValue({ metric, digitSize, width }: TileValueProps) {
             leading={VALUE_LEADING[scriptOf(shape)]}
             tracking={VALUE_TRACKING}
             weight="heavy"
-            color={isDimmed ? 'muted' : 'text'}
+            color={isDimmed || shape === (metric.blank ?? NO_VALUE) ? 'muted' : 'text'}
         >
             <LiveText metric={metric} reshape={hasHours ? withoutSeconds : undefined} />
             {hasHours && (
