@@ -13,7 +13,7 @@ export class BackupFileError extends Error {
 export const MB = 1_000_000;
 export const GB = 1000 * MB;
 
-/** An hour's run takes about 0.05 MB, and 0.2 MB unpacked. */
+/** An hour's run takes about 0.04 MB, and 0.23 MB unpacked. */
 export const BACKUP_LIMITS = {
     fileBytes: 1 * GB,
     unpackedBytes: 4 * GB,

@@ -33,7 +33,7 @@ export const backup = {
             language: 'language',
             theme: 'theme',
             heartRate: 'max heart rate or zones',
-            layouts: 'workout screen',
+            layouts: 'workout layout',
             pods: 'treadmill factor',
         },
         replace: 'Use the backup’s settings',

@@ -33,7 +33,7 @@ export const backup: typeof english = {
             language: 'ภาษา',
             theme: 'ธีม',
             heartRate: 'ชีพจรสูงสุดหรือโซนหัวใจ',
-            layouts: 'หน้าจอขณะวิ่ง',
+            layouts: 'การจัดหน้าจอวิ่ง',
             pods: 'ค่าปรับเทียบลู่วิ่ง',
         },
         replace: 'ใช้การตั้งค่าจากไฟล์สำรอง',

@@ -7,6 +7,7 @@ export class Cancelled extends Error {}
 export class BackupJob {
     private isCancelled = false;
     private onAnswer: ((isYes: boolean) => void) | null = null;
+    private onCancel: (() => void) | null = null;
 
     constructor(private readonly store: BackupStore) {}
 
@@ -19,14 +20,20 @@ export class BackupJob {
         this.store.setState({ step: { kind: 'working', task, percent } });
     }
 
-    async ask(question: BackupStep): Promise<boolean> {
+    ask(question: BackupStep): Promise<boolean> {
         this.stopIfCancelled();
-        const isYes = await new Promise<boolean>((resolve) => {
-            this.onAnswer = resolve;
-            this.store.setState({ step: question });
+        const answered = new Promise<boolean>((resolve) => (this.onAnswer = resolve));
+        this.store.setState({ step: question });
+        return this.unlessCancelled(answered);
+    }
+
+    /** For a wait that may never end, as for a sheet that the system did not show. */
+    unlessCancelled<Result>(waiting: Promise<Result>): Promise<Result> {
+        return new Promise((resolve, reject) => {
+            this.onCancel = () => reject(new Cancelled());
+            if (this.isCancelled) this.onCancel();
+            waiting.then(resolve, reject);
         });
-        this.stopIfCancelled();
-        return isYes;
     }
 
     answer(isYes: boolean): void {
@@ -35,7 +42,7 @@ export class BackupJob {
 
     cancel(): void {
         this.isCancelled = true;
-        this.answer(false);
+        this.onCancel?.();
     }
 
     private stopIfCancelled(): void {

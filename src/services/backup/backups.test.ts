@@ -185,6 +185,20 @@ describe('Restore', () => {
     });
 });
 
+test('a picker or a Share sheet that never answers blocks nothing', async () => {
+    const phone = await newPhone();
+    const { backups } = phone.app;
+    const never = () => new Promise(() => undefined);
+    jest.spyOn(phone.files, 'pick').mockImplementationOnce(never);
+    jest.spyOn(phone.files, 'share').mockImplementationOnce(never);
+    void backups.restore();
+    const stuck = backups.backUp();
+    await settle();
+    backups.close();
+    await stuck;
+    expect((await restore(phone, file, true)).report.added).toBe(3);
+});
+
 test('neither starts during a run, and a run that starts stops them', async () => {
     const phone = await TestPhone.paired();
     const restoring = restore(phone, file, true);

@@ -56,7 +56,7 @@ export class Backups {
 
     restore(): Promise<void> {
         return this.start('restore', async (job) => {
-            const file = await this.parts.files.pick();
+            const file = await job.unlessCancelled(this.parts.files.pick());
             return file && this.restoreFrom(file, job).finally(() => file.close());
         });
     }
@@ -77,12 +77,16 @@ export class Backups {
         work: (job: BackupJob) => Promise<BackupStep | null>,
     ): Promise<void> {
         const { stores, refreshScreens } = this.parts;
-        if (this.job || stores.run.getState().phase !== 'idle') return;
-        this.job = new BackupJob(stores.backup);
-        const step = await work(this.job).catch((error: unknown): BackupStep | null => {
+        const isBusy = this.job && stores.backup.getState().step;
+        if (isBusy || stores.run.getState().phase !== 'idle') return;
+        // A job with nothing on show is waiting for a picker that never answered.
+        this.job?.cancel();
+        const job = (this.job = new BackupJob(stores.backup));
+        const step = await work(job).catch((error: unknown): BackupStep | null => {
             const fault = faultToShow(name, error);
             return fault && { kind: 'failed', job: name, fault };
         });
+        if (this.job !== job) return;
         this.job = null;
         stores.backup.setState({ step });
         refreshScreens();
@@ -95,7 +99,7 @@ export class Backups {
         const ids = await database.read(readRunIds);
         const name = `Treadmill-backup-${localDay(madeAt)}${BACKUP_EXTENSION}`;
 
-        const outcome = await files.share({ name, mimeType: 'application/gzip' }, async (write) => {
+        const sharing = files.share({ name, mimeType: 'application/gzip' }, async (write) => {
             // Each line is checked as Restore will check it, so that no backup only looks whole.
             const lines = new LineWriter(write);
             const signature = { format: FORMAT_NAME, version: FORMAT_VERSION };
@@ -111,10 +115,12 @@ export class Backups {
                 const run = await library.facts(id);
                 if (!run) throw new Error('A run was deleted while it was being backed up.');
                 lines.add(runSchema.parse(toBackupRun(run.facts, run.samples)));
-                job.progress('writing', index + 1, ids.length);
+                job.progress('writing', index, ids.length);
             }
+            job.progress('writing', 1, 1);
             lines.end();
         });
+        const outcome = await job.unlessCancelled(sharing);
         if (outcome === 'unknown' && !(await job.ask({ kind: 'askIfSaved' }))) return null;
         await this.noteBackup(madeAt, ids);
         return { kind: 'backedUp', runCount: ids.length };

@@ -20,6 +20,10 @@ function offerToPicker(bytes: Uint8Array, size: number | null = bytes.length) {
     return original;
 }
 
+// The waits for sheets to open and close would only slow these tests.
+const realTimeout = setTimeout;
+jest.spyOn(globalThis, 'setTimeout').mockImplementation((task) => realTimeout(task, 0));
+
 beforeEach(() => {
     shareAsync.mockReset();
     platformFiles.removeCopies();

@@ -4,6 +4,10 @@ import { shareAsync } from 'expo-sharing';
 import { logError } from '@/model/log-error';
 import type { FileExchange, PickedFile } from './file-exchange';
 
+/** iOS drops a sheet or a dialog that is asked for while another is still opening or closing. */
+const TRANSITION_MS = 500;
+
+const wait = (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs));
 const copies = () => new Directory(Paths.cache, 'exchange');
 
 function removeCopies(): void {
@@ -36,7 +40,7 @@ function readThroughCopy(uri: string, size: number | null): PickedFile {
                 handle = copy.open(FileMode.ReadOnly);
             }
             // Reads are synchronous, so without this no progress would show and no tap would land.
-            await new Promise((resolve) => setTimeout(resolve));
+            await wait(0);
             handle.offset = offset;
             return handle.readBytes(length);
         },
@@ -53,6 +57,7 @@ export const platformFiles: FileExchange = {
     // A shared file stays until the next one or the next launch: on Android the app that receives
     // it may read it after the sheet has closed.
     async share({ name, mimeType }, fill) {
+        const dialogOpened = wait(TRANSITION_MS);
         try {
             const file = newCopy(name);
             file.create();
@@ -62,6 +67,7 @@ export const platformFiles: FileExchange = {
             } finally {
                 handle.close();
             }
+            await dialogOpened;
             await shareAsync(file.uri, { mimeType });
             return 'unknown';
         } catch (error) {
@@ -75,6 +81,8 @@ export const platformFiles: FileExchange = {
         // made on Android's main thread, however large the file.
         const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
         const asset = assets?.[0];
-        return asset ? readThroughCopy(asset.uri, asset.size ?? null) : null;
+        if (!asset) return null;
+        await wait(TRANSITION_MS);
+        return readThroughCopy(asset.uri, asset.size ?? null);
     },
 };
