@@ -1,27 +1,93 @@
-import type { TFunction } from 'i18next';
-import type { Range } from '@/running/limits';
-import type { FormDrift } from '@/running/summary/form-drift';
-import { PACE_BAND_SECONDS } from '@/running/summary/pace-bands';
-import { formatMinutes } from './durations';
+import { FORM_FIGURES, type Comparison, type FormFigure } from '@/running/form/form-figures';
+import type { StartToFinish } from '@/running/form/start-to-finish';
+import type { TrendComparison } from '@/running/form/trend';
+import { wholePercentages } from '@/running/statistics';
+import { STRIKES, type RunHeader, type StrikeShares } from '@/running/types';
+import { localStart } from '@/model/calendar';
+import { dateText } from './dates';
+import { METRICS, labelOf, textWithUnit, type Display, type Metric } from './metric-table';
 
-/** A smaller change is within what a pod can tell apart: it counts cadence in steps of two. */
-const NOTICEABLE = { gctMs: 2, cadenceSpm: 2 };
+export const FIGURE_METRICS: Record<FormFigure, Metric> = {
+    gctMs: METRICS.groundContact,
+    legSwingMs: METRICS.legSwing,
+    cadenceSpm: METRICS.cadence,
+    strideCm: METRICS.stride,
+};
 
-export function paceBandText(fromPace: number): string {
-    return `${formatMinutes(fromPace)}–${formatMinutes(fromPace + PACE_BAND_SECONDS)}`;
+/** Swing follows from contact and cadence, and stride from cadence, so those two are named first. */
+const NAMING_ORDER = [...new Set<FormFigure>(['gctMs', 'cadenceSpm', ...FORM_FIGURES])];
+
+/** The figure that a sentence should be about: one that changed, or else one that was compared. */
+export function leadingFigure(all: Record<FormFigure, Comparison | null>): FormFigure | undefined {
+    const compared = NAMING_ORDER.filter((figure) => all[figure]);
+    return compared.find((figure) => all[figure]?.verdict !== 'usual') ?? compared[0];
 }
 
-export function usualText({ min, max }: Range, t: TFunction): string {
-    return t('summary:usual.range', { min: Math.round(min), max: Math.round(max) });
+/** A value stays on one line with its unit. */
+export function unbroken(metric: Metric, value: number | null, display: Display): string {
+    return textWithUnit(metric, value, display).replace(' ', '\u00a0');
 }
 
-/** What changed from start to finish, in one sentence that passes no judgement. */
-export function driftSentence(drift: FormDrift | null, t: TFunction): string {
-    if (!drift) return t('summary:drift.cannot');
-    const ms = Math.round(Math.abs(drift.gctMs));
-    const spm = Math.round(Math.abs(drift.cadenceSpm));
-    const contact = ms < NOTICEABLE.gctMs ? 'same' : drift.gctMs > 0 ? 'longer' : 'shorter';
-    const steps = spm < NOTICEABLE.cadenceSpm ? 'same' : drift.cadenceSpm > 0 ? 'higher' : 'lower';
-    const cadence = t(`summary:drift.cadence.${steps}`, { spm });
-    return t(`summary:drift.${contact}`, { ms, cadence });
+/** The parts of "Ground contact was 8 ms longer". None of them passes a judgement. */
+export function changeWords(figure: FormFigure, change: number, display: Display) {
+    const metric = FIGURE_METRICS[figure];
+    return {
+        figure: labelOf(metric, display.t),
+        // A word joiner, or a Thai unit breaks after its slash.
+        amount: unbroken(metric, Math.abs(change), display).replace('/', '/\u2060'),
+        way: display.t(`form:way.${figure}.${change < 0 ? 'lower' : 'higher'}`),
+    };
+}
+
+export function startToFinishSentence(
+    { ends, speedMps, figures }: StartToFinish,
+    display: Display,
+): string {
+    const figure = leadingFigure(figures);
+    const comparison = figure && figures[figure];
+    if (!figure || !comparison) return '';
+    const { first, change, verdict } = comparison;
+    const metric = FIGURE_METRICS[figure];
+    return display.t(`form:ends.${ends}.${verdict === 'usual' ? 'same' : 'changed'}`, {
+        figure: labelOf(metric, display.t),
+        pace: unbroken(METRICS.pace, speedMps, display),
+        first: unbroken(metric, first, display),
+        last: unbroken(metric, first + change, display),
+    });
+}
+
+export function trendSentence(
+    figure: FormFigure,
+    {
+        change,
+        verdict,
+        isSmall,
+        earlyRun,
+        latestRun,
+    }: TrendComparison<Pick<RunHeader, 'startedAt' | 'utcOffsetMin'>>,
+    display: Display,
+): string {
+    const { t } = display;
+    const early = localStart(earlyRun);
+    const isSameMonth = early.isSame(localStart(latestRun), 'month');
+    const month = dateText(early, 'month', t);
+    const when = t(isSameMonth ? 'form:trend.earlierInMonth' : 'form:trend.inMonth', { month });
+    const unchanged = isSmall ? 'same' : 'unclear';
+    const words = changeWords(figure, change, display);
+    return t(`form:trend.${verdict === 'usual' ? unchanged : 'changed'}`, { ...words, when });
+}
+
+/** Each strike from heel to toe, with its whole percentage and words such as "Heel 12%". */
+export function strikeParts(shares: StrikeShares, { t }: Display) {
+    const percents = wholePercentages(STRIKES.map((strike) => shares[strike]));
+    return STRIKES.map((strike, index) => {
+        const percent = percents[index] ?? 0;
+        return { strike, percent, text: `${t(`metrics:strikeLong.${strike}`)} ${percent}%` };
+    });
+}
+
+export function strikeMixText(shares: StrikeShares, display: Display): string {
+    return strikeParts(shares, display)
+        .map(({ text }) => text)
+        .join(', ');
 }

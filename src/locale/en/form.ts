@@ -2,6 +2,7 @@ export const form = {
     title: 'Running form',
     stepsTitle: 'Cadence and stride',
     figure: 'Figure to show',
+    runningOnly: 'Cadence and stride here are those of steady running, without the walking.',
     way: {
         gctMs: { lower: 'shorter', higher: 'longer' },
         legSwingMs: { lower: 'shorter', higher: 'longer' },
@@ -50,20 +51,19 @@ export const form = {
         thirds: {
             changed:
                 '{{figure}} at {{pace}} went from {{first}} in the first third to {{last}} in the last.',
-            same: '{{figure}} at {{pace}} held: {{first}} in the first third, and {{last}} in the last.',
+            same: '{{figure}} at {{pace}} stayed about the same: {{first}} in the first third, and {{last}} in the last.',
         },
         reps: {
             changed:
                 '{{figure}} at {{pace}} went from {{first}} in the first rep to {{last}} in the last.',
-            same: '{{figure}} at {{pace}} held: {{first}} in the first rep, and {{last}} in the last.',
+            same: '{{figure}} at {{pace}} stayed about the same: {{first}} in the first rep, and {{last}} in the last.',
         },
         rowChanged: '{{amount}} {{way}}',
-        rowSame: 'Held',
+        rowSame: 'Similar',
         row: '{{figure}}: from {{first}} to {{last}}. {{verdict}}.',
     },
     trend: {
-        title: 'Form over time',
-        atSpeed: 'at {{speed}}',
+        title: 'Form at {{speed}}',
         chooseSpeed: 'Choose a speed',
         speedChoice_one: '{{pace}} · {{count}} run',
         speedChoice_other: '{{pace}} · {{count}} runs',
@@ -74,8 +74,8 @@ export const form = {
         earlierInMonth: 'earlier in {{month}}',
         runsNeeded_one: '{{count}} more run at this speed will show whether it is changing.',
         runsNeeded_other: '{{count}} more runs at this speed will show whether it is changing.',
-        hint: 'A dot for each run. Tap one to open it.',
-        hintOtherPod: 'Tap a dot to open its run. Hollow dots are from another pod.',
+        hint: 'a dot for each run',
+        otherPod: 'Hollow dots are from another pod.',
         chart: '{{figure}} at {{speed}}, a dot for each run: {{first}} on {{from}}, and {{last}} on {{to}}.',
     },
 };

@@ -1,8 +1,7 @@
 export const home = {
-    thisWeek: 'this week',
-    weekDays: 'Monday to Sunday',
-    runs_one: 'run',
-    runs_other: 'runs',
+    thisWeek_one: '{{count}} run this week',
+    thisWeek_other: '{{count}} runs this week',
+    lastWeek: 'last week',
     day_one: '{{date}}: {{count}} run',
     day_other: '{{date}}: {{count}} runs',
     demoLeftOut_one: '{{count}} Demo run is not counted.',

@@ -4,6 +4,7 @@ export const form: typeof english = {
     title: 'ท่าวิ่ง',
     stepsTitle: 'รอบขาและช่วงก้าว',
     figure: 'ค่าที่จะแสดง',
+    runningOnly: 'รอบขาและช่วงก้าวในส่วนนี้มาจากช่วงที่วิ่งคงที่ ไม่รวมการเดิน',
     way: {
         gctMs: { lower: 'สั้นกว่า', higher: 'นานกว่า' },
         legSwingMs: { lower: 'สั้นกว่า', higher: 'นานกว่า' },
@@ -49,20 +50,19 @@ export const form: typeof english = {
         title: 'ช่วงต้นเทียบช่วงท้าย',
         thirds: {
             changed: '{{figure}}ที่เพซ {{pace}} เปลี่ยนจาก {{first}} ในช่วงต้น เป็น {{last}} ในช่วงท้าย',
-            same: '{{figure}}ที่เพซ {{pace}} คงที่: {{first}} ในช่วงต้น และ {{last}} ในช่วงท้าย',
+            same: '{{figure}}ที่เพซ {{pace}} ใกล้เคียงเดิม: {{first}} ในช่วงต้น และ {{last}} ในช่วงท้าย',
         },
         reps: {
             changed:
                 '{{figure}}ที่เพซ {{pace}} เปลี่ยนจาก {{first}} ในเที่ยวแรก เป็น {{last}} ในเที่ยวสุดท้าย',
-            same: '{{figure}}ที่เพซ {{pace}} คงที่: {{first}} ในเที่ยวแรก และ {{last}} ในเที่ยวสุดท้าย',
+            same: '{{figure}}ที่เพซ {{pace}} ใกล้เคียงเดิม: {{first}} ในเที่ยวแรก และ {{last}} ในเที่ยวสุดท้าย',
         },
         rowChanged: '{{way}}เดิม {{amount}}',
-        rowSame: 'คงที่',
+        rowSame: 'ใกล้เคียง',
         row: '{{figure}}: จาก {{first}} เป็น {{last}} {{verdict}}',
     },
     trend: {
-        title: 'แนวโน้มท่าวิ่ง',
-        atSpeed: 'ที่ {{speed}}',
+        title: 'ท่าวิ่งที่ {{speed}}',
         chooseSpeed: 'เลือกความเร็ว',
         speedChoice_one: '{{pace}} · {{count}} ครั้ง',
         speedChoice_other: '{{pace}} · {{count}} ครั้ง',
@@ -73,8 +73,8 @@ export const form: typeof english = {
         earlierInMonth: 'ช่วงก่อนหน้าในเดือน{{month}}',
         runsNeeded_one: 'วิ่งที่ความเร็วนี้อีก {{count}} ครั้ง จะเห็นว่าเปลี่ยนไปหรือไม่',
         runsNeeded_other: 'วิ่งที่ความเร็วนี้อีก {{count}} ครั้ง จะเห็นว่าเปลี่ยนไปหรือไม่',
-        hint: 'หนึ่งจุดคือการวิ่งหนึ่งครั้ง แตะเพื่อเปิด',
-        hintOtherPod: 'แตะจุดเพื่อเปิดการวิ่ง จุดโปร่งมาจากฟุตพอดตัวอื่น',
+        hint: 'จุดละหนึ่งครั้ง',
+        otherPod: 'จุดโปร่งมาจากฟุตพอดตัวอื่น',
         chart: '{{figure}}ที่ {{speed}} หนึ่งจุดต่อการวิ่งหนึ่งครั้ง: {{first}} เมื่อ {{from}} และ {{last}} เมื่อ {{to}}',
     },
 };

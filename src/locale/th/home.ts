@@ -1,10 +1,9 @@
 import type { home as english } from '../en/home';
 
 export const home: typeof english = {
-    thisWeek: 'สัปดาห์นี้',
-    weekDays: 'จันทร์ถึงอาทิตย์',
-    runs_one: 'ครั้ง',
-    runs_other: 'ครั้ง',
+    thisWeek_one: 'สัปดาห์นี้ {{count}} ครั้ง',
+    thisWeek_other: 'สัปดาห์นี้ {{count}} ครั้ง',
+    lastWeek: 'สัปดาห์ก่อน',
     day_one: '{{date}}: วิ่ง {{count}} ครั้ง',
     day_other: '{{date}}: วิ่ง {{count}} ครั้ง',
     demoLeftOut_one: 'ไม่นับการวิ่งสาธิต {{count}} ครั้ง',

@@ -93,3 +93,19 @@ export function verdictOf(share: number, margin: number): Verdict {
     if (Math.abs(share) < margin) return 'usual';
     return share > 0 ? 'higher' : 'lower';
 }
+
+/** Swing shows this much of a change of contact, the other way, unless cadence changed too. */
+const MIRRORED_SHARE = 0.6;
+
+/**
+ * At one cadence, the time that contact gains is time that swing loses. Swing scatters more, so
+ * by itself it would call that loss usual, right beside a contact that says otherwise.
+ */
+export function withMirroredSwing<Each extends Comparison>(
+    all: Record<FormFigure, Each | null>,
+): Record<FormFigure, Each | null> {
+    const { gctMs: contact, legSwingMs: swing } = all;
+    if (!contact || contact.verdict === 'usual' || swing?.verdict !== 'usual') return all;
+    if (-swing.change / contact.change < MIRRORED_SHARE) return all;
+    return { ...all, legSwingMs: { ...swing, verdict: verdictOf(swing.change, 0) } };
+}

@@ -7,6 +7,7 @@ import {
     marginOf,
     perFigure,
     verdictOf,
+    withMirroredSwing,
     type Comparison,
     type FormFigure,
     type VsUsual,
@@ -30,6 +31,7 @@ const HOLD_SECONDS = 10;
 export class LiveUsual {
     /** The same object for as long as nothing in it changes. */
     vsUsual: VsUsual = NOT_COMPARED;
+    private latest: VsUsual = NOT_COMPARED;
     private usual: UsualForm | null = null;
     private readonly steady = new SteadyRunning();
     private readonly figures = perFigure((figure) => new LiveComparison(figure));
@@ -47,13 +49,15 @@ export class LiveUsual {
             if (!second || !curve || sample[figure] === null) return null;
             return this.figures[figure].add(second, curve);
         });
-        if (FORM_FIGURES.some((figure) => next[figure] !== this.vsUsual[figure]))
-            this.vsUsual = next;
+        if (FORM_FIGURES.every((figure) => next[figure] === this.latest[figure])) return;
+        this.latest = next;
+        this.vsUsual = withMirroredSwing(next);
     }
 
     /** After a pause, nothing is said until the running is steady again. */
     restart(): void {
         this.steady.restart();
+        this.latest = NOT_COMPARED;
         this.vsUsual = NOT_COMPARED;
     }
 }
@@ -84,7 +88,7 @@ class LiveComparison {
         const change = Math.exp(usual.value) * Math.expm1(share);
         const moved = Math.abs(change - (this.shown?.change ?? 0));
         // A change of less than one whole unit would only make the last digit flicker.
-        if (verdict !== this.shown?.verdict || (verdict !== 'usual' && moved > 1)) {
+        if (verdict !== this.shown?.verdict || moved > 1) {
             this.shown = { change, verdict };
             this.secondsShown = 0;
         }

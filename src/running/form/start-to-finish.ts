@@ -4,6 +4,7 @@ import {
     marginOf,
     perFigure,
     verdictOf,
+    withMirroredSwing,
     type Comparison,
     type FormFigure,
 } from './form-figures';
@@ -96,7 +97,9 @@ function compareParts(
         }),
     );
     const [best] = pairs.sort((a, b) => b.toldCount - a.toldCount || b.seconds - a.seconds);
-    return best?.toldCount ? { ends, speedMps: best.speedMps, figures: best.figures } : null;
+    return best?.toldCount
+        ? { ends, speedMps: best.speedMps, figures: withMirroredSwing(best.figures) }
+        : null;
 }
 
 function compareEnds(

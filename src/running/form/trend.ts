@@ -25,10 +25,18 @@ export interface TrendDot<Run> {
     heldMps: number;
 }
 
+export interface TrendComparison<Run> extends Comparison {
+    /** Too small to report, where a larger "usual" change is one that the scatter could hide. */
+    isSmall: boolean;
+    /** The middle one of the early runs, which dates them. */
+    earlyRun: Run;
+    latestRun: Run;
+}
+
 export interface Trend<Run> {
     dots: TrendDot<Run>[];
     /** The latest third of the runs against the earliest, or null while there are too few. */
-    comparison: (Comparison & { earlyRuns: Run[] }) | null;
+    comparison: TrendComparison<Run> | null;
     /** How many more runs a comparison needs. */
     runsNeeded: number;
 }
@@ -101,13 +109,19 @@ export function trendOf<Run extends TrendRun>(
     return { dots, runsNeeded, comparison: runsNeeded ? null : compareEnds(judged, figure, fit) };
 }
 
-function compareEnds<Run>(dots: readonly TrendDot<Run>[], figure: FormFigure, fit: CurveFit) {
-    const { runScatter } = FIGURE_RULES[figure];
+function compareEnds<Run>(
+    dots: readonly TrendDot<Run>[],
+    figure: FormFigure,
+    fit: CurveFit,
+): TrendComparison<Run> | null {
+    const { runScatter, smallestChange } = FIGURE_RULES[figure];
     const count = Math.max(FEWEST_AT_AN_END, Math.floor(dots.length / 3));
     const logOf = ({ value }: TrendDot<Run>) => Math.log(value);
     const thirds = [dots.slice(0, count), dots.slice(count, -count), dots.slice(-count)];
     const kept = withoutOdd(thirds, logOf, runScatter);
     const [early = [], , late = []] = kept;
+    const [middle, latest] = [early[Math.floor(early.length / 2)], late.at(-1)];
+    if (!middle || !latest) return null;
 
     const scatter = scatterWithin(
         kept.map((third) => third.map(logOf)),
@@ -122,6 +136,8 @@ function compareEnds<Run>(dots: readonly TrendDot<Run>[], figure: FormFigure, fi
     return {
         change: Math.exp(after) - Math.exp(before),
         verdict: verdictOf(after - before, marginOf(figure, error)),
-        earlyRuns: early.map(({ run }) => run),
+        isSmall: Math.abs(after - before) < smallestChange,
+        earlyRun: middle.run,
+        latestRun: latest.run,
     };
 }

@@ -5,6 +5,7 @@ import {
     marginOf,
     perFigure,
     verdictOf,
+    withMirroredSwing,
     type Comparison,
     type FormFigure,
     type VsUsual,
@@ -88,25 +89,31 @@ export function usualAt(curve: Curve, speedMps: number): Estimate | null {
     return { value, error: Math.hypot(error, curve.runScatter) };
 }
 
-/** The values at one speed that would be called usual. */
-export function usualRangeAt(curve: Curve, figure: FormFigure, speedMps: number): Range | null {
+/** The usual value at one speed, and the range around it that would still be called usual. */
+export function usualRangeAt(curve: Curve, figure: FormFigure, speedMps: number) {
     const usual = usualAt(curve, speedMps);
     if (!usual) return null;
-    const margin = marginOf(figure, usual.error);
-    return { min: Math.exp(usual.value - margin), max: Math.exp(usual.value + margin) };
+    const value = Math.exp(usual.value);
+    const ratio = Math.exp(marginOf(figure, usual.error));
+    return { value, min: value / ratio, max: value * ratio };
+}
+
+export function isComparable(run: RunForm): boolean {
+    return secondsOf(run) >= SHORTEST_COMPARED_SECONDS;
 }
 
 /** A whole run against the curves, at the speeds that it was run at. */
 export function compareWithUsual(run: RunForm, usual: UsualForm): VsUsual {
-    return perFigure((figure) => {
+    const each = perFigure((figure) => {
         const curve = usual[figure];
         return curve && compareWithCurve(run, curve, figure);
     });
+    return withMirroredSwing(each);
 }
 
 function compareWithCurve(run: RunForm, curve: Curve, figure: FormFigure): Comparison | null {
     const points = run.filter((point) => point[figure] && isWithin(point.speedMps, curve.speeds));
-    if (secondsOf(points) < SHORTEST_COMPARED_SECONDS) return null;
+    if (!isComparable(points)) return null;
     const { value: share, error } = curve.fit.with(points, UNKNOWN).offset;
     const mean = meanOverTime(points, (point) => point[figure]) ?? 0;
     return {

@@ -2,17 +2,28 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BackupReminder } from '@/components/backup-reminder';
 import { ReadFailure } from '@/components/explanation';
 import { DeleteRunDialog } from '@/components/overlays/delete-run-dialog';
 import { Page } from '@/components/page';
 import { NoRunsYet } from '@/components/run-card';
 import type { ListedRun } from '@/db/run-reads';
+import { useRunsInNoBackup } from '@/hooks/use-backup';
 import { useAllRuns } from '@/hooks/use-stored-runs';
-import { SwipeableRun } from './swipeable-run';
+import { useSetting } from '@/hooks/use-stores';
+import { byWeek, type Week } from '@/model/calendar';
+import { Overview } from './components/overview';
+import { SwipeableRun } from './components/swipeable-run';
+import { WeekHeader } from './components/week-header';
+
+type Row = { key: string } & ({ run: ListedRun } | { week: Week; isWhole: boolean });
 
 export function HistoryPage() {
     const { t } = useTranslation();
-    const { data: runs, error, refetch, fetchNextPage } = useAllRuns();
+    const { data: runs, error, refetch, fetchNextPage, hasNextPage } = useAllRuns();
+    // Read with the first rows, or its line would arrive after them and push them down.
+    const isReminderKnown = !useRunsInNoBackup().isPending;
+    const withDemo = useSetting((settings) => settings.demoMode);
     const [runToDelete, setRunToDelete] = useState<ListedRun | null>(null);
     const closeDialog = () => setRunToDelete(null);
     return (
@@ -20,13 +31,24 @@ export function HistoryPage() {
             <View testID="history" style={{ flex: 1 }}>
                 {error && <ReadFailure error={error} onRetry={refetch} />}
                 {runs?.length === 0 && <NoRunsYet />}
-                {!!runs?.length && (
+                {!!runs?.length && isReminderKnown && (
                     <FlashList
-                        data={runs}
-                        keyExtractor={(run) => run.id}
-                        renderItem={({ item }) => (
-                            <SwipeableRun run={item} onDelete={setRunToDelete} />
-                        )}
+                        data={rowsOf(runs, withDemo, hasNextPage)}
+                        keyExtractor={({ key }) => key}
+                        getItemType={(row) => ('run' in row ? 'run' : 'week')}
+                        ListHeaderComponent={
+                            <>
+                                <Overview latestRuns={runs} />
+                                <BackupReminder />
+                            </>
+                        }
+                        renderItem={({ item }) =>
+                            'run' in item ? (
+                                <SwipeableRun run={item.run} onDelete={setRunToDelete} />
+                            ) : (
+                                <WeekHeader week={item.week} isWhole={item.isWhole} />
+                            )
+                        }
                         // A new run goes on top, where it must show and not push the list down.
                         maintainVisibleContentPosition={{ disabled: true }}
                         onEndReached={() => fetchNextPage({ cancelRefetch: false })}
@@ -38,4 +60,16 @@ export function HistoryPage() {
             )}
         </Page>
     );
+}
+
+function rowsOf(runs: ListedRun[], withDemo: boolean, hasNextPage: boolean): Row[] {
+    return byWeek(runs, withDemo).flatMap(({ week, runs: own }, index, weeks) => [
+        // The oldest week may go on in a page that has not been read yet.
+        {
+            key: `week ${week.monday.valueOf()}`,
+            week,
+            isWhole: !hasNextPage || index < weeks.length - 1,
+        },
+        ...own.map((run) => ({ key: run.id, run })),
+    ]);
 }

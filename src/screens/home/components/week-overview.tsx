@@ -58,13 +58,14 @@ export function WeekOverview({ week, lastWeek }: { week: Week; lastWeek: Week })
                         style={styles.total}
                         value={textOf(METRICS.distance, week.distanceM, display)}
                         unit={unitOf(METRICS.distance, display)}
-                        caption={t('home:thisWeek')}
+                        caption={t('home:thisWeek', { count: week.runCount })}
                     />
                     <Figure
+                        testID="last-week"
                         style={styles.total}
-                        value={String(week.runCount)}
-                        unit={t('home:runs', { count: week.runCount })}
-                        caption={t('home:weekDays')}
+                        value={textOf(METRICS.distance, lastWeek.distanceM, display)}
+                        unit={unitOf(METRICS.distance, display)}
+                        caption={t('home:lastWeek')}
                     />
                 </View>
                 {week.demoRunsLeftOut > 0 && (

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/primitives/icon';
 import { RunCard, openSummary } from '@/components/run-card';
 import type { ListedRun } from '@/db/run-reads';
+import { runName } from '@/format/run-name';
 
 interface SwipeableRunProps {
     run: ListedRun;
@@ -40,7 +41,10 @@ export function SwipeableRun({ run, onDelete }: SwipeableRunProps) {
                     run={run}
                     onPress={() => isSwiping.current || openSummary(run.id)}
                     accessibilityActions={[
-                        { name: 'delete', label: t('history:deleteNamed', { name: run.name }) },
+                        {
+                            name: 'delete',
+                            label: t('history:deleteNamed', { name: runName(run, t) }),
+                        },
                     ]}
                     onAccessibilityAction={() => onDelete(run)}
                 />
