@@ -1,3 +1,4 @@
+import { sum } from '../statistics';
 import { STRIKES, type StrikeShares } from '../types';
 import { perFigure } from './form-figures';
 import { averageForm, groupBySpeed } from './held-speeds';
@@ -5,6 +6,8 @@ import { meanOverTime, type SteadyForm, type SteadyInterval, type Stretch } from
 
 /** Form at one speed that a run really held. */
 export interface HeldSpeed extends SteadyForm {
+    /** The whole time at this speed. `seconds` is the steady part, which the form comes from. */
+    heldMs: number;
     footStrike: StrikeShares | null;
 }
 
@@ -46,6 +49,7 @@ function heldSpeedOf(stretches: readonly Stretch[]): HeldSpeed {
         ...perFigure((figure) => form[figure] && brief(form[figure])),
         speedMps: brief(form.speedMps),
         seconds: form.seconds,
+        heldMs: Math.round(sum(stretches.map(({ heldMs }) => heldMs))),
         footStrike: heel + mid + fore > 0 ? { heel, mid, fore } : null,
     };
 }

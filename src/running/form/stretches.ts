@@ -15,6 +15,8 @@ export interface SteadyForm extends FormValues {
 /** About `STRETCH_SECONDS` of steady running within one interval. */
 export interface Stretch extends SteadyForm {
     tMs: number;
+    /** Its share of the interval's whole time, the unsteady seconds included. */
+    heldMs: number;
     footStrike: StrikeShares | null;
 }
 
@@ -43,10 +45,13 @@ export function steadyIntervalsOf(
         while (second.tMs > (intervals[at]?.toMs ?? Infinity) - EDGE_MS) at += 1;
         if (second.tMs > (intervals[at]?.fromMs ?? Infinity) + EDGE_MS) secondsIn[at]?.push(second);
     }
-    return intervals.map(({ isRep }, index) => ({ isRep, stretches: cut(secondsIn[index] ?? []) }));
+    return intervals.map(({ isRep, fromMs, toMs }, index) => ({
+        isRep,
+        stretches: cut(secondsIn[index] ?? [], toMs - fromMs),
+    }));
 }
 
-function cut(seconds: readonly RunningSecond[]): Stretch[] {
+function cut(seconds: readonly RunningSecond[], intervalMs: number): Stretch[] {
     const count = Math.ceil(seconds.length / STRETCH_SECONDS);
     const startOf = (index: number) => Math.round((index * seconds.length) / count);
     return Array.from({ length: count }, (_, index) => {
@@ -56,6 +61,7 @@ function cut(seconds: readonly RunningSecond[]): Stretch[] {
             speedMps: meanOf(part, ({ speedMps }) => speedMps) ?? 0,
             tMs: meanOf(part, ({ tMs }) => tMs) ?? 0,
             seconds: part.length,
+            heldMs: (intervalMs * part.length) / seconds.length,
             footStrike: strikeShares(part),
         };
     });

@@ -8,7 +8,7 @@ import {
 import { meanOfAll, scatterWithin, withoutOdd } from './scatter';
 import { meanSpeedOf, secondsOf, type SteadyForm } from './stretches';
 import type { CurveFit } from './curve-fit';
-import { looseFitOf, offsetFrom, type RunForm } from './usual';
+import { isComparable, looseFitOf, offsetFrom, type RunForm } from './usual';
 
 export interface TrendRun {
     /** Under one factor for all the runs of a pod. */
@@ -50,7 +50,6 @@ export interface CommonSpeed {
 const NEAR_SHARE = 0.06;
 /** Runs at one belt speed differ by less than this share, as a pod tells it. */
 const SAME_SHARE = 0.02;
-const SHORTEST_DOT_SECONDS = 60;
 /** Each end needs this many runs, so that one odd run is outvoted. */
 const FEWEST_AT_AN_END = 3;
 const MOST_CHOICES = 6;
@@ -60,13 +59,13 @@ const isNear = ({ speedMps }: SteadyForm, otherMps: number) =>
 
 function pointsNear(run: RunForm, speedMps: number): SteadyForm[] {
     const near = run.filter((point) => isNear(point, speedMps));
-    return secondsOf(near) >= SHORTEST_DOT_SECONDS ? near : [];
+    return isComparable(near) ? near : [];
 }
 
 /** The speeds that the runner holds, with the commonest first: the one held longest in all. */
 export function commonSpeedsOf(runs: readonly RunForm[]): CommonSpeed[] {
     const choices: CommonSpeed[] = [];
-    let rest = runs.flat().filter(({ seconds }) => seconds >= SHORTEST_DOT_SECONDS);
+    let rest = runs.flat().filter((point) => isComparable([point]));
     while (rest.length > 0 && choices.length < MOST_CHOICES) {
         const speedMps = commonestOf(rest);
         const runCount = runs.filter((run) => pointsNear(run, speedMps).length > 0).length;

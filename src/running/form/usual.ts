@@ -31,7 +31,8 @@ export type UsualForm = Record<FormFigure, Curve | null>;
 export const USUAL_RUN_COUNT = 10;
 /** A curve reaches this many times above its fastest speed, and as far below its slowest. */
 const REACH = 1.12;
-const SHORTEST_COMPARED_SECONDS = 60;
+/** About what is left of a minute at one speed, once its ends are left out. */
+const SHORTEST_COMPARED_SECONDS = 40;
 
 /** The runs must all be under one factor. */
 export function usualFormOf(earlierRuns: readonly RunForm[]): UsualForm {

@@ -5,14 +5,19 @@ import { FIGURE_METRICS, leadingFigure } from '@/format/form-text';
 import { METRICS } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
 import { FORM_FIGURES, type FormFigure } from '@/running/form/form-figures';
-import type { RunForm } from '@/running/form/usual';
-import { SECOND_MS } from '@/running/units';
+import type { HeldSpeed } from '@/running/form/form-points';
 import type { RunVsUsual } from '@/services/form/form-history';
 import { FigureTable, metricColumn } from '../components/figure-table';
 import { CurveChart } from './curve-chart';
 
 /** The speeds that the run held, drawn on the runner's curve and then listed. */
-export function SpeedsPanel({ speeds, usual }: { speeds: RunForm; usual: RunVsUsual | undefined }) {
+export function SpeedsPanel({
+    speeds,
+    usual,
+}: {
+    speeds: HeldSpeed[];
+    usual: RunVsUsual | undefined;
+}) {
     const display = useDisplay();
     const [picked, setPicked] = useState<FormFigure>();
     const figures = FORM_FIGURES.filter((figure) => speeds.some((held) => held[figure] !== null));
@@ -26,7 +31,7 @@ export function SpeedsPanel({ speeds, usual }: { speeds: RunForm; usual: RunVsUs
         ),
         ...metricColumn(
             METRICS.time,
-            speeds.map(({ seconds }) => seconds * SECOND_MS),
+            speeds.map(({ heldMs }) => heldMs),
             display,
         ),
         ...figures.flatMap((each) =>
