@@ -118,7 +118,7 @@ function SpeedRow({ speedMps, footStrike }: { speedMps: number; footStrike: Stri
 function OverTime({ steps, activeMs }: { steps: (StrikeShares | null)[]; activeMs: number }) {
     const display = useDisplay();
     const inks = useStrikeInks();
-    const xAxis = timeAxis(activeMs, OVER_TIME.mostTicks);
+    const xAxis = timeAxis(activeMs, OVER_TIME.mostTicks, display.t);
     const plot = plotOf(usePanelWidth(), OVER_TIME.height, xAxis, SHARE_AXIS);
     const stepWidth = plot.width / steps.length;
     const mixes = steps.flatMap((shares) => (shares ? strikeMixText(shares, display) : []));
