@@ -65,3 +65,5 @@ CREATE TABLE `form_points` (
 	`points` text NOT NULL,
 	FOREIGN KEY (`workoutId`) REFERENCES `workout`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+DROP TABLE `pace_band`;

@@ -1,10 +1,8 @@
-import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql } from 'drizzle-orm';
-import { USUAL_RUNS } from '@/running/summary/pace-bands';
+import { and, between, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { CACHE_VERSION, type RunAnalysis } from '@/running/summary/summarise';
 import type { PodSample, RunFacts, Workout } from '@/running/types';
-import type { Units } from '@/running/units';
 import type { Queries } from './run-database';
-import { FACT_COLUMNS, analysisTable, paceBandTable, sampleTable, workoutTable } from './schema';
+import { FACT_COLUMNS, analysisTable, sampleTable, workoutTable } from './schema';
 
 const { isFinished, isBackedUp, cacheVersion, ...workoutColumns } = getTableColumns(workoutTable);
 const factColumns = Object.fromEntries(
@@ -101,43 +99,4 @@ export async function readRunPage(db: Queries, count: number, after: RunPlace | 
 export async function readRunsStarted(db: Queries, span: { from: number; to: number }) {
     const inSpan = between(startedAt, span.from, span.to);
     return db.select(listColumns).from(workoutTable).where(and(finished, inSpan));
-}
-
-export interface UsualQuery {
-    units: Units;
-    fromPace: number;
-    /** Only runs that started earlier count. */
-    before: number;
-    withDemo: boolean;
-}
-
-/** The form of the latest runs that spent a minute in one pace band. */
-export async function readFormAtPace(db: Queries, query: UsualQuery) {
-    const band = paceBandTable;
-    return db
-        .select({ gctMs: band.gctMs, legSwingMs: band.legSwingMs })
-        .from(band)
-        .where(
-            and(
-                eq(band.units, query.units),
-                eq(band.fromPace, query.fromPace),
-                lt(band.startedAt, query.before),
-                query.withDemo ? undefined : eq(band.isDemo, false),
-            ),
-        )
-        .orderBy(desc(band.startedAt))
-        .limit(USUAL_RUNS.max);
-}
-
-/** The next slower pace band in which any run has form. */
-export async function readNextPace(db: Queries, units: Units, afterPace: number) {
-    const { fromPace } = paceBandTable;
-    const slower = and(eq(paceBandTable.units, units), gt(fromPace, afterPace));
-    const [next] = await db
-        .select({ fromPace })
-        .from(paceBandTable)
-        .where(slower)
-        .orderBy(fromPace)
-        .limit(1);
-    return next?.fromPace ?? null;
 }

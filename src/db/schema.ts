@@ -11,7 +11,6 @@ import type {
     ZoneSetup,
     ZoneTimes,
 } from '../running/types';
-import type { Units } from '../running/units';
 
 const flag = () => integer({ mode: 'boolean' }).notNull();
 const json = <Value>() => text({ mode: 'json' }).$type<Value>();
@@ -89,8 +88,8 @@ export const workoutTable = sqliteTable(
 );
 
 /**
- * The pod's own values, which no correction changes. The migration makes this table and
- * `pace_band` WITHOUT ROWID, which Drizzle cannot express, so that their keys are stored once.
+ * The pod's own values, which no correction changes. The migration makes this table WITHOUT ROWID,
+ * which Drizzle cannot express, so that its keys are stored once.
  */
 export const sampleTable = sqliteTable(
     'sample',
@@ -121,21 +120,3 @@ export const formPointsTable = sqliteTable('form_points', {
     workoutId: workoutId().primaryKey(),
     points: json<FormPoints>().notNull(),
 });
-
-/** A run's form at one pace. It repeats the run's start, so that "your usual" is one index walk. */
-export const paceBandTable = sqliteTable(
-    'pace_band',
-    {
-        workoutId: workoutId(),
-        units: text().$type<Units>().notNull(),
-        fromPace: integer().notNull(),
-        startedAt: integer().notNull(),
-        isDemo: flag(),
-        gctMs: real(),
-        legSwingMs: real(),
-    },
-    (table) => [
-        primaryKey({ columns: [table.workoutId, table.units, table.fromPace] }),
-        index('pace_band_by_start').on(table.units, table.fromPace, table.startedAt),
-    ],
-);

@@ -49,20 +49,3 @@ export function useSavedRun(id: string) {
     const { data, error, refetch, isPending } = run;
     return { data, error, refetch, isPending, hasAnalysisFailed: isStale && triedId === id };
 }
-
-/** Which runs make up "usual": those that started before a moment, in the units shown. */
-function useEarlierRuns(before: number) {
-    const units = useSetting((settings) => settings.units);
-    const withDemo = useSetting((settings) => settings.demoMode);
-    return { units, before, withDemo };
-}
-
-export function useUsualForm(fromPace: number, before: number) {
-    const query = { ...useEarlierRuns(before), fromPace };
-    return useQuery({ queryKey: ['usual', query], queryFn: () => library.usual(query) });
-}
-
-export function useUsualFormByPace(before: number) {
-    const query = useEarlierRuns(before);
-    return useQuery({ queryKey: ['usual', query], queryFn: () => library.usualByPace(query) });
-}

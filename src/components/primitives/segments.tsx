@@ -9,18 +9,32 @@ const KINDS = {
     tab: { group: 'tablist', state: 'aria-selected' },
 } as const;
 
+interface SegmentsProps<Value> extends ChooserProps<Value> {
+    role?: keyof typeof KINDS;
+    /** On a card the track is a shade apart, and the choices sit closer to fit its width. */
+    isOnCard?: boolean;
+}
+
 /** A few short choices side by side. Paper's own are too low for a thumb, and cut long words. */
-export function Segments<Value>(props: ChooserProps<Value> & { role?: keyof typeof KINDS }) {
-    const { label, options, chosen, onChoose, role = 'radio' } = props;
+export function Segments<Value>(props: SegmentsProps<Value>) {
+    const { label, options, chosen, onChoose, role = 'radio', isOnCard } = props;
     const { group, state } = KINDS[role];
     return (
-        <View role={group} aria-label={label} style={styles.track}>
+        <View
+            role={group}
+            aria-label={label}
+            style={[styles.track, isOnCard && styles.trackOnCard]}
+        >
             {options.map(({ value, title }) => (
                 <Tappable
                     key={String(value)}
                     role={role}
                     {...{ [state]: value === chosen }}
-                    style={[styles.segment, value === chosen && styles.chosen]}
+                    style={[
+                        styles.segment,
+                        isOnCard && styles.close,
+                        value === chosen && styles.chosen,
+                    ]}
                     onPress={() => onChoose(value)}
                 >
                     <AppText
@@ -51,5 +65,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.corner.card,
         overflow: 'hidden',
     },
+    trackOnCard: { padding: 0, backgroundColor: theme.colors.raised },
+    close: { paddingHorizontal: theme.gap(1.5) },
     chosen: { backgroundColor: theme.colors.accent },
 }));

@@ -57,7 +57,6 @@ export const metrics = {
         withTime: 'dddd D MMMM YYYY · HH:mm',
         dayMonth: 'D MMM',
         month: 'MMMM',
-        shortMonth: 'MMM',
         weekday: 'ddd',
     },
 };

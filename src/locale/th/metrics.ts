@@ -59,7 +59,6 @@ export const metrics: typeof english = {
         withTime: 'วันddddที่ D MMMM BBBB · HH:mm น.',
         dayMonth: 'D MMM',
         month: 'MMMM',
-        shortMonth: 'MMM',
         weekday: 'dd',
     },
 };

@@ -33,37 +33,6 @@ test('a pod’s factor applies to later runs, and matching one of those starts f
     expect(factor).toBeCloseTo(1.05);
 });
 
-test('“usual” is the range of the last ten earlier runs at that pace, from three on', async () => {
-    const phone = await TestPhone.paired();
-    const usual = (changes = {}) =>
-        phone.app.library.usual({
-            units: 'km',
-            fromPace: 330,
-            before: phone.clock.wallTime(),
-            withDemo: false,
-            ...changes,
-        });
-    await phone.record(60, { gctMs: 200 });
-    await phone.record(60, { gctMs: 251 });
-    await phone.record(59, { gctMs: 300 });
-    await phone.record(60, { gctMs: 300, speedMps: 4 });
-    expect(await usual()).toEqual({ gctMs: null, legSwingMs: null });
-
-    const third = await phone.record(60, { gctMs: 252 });
-    expect(await usual()).toEqual({
-        gctMs: { min: 200, max: 252 },
-        legSwingMs: { min: 456, max: 456 },
-    });
-    for (let gctMs = 253; gctMs <= 260; gctMs += 1) await phone.record(60, { gctMs });
-    expect((await usual()).gctMs).toEqual({ min: 251, max: 260 });
-    expect((await usual({ units: 'mi', fromPace: 510 })).gctMs).toEqual({ min: 251, max: 260 });
-    expect((await usual({ before: third.workout.startedAt })).gctMs).toBeNull();
-
-    phone.disk.query('UPDATE pace_band SET isDemo = gctMs > 255');
-    expect((await usual()).gctMs).toEqual({ min: 200, max: 255 });
-    expect((await usual({ withDemo: true })).gctMs).toEqual({ min: 251, max: 260 });
-});
-
 test('pages list every run once, newest first, even runs that started in the same millisecond', async () => {
     const phone = await TestPhone.paired();
     for (let run = 0; run < 7; run += 1) await phone.record(run % 2);
@@ -85,9 +54,8 @@ test('no screen’s query reads samples, scans a table or sorts one', async () =
     await library.page(5, workout);
     await library.weeks('2027-01-06', 12, true);
     await library.open(workout.id);
-    await library.usual({ units: 'km', fromPace: 330, before: 0, withDemo: false });
-
-    await library.usualByPace({ units: 'km', before: 0, withDemo: false });
+    await phone.app.formHistory.usualAtStart(workout);
+    await phone.app.formHistory.trendRuns('2027-01-06', true);
 
     const steps = phone.disk.statements.flatMap((sql) =>
         phone.disk.query(`EXPLAIN QUERY PLAN ${sql}`),

@@ -3,9 +3,7 @@ import { writeProgress } from '@/db/progress-writes';
 import type { Queries, RunDatabase } from '@/db/run-database';
 import {
     readFacts,
-    readFormAtPace,
     readIsStale,
-    readNextPace,
     readNextStaleRun,
     readRunPage,
     readRunsStarted,
@@ -14,12 +12,10 @@ import {
     readUnfinishedRun,
     type RunPlace,
     type StoredRun,
-    type UsualQuery,
 } from '@/db/run-reads';
 import { eraseRun, writeCache, writeEdits, writeFinished } from '@/db/run-writes';
 import { latestWeeks, weeksSpan } from '@/model/calendar';
 import { logError } from '@/model/log-error';
-import { usualForm, type UsualForm } from '@/running/summary/pace-bands';
 import { summarise, totalsOf } from '@/running/summary/summarise';
 import type { PodSample, RunEdits, RunFacts } from '@/running/types';
 
@@ -32,7 +28,7 @@ async function rebuild(
     const facts = await readFacts(db, id);
     if (!facts) return;
     const { figures, analysis } = summarise(facts, samplesAtHand ?? (await readSamples(db, id)));
-    await writeCache(db, facts, figures, analysis);
+    await writeCache(db, id, figures, analysis);
 }
 
 /** The stored runs. `onChange` is called after each write that a list or summary would show. */
@@ -72,21 +68,6 @@ export class RunLibrary {
     async weeks(today: string, count: number, withDemo: boolean) {
         const runs = await this.database.read((db) => readRunsStarted(db, weeksSpan(today, count)));
         return latestWeeks(today, count, runs, withDemo);
-    }
-
-    async usual(query: UsualQuery) {
-        return usualForm(await this.database.read((db) => readFormAtPace(db, query)));
-    }
-
-    /** The same for every pace that has been run, so that a live run never waits for one. */
-    async usualByPace(query: Omit<UsualQuery, 'fromPace'>) {
-        const byPace = new Map<number | null, UsualForm>();
-        const after = (pace: number) =>
-            this.database.read((db) => readNextPace(db, query.units, pace));
-        for (let fromPace = await after(0); fromPace !== null; fromPace = await after(fromPace)) {
-            byPace.set(fromPace, await this.usual({ ...query, fromPace }));
-        }
-        return byPace;
     }
 
     record(facts: RunFacts, samples: readonly PodSample[]): Promise<void> {

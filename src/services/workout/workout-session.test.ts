@@ -141,8 +141,8 @@ test('double taps on Start, Stop and Delete each act once', async () => {
     await Promise.all([library.remove(id), library.remove(id)]);
     expect(await library.open(id)).toBeNull();
     expect(await library.open(other.workout.id)).toEqual(other);
-    expect(['sample', 'analysis', 'pace_band'].map((table) => phone.disk.count(table))).toEqual([
-        31, 1, 0,
+    expect(['sample', 'analysis', 'form_points'].map((table) => phone.disk.count(table))).toEqual([
+        31, 1, 1,
     ]);
 });
 
