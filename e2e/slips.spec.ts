@@ -109,6 +109,11 @@ test.describe('Back keeps typed text', () => {
         await app.button('Discard').tap();
         await expect(page.getByRole('dialog')).toBeHidden();
         await expect(app.text('Easy 5k')).toBeHidden();
+
+        await page.setViewportSize({ width: 844, height: 390 });
+        await app.byId('match').tap();
+        await expect(page.getByRole('textbox')).toBeFocused();
+        await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport({ ratio: 1 });
     });
 });
 

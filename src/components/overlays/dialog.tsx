@@ -82,7 +82,7 @@ export function Dialog(props: DialogProps) {
             <AboveKeyboard>
                 <View style={[styles.scrim, hasField && styles.atTop]}>
                     <View style={styles.dialog}>
-                        <FormScroll>
+                        <FormScroll key={shown.title}>
                             <ReportFieldContext value={reportField}>
                                 <Content {...shown} />
                             </ReportFieldContext>

@@ -25,7 +25,8 @@ export function FormScroll({ children, ...rest }: Pick<ScrollViewProps, 'childre
 
     const keepInView = (field: View | null) => {
         kept.current = field;
-        if (!content.current) return;
+        // A field may get the focus before the first layout, which then calls this again.
+        if (!content.current || shown.current.height === 0) return;
         field?.measureLayout(content.current, (_left, top, _width, height) => {
             const least = top + height + MARGIN - shown.current.height;
             const y = Math.max(least, Math.min(shown.current.top, top - MARGIN));

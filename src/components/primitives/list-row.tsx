@@ -1,10 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, useWindowDimensions, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { AppText } from './app-text';
 import { Icon, type IconDrawing } from './icon';
 import { Tappable, type TappableProps } from './tappable';
+
+/** On a screen narrower than this, times the text's scale, the words need the icon's room. */
+const LEAST_WIDTH_FOR_ICON = 280;
 
 /** A rounded list with a line between its rows. */
 export function RowGroup({ children, ...rest }: Omit<ViewProps, 'style'>) {
@@ -26,9 +30,10 @@ export interface ListRowProps extends Omit<TappableProps, 'children' | 'style'> 
 }
 
 export function ListRow({ title, detail, icon, trailing, ...pressing }: ListRowProps) {
+    const hasRoomForIcon = useWindowDimensions().width / useFontScale() >= LEAST_WIDTH_FOR_ICON;
     const content = (
         <>
-            {icon && (
+            {icon && hasRoomForIcon && (
                 <View style={styles.icon}>
                     <Icon icon={icon} size={18} />
                 </View>
