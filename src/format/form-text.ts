@@ -40,7 +40,7 @@ export function changeWords(figure: FormFigure, change: number, display: Display
 }
 
 export function startToFinishSentence(
-    { ends, speedMps, figures }: StartToFinish,
+    { ends, speedMps, bridgedFromMps, figures }: StartToFinish,
     display: Display,
 ): string {
     const figure = leadingFigure(figures);
@@ -48,12 +48,15 @@ export function startToFinishSentence(
     if (!figure || !comparison) return '';
     const { first, change, verdict } = comparison;
     const metric = FIGURE_METRICS[figure];
-    return display.t(`form:ends.${ends}.${verdict === 'usual' ? 'same' : 'changed'}`, {
+    const sentence = display.t(`form:ends.${ends}.${verdict === 'usual' ? 'same' : 'changed'}`, {
         figure: labelOf(metric, display.t),
         pace: unbroken(METRICS.pace, speedMps, display),
         first: unbroken(metric, first, display),
         last: unbroken(metric, first + change, display),
     });
+    if (bridgedFromMps === null) return sentence;
+    const pace = unbroken(METRICS.pace, bridgedFromMps, display);
+    return `${sentence} ${display.t('form:ends.bridged', { pace })}`;
 }
 
 export function trendSentence(

@@ -58,6 +58,7 @@ export const form = {
                 '{{figure}} at {{pace}} went from {{first}} in the first rep to {{last}} in the last.',
             same: '{{figure}} at {{pace}} stayed about the same: {{first}} in the first rep, and {{last}} in the last.',
         },
+        bridged: 'That allows for the last being run at {{pace}}.',
         rowChanged: '{{amount}} {{way}}',
         rowSame: 'Similar',
         row: '{{figure}}: from {{first}} to {{last}}. {{verdict}}.',

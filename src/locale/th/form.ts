@@ -57,6 +57,7 @@ export const form: typeof english = {
                 '{{figure}}ที่เพซ {{pace}} เปลี่ยนจาก {{first}} ในเที่ยวแรก เป็น {{last}} ในเที่ยวสุดท้าย',
             same: '{{figure}}ที่เพซ {{pace}} ใกล้เคียงเดิม: {{first}} ในเที่ยวแรก และ {{last}} ในเที่ยวสุดท้าย',
         },
+        bridged: 'ค่าหลังปรับจากเพซจริง {{pace}} แล้ว',
         rowChanged: '{{way}}เดิม {{amount}}',
         rowSame: 'ใกล้เคียง',
         row: '{{figure}}: จาก {{first}} เป็น {{last}} {{verdict}}',

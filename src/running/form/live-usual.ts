@@ -1,5 +1,6 @@
 import { ascending } from '../statistics';
 import type { Sample } from '../types';
+import { errorOf } from './curve-fit';
 import {
     FIGURE_RULES,
     FORM_FIGURES,
@@ -14,7 +15,6 @@ import {
 } from './form-figures';
 import { meanOfAll } from './scatter';
 import { SteadyRunning, type RunningSecond } from './steady-running';
-import { STRETCH_SECONDS } from './stretches';
 import { usualAt, type Curve, type UsualForm } from './usual';
 
 /** A tile speaks for this much of the latest steady running. */
@@ -22,8 +22,10 @@ const WINDOW_SECONDS = 60;
 const FEWEST_SECONDS = 5;
 /** Left out at each end of the window's values, as stumbles and stuck readings. */
 const TRIMMED_SHARE = 0.2;
+/** A tile judges every second where a summary judges once, so its margin is a little wider. */
+const WATCHED_MARGIN = 1.08;
 /** A change that is shown goes back to "usual" only below this share of its margin. */
-const RELEASE_SHARE = 0.7;
+const RELEASE_SHARE = 0.75;
 /** What a tile says stays for at least this long. */
 const HOLD_SECONDS = 10;
 
@@ -80,9 +82,15 @@ class LiveComparison {
         if (this.shown && this.secondsShown < HOLD_SECONDS) return this.shown;
 
         const share = trimmedMean(this.offsets);
-        const stretches = this.offsets.length / STRETCH_SECONDS;
-        const noise = FIGURE_RULES[this.figure].stretchScatter / Math.sqrt(stretches);
-        const margin = marginOf(this.figure, Math.hypot(usual.error, noise));
+        const { stretchScatter } = FIGURE_RULES[this.figure];
+        const marginAfter = (seconds: number) =>
+            WATCHED_MARGIN *
+            marginOf(this.figure, Math.hypot(usual.error, errorOf({ seconds }, stretchScatter)));
+        const margin = marginAfter(this.offsets.length);
+        // The first seconds may hint at a change that they are too few to prove.
+        const isUndecided =
+            Math.abs(share) < margin && Math.abs(share) > marginAfter(WINDOW_SECONDS);
+        if (isUndecided && !this.shown) return null;
         const isShown = this.shown?.verdict === verdictOf(share, 0);
         const verdict = verdictOf(share, isShown ? margin * RELEASE_SHARE : margin);
         const change = Math.exp(usual.value) * Math.expm1(share);

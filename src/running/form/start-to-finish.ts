@@ -23,6 +23,8 @@ export interface StartToFinish {
     ends: 'reps' | 'thirds';
     /** The start's speed. The finish's values are bridged to it. */
     speedMps: number;
+    /** The speed that the finish really held, if it differs enough for the bridge to show. */
+    bridgedFromMps: number | null;
     figures: Record<FormFigure, EndsComparison | null>;
 }
 
@@ -32,15 +34,22 @@ type Parts = Record<'first' | 'middle' | 'last', SteadyForm[]>;
 const FEWEST_SECONDS = { reps: 15, thirds: 60 };
 /** Going from one end's speed to the other's may add this much error: under 1 ms of contact. */
 const LARGEST_BRIDGE_ERROR = 0.003;
+/** However well a slope is learned, the runner's own may be this far off it between two speeds. */
+const SLOPE_MISFIT = 0.04;
+/** Between speeds that differ by less, a bridge moves contact by under 2 ms. */
+const VISIBLE_BRIDGE_SHARE = 0.015;
 /** With a larger error, a real change of 3% would too often be reported as none. */
 const LARGEST_ERROR = 0.009;
 
 /** How form changed within a run, like with like, or null if that cannot be told. */
 export function startToFinishOf(intervals: readonly SteadyInterval[]): StartToFinish | null {
-    const scatters = perFigure((figure) => stretchScatterOf(intervals, figure));
+    const thirds = thirdsOf(intervals);
+    const [first = [], middle = [], last = []] = thirds.map(pointsOf);
+    // Taken within thirds, or a real change would pass for scatter and hide itself.
+    const scatters = perFigure((figure) => stretchScatterOf(thirds.flat(), figure));
     const found = [
         compareParts('reps', repsOf(intervals), scatters),
-        compareParts('thirds', thirdsOf(intervals), scatters),
+        compareParts('thirds', { first, middle, last }, scatters),
     ];
     // Reps too short to tell contact by give way to thirds that can.
     return found.find((one) => one?.figures.gctMs) ?? found.find(Boolean) ?? null;
@@ -61,14 +70,17 @@ function repsOf(intervals: readonly SteadyInterval[]): Parts {
     };
 }
 
-/** Thirds of the time from the first steady running to the last, so a walk at an end is none. */
-function thirdsOf(intervals: readonly SteadyInterval[]): Parts {
+/**
+ * Each interval's stretches in each third. The thirds are of the time from the first steady running
+ * to the last, so that a walk to warm up or cool down is no end.
+ */
+function thirdsOf(intervals: readonly SteadyInterval[]): Stretch[][][] {
     const all = intervals.flatMap(({ stretches }) => stretches);
     const [fromMs, toMs] = [all[0]?.tMs ?? 0, all.at(-1)?.tMs ?? 0];
     const thirdOf = ({ tMs }: Stretch) => Math.floor((3 * (tMs - fromMs)) / (toMs - fromMs + 1));
-    const pointsIn = (third: number) =>
-        pointsOf(intervals.map(({ stretches }) => stretches.filter((s) => thirdOf(s) === third)));
-    return { first: pointsIn(0), middle: pointsIn(1), last: pointsIn(2) };
+    return [0, 1, 2].map((third) =>
+        intervals.map(({ stretches }) => stretches.filter((one) => thirdOf(one) === third)),
+    );
 }
 
 /** Compares the one speed of the start and the one of the finish that tell the most. */
@@ -93,13 +105,19 @@ function compareParts(
             );
             const toldCount = Object.values(figures).filter(Boolean).length;
             const seconds = Math.min(early.seconds, late.seconds);
-            return { figures, toldCount, seconds, speedMps: early.speedMps };
+            return { figures, toldCount, seconds, early, late };
         }),
     );
     const [best] = pairs.sort((a, b) => b.toldCount - a.toldCount || b.seconds - a.seconds);
-    return best?.toldCount
-        ? { ends, speedMps: best.speedMps, figures: withMirroredSwing(best.figures) }
-        : null;
+    if (!best?.toldCount) return null;
+    const { early, late, figures } = best;
+    const isBridged = Math.abs(late.speedMps / early.speedMps - 1) > VISIBLE_BRIDGE_SHARE;
+    return {
+        ends,
+        speedMps: early.speedMps,
+        bridgedFromMps: isBridged ? late.speedMps : null,
+        figures: withMirroredSwing(figures),
+    };
 }
 
 function compareEnds(
@@ -111,7 +129,8 @@ function compareEnds(
 ): EndsComparison | null {
     const [first, last] = [early[figure], late[figure]];
     const bridge = fit.between(early.speedMps, late.speedMps);
-    const error = Math.hypot(bridge.error, errorOf(early, scatter), errorOf(late, scatter));
+    const misfit = SLOPE_MISFIT * Math.log(late.speedMps / early.speedMps);
+    const error = Math.hypot(bridge.error, misfit, errorOf(early, scatter), errorOf(late, scatter));
     if (!first || !last || bridge.error > LARGEST_BRIDGE_ERROR || error > LARGEST_ERROR)
         return null;
     const share = Math.log(last / first) - bridge.value;
@@ -120,8 +139,8 @@ function compareEnds(
 }
 
 /** How far this run's stretches lie from their intervals: little on a belt, more on a road. */
-function stretchScatterOf(intervals: readonly SteadyInterval[], figure: FormFigure): number {
-    const groups = intervals.map(({ stretches }) =>
+function stretchScatterOf(intervals: readonly Stretch[][], figure: FormFigure): number {
+    const groups = intervals.map((stretches) =>
         valuesAt(meanSpeedOf(stretches), stretches, figure).map(({ value }) => Math.log(value)),
     );
     const typical = FIGURE_RULES[figure].stretchScatter;

@@ -1,3 +1,4 @@
+import { sum } from '../statistics';
 import {
     FIGURE_RULES,
     marginOf,
@@ -6,7 +7,7 @@ import {
     type FormFigure,
 } from './form-figures';
 import { meanOfAll, scatterWithin, withoutOdd } from './scatter';
-import { meanSpeedOf, secondsOf, type SteadyForm } from './stretches';
+import { meanSpeedOf, type SteadyForm } from './stretches';
 import type { CurveFit } from './curve-fit';
 import { isComparable, looseFitOf, offsetFrom, type RunForm } from './usual';
 
@@ -52,6 +53,8 @@ const NEAR_SHARE = 0.06;
 const SAME_SHARE = 0.02;
 /** Each end needs this many runs, so that one odd run is outvoted. */
 const FEWEST_AT_AN_END = 3;
+/** A speed is common by how long it is held, up to this much a run: one long run is no habit. */
+const LONGEST_COUNTED_SECONDS = 900;
 const MOST_CHOICES = 6;
 
 const isNear = ({ speedMps }: SteadyForm, otherMps: number) =>
@@ -62,7 +65,7 @@ function pointsNear(run: RunForm, speedMps: number): SteadyForm[] {
     return isComparable(near) ? near : [];
 }
 
-/** The speeds that the runner holds, with the commonest first: the one held longest in all. */
+/** The speeds that the runner holds, with the commonest first. */
 export function commonSpeedsOf(runs: readonly RunForm[]): CommonSpeed[] {
     const choices: CommonSpeed[] = [];
     let rest = runs.flat().filter((point) => isComparable([point]));
@@ -82,8 +85,10 @@ function commonestOf(points: readonly SteadyForm[]): number {
         const below = Math.floor(Math.log(point.speedMps) / SAME_SHARE);
         for (const bin of [below, below + 1]) bins.set(bin, [...(bins.get(bin) ?? []), point]);
     }
-    const [longest = []] = [...bins.values()].sort((a, b) => secondsOf(b) - secondsOf(a));
-    return meanSpeedOf(longest);
+    const weightOf = (bin: SteadyForm[]) =>
+        sum(bin.map(({ seconds }) => Math.min(seconds, LONGEST_COUNTED_SECONDS)));
+    const [commonest = []] = [...bins.values()].sort((a, b) => weightOf(b) - weightOf(a));
+    return meanSpeedOf(commonest);
 }
 
 /** One figure at one speed, in each of some runs, which come oldest first. */
