@@ -10,6 +10,9 @@ const LEFT_OUT = {
     'zod’s compiler and converters':
         /class ZodCompileAsyncError|function (fromJSONSchema|_deserialize)\(/,
     'Reanimated’s ready-made animations': /class (BounceIn|LinearTransition)\b/,
+    'Reanimated’s animations for browsers': /const BounceInData\b/,
+    'Reanimated’s check of versions': /function validateVersion\(/,
+    'Expo’s development tools': /class DevToolsPluginClient\b/,
     'Drizzle’s Postgres columns': /class PgMacaddr\b/,
     'the icon font of native tabs': /MaterialSymbols_400Regular/,
     'Jetpack Compose’s components': /requireNativeView\w*(<.*>)?\(\s*'ExpoUI'/,
