@@ -26,7 +26,7 @@ test('from the second run, tiles and the summary compare form with the runner’
     await expect(app.byId('start-to-finish')).toBeHidden();
     const strike = app.byId('form-footStrike');
     await expect(strike).toContainText(/10\.8 km\/hHeel 100%14\.4 km\/hMidfoot 100%/);
-    await expect(strike.getByRole('img').last()).toHaveAccessibleName(
+    await expect(strike.getByLabel('Foot strike over time')).toHaveAccessibleName(
         /start: Heel 100%.*finish: Heel 0%, Midfoot 100%/,
     );
     await nextDay(app);

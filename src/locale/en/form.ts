@@ -14,6 +14,7 @@ export const form = {
         sameForm: 'Your form was as usual at these speeds.',
         sameSteps: 'Your cadence and stride were as usual at these speeds.',
         firstRun: 'Your next run will show how it compares with this one.',
+        firstDemoRun: 'Your next Demo run will show how it compares with this one.',
         newSpeeds: 'These speeds are new for you, so there is no usual for them yet.',
         unsteady: 'A comparison with your usual takes a minute of steady running.',
         demoOff: 'Demo runs are compared only while Demo mode is on.',
@@ -75,8 +76,8 @@ export const form = {
         earlierInMonth: 'earlier in {{month}}',
         runsNeeded_one: '{{count}} more run at this speed will show whether it is changing.',
         runsNeeded_other: '{{count}} more runs at this speed will show whether it is changing.',
-        hint: 'a dot for each run',
-        otherPod: 'Hollow dots are from another pod.',
+        hint: 'Tap a dot to open its run',
+        otherPod: 'Hollow dots: another pod',
         chart: '{{figure}} at {{speed}}, a dot for each run: {{first}} on {{from}}, and {{last}} on {{to}}.',
     },
 };

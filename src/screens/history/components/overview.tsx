@@ -14,7 +14,7 @@ import { Trend } from './trend';
 import { WeekBars } from './week-bars';
 
 /** Each card's height at the usual text size, and how much of that is text. */
-const HEIGHTS = { weeks: { whole: 168, text: 80 }, trend: { whole: 344, text: 170 } };
+const HEIGHTS = { weeks: { whole: 168, text: 80 }, trend: { whole: 356, text: 170 } };
 /** A run of less than this is too short, or too slow, to have a dot. */
 const LEAST_FOR_A_DOT = { activeMs: 55_000, avgSpeedMps: 1.7 };
 

@@ -46,19 +46,16 @@ export function SpeedChoice({ speeds, chosenMps, onChoose }: SpeedChoiceProps) {
                     style={styles.button}
                     onPress={() => setIsOpen(true)}
                 >
-                    <AppText variant="label" style={{ flexShrink: 1 }}>
+                    <AppText variant="strong" style={{ flexShrink: 1 }}>
                         {title}
                     </AppText>
                     <Icon icon={ChevronDown} size={18} />
                 </Tappable>
             ) : (
-                <AppText variant="label" role="heading">
+                <AppText variant="strong" role="heading">
                     {title}
                 </AppText>
             )}
-            <AppText variant="small" color="muted">
-                {t('form:trend.hint')}
-            </AppText>
             {isOpen && (
                 <SlideUpSheet title={t('form:trend.chooseSpeed')} onClose={() => setIsOpen(false)}>
                     <ChoiceRows
@@ -74,13 +71,7 @@ export function SpeedChoice({ speeds, chosenMps, onChoose }: SpeedChoiceProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    line: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: theme.gap(2),
-    },
+    line: { flexDirection: 'row' },
     // Its room for a thumb overlaps the card's padding.
     button: {
         flexDirection: 'row',

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { FormFigureChoice } from '@/components/form-figure-choice';
 import { AppText } from '@/components/primitives/app-text';
-import { leadingFigure, trendSentence } from '@/format/form-text';
+import { FIGURE_METRICS, leadingFigure, trendSentence } from '@/format/form-text';
+import { unitOf } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
 import { FORM_FIGURES, perFigure, type FormFigure } from '@/running/form/form-figures';
 import { trendOf, type CommonSpeed } from '@/running/form/trend';
@@ -30,6 +31,7 @@ export function Trend({ runs, speeds }: { runs: DatedTrendRun[]; speeds: CommonS
     return (
         <>
             <SpeedChoice speeds={speeds} chosenMps={speedMps} onChoose={setPickedMps} />
+            <FormFigureChoice figures={figures} chosen={figure} onChoose={setPickedFigure} />
             <AppText
                 testID="trend-sentence"
                 variant={comparison ? 'strong' : 'note'}
@@ -39,15 +41,17 @@ export function Trend({ runs, speeds }: { runs: DatedTrendRun[]; speeds: CommonS
                     ? trendSentence(figure, comparison, display)
                     : t('form:trend.runsNeeded', { count: runsNeeded })}
             </AppText>
+            <View style={styles.caption}>
+                <AppText variant="small" color="muted">
+                    {unitOf(FIGURE_METRICS[figure], display)}
+                </AppText>
+                <AppText variant="small" color="muted">
+                    {t(hasOtherPod ? 'form:trend.otherPod' : 'form:trend.hint')}
+                </AppText>
+            </View>
             <View style={styles.chart}>
                 <TrendChart {...{ figure, speedMps, dots }} />
             </View>
-            <FormFigureChoice figures={figures} chosen={figure} onChoose={setPickedFigure} />
-            {hasOtherPod && (
-                <AppText variant="small" color="muted">
-                    {t('form:trend.otherPod')}
-                </AppText>
-            )}
         </>
     );
 }
@@ -61,5 +65,11 @@ function nearestTo(pickedMps: number | undefined, speeds: CommonSpeed[]): number
 }
 
 const styles = StyleSheet.create((theme) => ({
-    chart: { flex: 1, marginTop: theme.gap(1) },
+    caption: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: theme.gap(2),
+    },
+    chart: { flex: 1, minHeight: theme.gap(24) },
 }));

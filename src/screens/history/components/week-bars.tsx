@@ -35,7 +35,7 @@ export function WeekBars({ weeks }: { weeks: Week[] }) {
                 </View>
                 <AppText variant="note" color="muted">
                     {t('history:lastWeek', {
-                        distance: textOf(METRICS.distance, lastWeek.distanceM, display),
+                        distance: withUnit(lastWeek),
                     })}
                 </AppText>
             </View>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create((theme) => ({
     },
     total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', flexShrink: 1 },
     chart: { flex: 1, gap: theme.gap(1) },
-    bars: { flex: 1, flexDirection: 'row' },
+    bars: { flex: 1, minHeight: theme.gap(12), flexDirection: 'row' },
     week: { flex: 1, alignItems: 'center' },
     bar: { width: '78%', flexBasis: theme.gap(0.5), borderRadius: theme.gap(1) },
 }));

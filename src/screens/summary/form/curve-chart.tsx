@@ -3,6 +3,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import { metricAxis, padded } from '@/components/charts/axes';
 import { ChartFrame, plotOf } from '@/components/charts/chart-frame';
 import { formAxis } from '@/components/charts/form-axis';
+import { AppText } from '@/components/primitives/app-text';
 import { FIGURE_METRICS } from '@/format/form-text';
 import { METRICS, labelOf, textWithUnit, unitOf, type Display } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
@@ -65,6 +66,9 @@ export function CurveChart({ figure, speeds, curve }: CurveChartProps) {
     };
     return (
         <>
+            <AppText variant="small" color="muted">
+                {unitOf(metric, display)}
+            </AppText>
             <ChartFrame plot={plot} label={label}>
                 {band.length > 0 && (
                     <>

@@ -37,7 +37,7 @@ export function UsualPanel({ workout, speeds, usual, isDemoOff }: UsualPanelProp
     const { averages, leavesOutWalking } = averagesOf(workout, speeds);
     return (
         <Panel testID="usual" style={styles.panel}>
-            {usual && <Answer usual={usual} speeds={speeds} />}
+            {usual && <Answer usual={usual} speeds={speeds} isDemo={workout.isDemo} />}
             {isDemoOff && <AppText color="muted">{t('form:usual.demoOff')}</AppText>}
             <View>
                 {FORM_FIGURES.filter((figure) => averages[figure] !== null).map((figure) => (
@@ -74,14 +74,23 @@ function averagesOf(workout: Workout, speeds: RunForm) {
     return { averages, leavesOutWalking };
 }
 
-function Answer({ usual, speeds }: { usual: RunVsUsual; speeds: RunForm }) {
+function Answer({
+    usual,
+    speeds,
+    isDemo,
+}: {
+    usual: RunVsUsual;
+    speeds: RunForm;
+    isDemo: boolean;
+}) {
     const display = useDisplay();
     const { t } = display;
     const { vsUsual, runCount, isOtherPod } = usual;
     const figure = leadingFigure(vsUsual);
     const comparison = figure && vsUsual[figure];
     if (!figure || !comparison) {
-        const noUsual = runCount === 0 ? 'firstRun' : 'newSpeeds';
+        const first = isDemo ? 'firstDemoRun' : 'firstRun';
+        const noUsual = runCount === 0 ? first : 'newSpeeds';
         const reason = isComparable(speeds) ? noUsual : 'unsteady';
         return <AppText color="muted">{t(`form:usual.${reason}`)}</AppText>;
     }
