@@ -16,7 +16,10 @@ const displayOf = (units = 'km', language = 'en') => ({ units, t: createTranslat
 test.each([
     ['6 × 400 m at 3:58 /km', session(repsOf(15.12, Array(6).fill(95), JOG))],
     ['4 × 1 km at 4:17 /km', session(repsOf(14, Array(4).fill(257), JOG))],
-    ['8 × 0:30 at 3:38 /km', session(repsOf(16.5, Array(8).fill(30), at(0, 30)))],
+    [
+        '8 × 0:30 at 3:38 /km',
+        session([at(0, 30), ...repsOf(16.5, Array(8).fill(30), at(0, 30)), at(0, 30)]),
+    ],
     ['5 × 3:00', session(fading)],
     ['5 reps at 4:00 /km', session(repsOf(15, [60, 120, 180, 120, 60], JOG))],
     ['Steady at 11.0 km/h', [at(11), at(0, 20), at(11, 900)]],

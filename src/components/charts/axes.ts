@@ -19,7 +19,7 @@ const MOST_TICKS = 4;
 const MINUTE_MS = 60 * SECOND_MS;
 /** A pace below a stroll's means nothing to a runner, and is marked only if little else is. */
 const STROLL_MPS = 0.9;
-const PACE_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600];
+const PACE_STEPS_S = [1, 2, 5, 10, 15, 30];
 const TIME_STEPS_S = [10, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 14_400, 43_200];
 /** Paces crowd together as they slow. Ticks start this share of the axis apart, and stay that far. */
 const PACE_TICK_GAP = { first: 0.22, least: 0.17 };
@@ -90,7 +90,7 @@ function roundPaces(range: Range, metres: number): number[] {
         ([first = 0, second = 0]) => first - second >= spanMps * PACE_TICK_GAP.first,
     );
     const ticks: number[] = [];
-    for (const speedMps of speeds ?? speedsAt(PACE_STEPS_S.at(-1) ?? 1)) {
+    for (const speedMps of speeds ?? speedsAt(MINUTE_MS / SECOND_MS)) {
         const gapMps = (ticks.at(-1) ?? Infinity) - speedMps;
         if (speedMps < STROLL_MPS && ticks.length > 1) break;
         if (isWithin(speedMps, range) && gapMps >= spanMps * PACE_TICK_GAP.least)

@@ -32,7 +32,7 @@ export const summary: typeof english = {
     intervals: {
         reps: 'เที่ยววิ่ง',
         stages: 'ช่วงความเร็ว',
-        peak: 'ชีพจรสูงสุด',
+        peak: 'สูงสุด',
         before: 'วอร์มอัป',
         between: 'ช่วงพัก',
         after: 'คูลดาวน์',

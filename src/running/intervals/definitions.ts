@@ -19,9 +19,9 @@ const NOISE_MARGIN = { always: 1.5, brief: 4 };
 const NOISE = {
     blockS: 10,
     /** Blocks that differ by more than this share of their speed span a change. */
-    largestShare: 0.12,
-    /** Below the median, since the ends of ramps are among the differences. */
-    quantile: 0.4,
+    largestShare: 0.09,
+    /** Below the median, since small changes are among the differences. */
+    quantile: 0.45,
     /** Assumed until there are enough blocks to tell. */
     typicalShare: 0.007,
     leastBlocks: 4,
@@ -65,14 +65,18 @@ export function meanSpeed(speeds: readonly number[], from = 0, to = speeds.lengt
 
 /** How far a pod's speed wanders from one ten seconds to the next, as a share of that speed. */
 export function noiseOf(speeds: readonly number[]): number {
-    const shares: number[] = [];
+    const all: number[] = [];
     let before = 0;
     for (let from = 0; from + NOISE.blockS <= speeds.length; from += NOISE.blockS) {
         const speedMps = meanSpeed(speeds, from, from + NOISE.blockS);
         const share = Math.abs(speedMps - before) / Math.max(speedMps, NOISE.leastSpeedMps);
-        if (hasSpeed(before) && share < NOISE.largestShare) shares.push(share);
+        all.push(hasSpeed(before) ? share : Infinity);
         before = speedMps;
     }
+    // The differences beside a change hold the ends of its ramp.
+    const shares = all.filter(
+        (share, at) => Math.max(all[at - 1] ?? 0, share, all[at + 1] ?? 0) < NOISE.largestShare,
+    );
     if (shares.length < NOISE.leastBlocks) return NOISE.typicalShare;
     return quantile(ascending(shares), NOISE.quantile);
 }

@@ -13,6 +13,7 @@ const SAME_REP_SPEED_SHARE = 0.03;
 const PROGRESSION = { fewestStages: 3, share: 0.75 };
 /** The range of a varied run leaves out speeds that were held for less of it than this. */
 const BRIEF_SHARE = 0.03;
+const SPEED_GRAIN_MPS = 0.02;
 const LEAST_MOVING_S = 20;
 const MOST_UNMEASURED_SHARE = 0.5;
 
@@ -30,7 +31,8 @@ export function describeRun(intervals: readonly Interval[], end: Progress): RunD
     const movingS = secondsOf(levels);
     if (movingS < LEAST_MOVING_S || end.unmeasuredMs > end.tMs * MOST_UNMEASURED_SHARE) return null;
 
-    const main = mainLevel(levels);
+    const speeds = bySpeed(levels);
+    const main = mainLevel(speeds);
     const { speedMps } = main;
     if (main.seconds >= movingS * ONE_SPEED_SHARE.steady) {
         const walked = moving.filter((interval) => interval.movement === 'walking').map(levelOf);
@@ -40,8 +42,8 @@ export function describeRun(intervals: readonly Interval[], end: Progress): RunD
     if (rise.length >= PROGRESSION.fewestStages && secondsOf(rise) >= movingS * PROGRESSION.share)
         return { kind: 'progression', ...rangeOf(rise) };
     if (main.seconds >= movingS * ONE_SPEED_SHARE.mostly) return { kind: 'mostly', speedMps };
-    const lasting = levels.filter(
-        (level) => secondsOf(levelsNear(level, levels)) >= movingS * BRIEF_SHARE,
+    const lasting = speeds.filter(
+        (level) => secondsOf(levelsNear(level, speeds)) >= movingS * BRIEF_SHARE,
     );
     return { kind: 'varied', ...rangeOf(lasting.length > 1 ? lasting : levels) };
 }
@@ -65,6 +67,17 @@ function describeReps(reps: readonly Interval[]): RepsDescription {
         repM: isSameDistance ? repM : null,
         ...(isSameSpeed ? { slowestMps: speedMps, fastestMps: speedMps } : range),
     };
+}
+
+/** Joins levels that differ by less than a display shows, so that any run has few to compare. */
+function bySpeed(levels: readonly Level[]): Level[] {
+    const joined = new Map<number, Level>();
+    for (const level of levels) {
+        const key = Math.round(level.speedMps / SPEED_GRAIN_MPS);
+        const same = joined.get(key);
+        joined.set(key, same ? joinLevels([same, level]) : level);
+    }
+    return [...joined.values()];
 }
 
 /** The speed that was held for longest, over however many intervals. */

@@ -18,7 +18,7 @@ import {
     type Change,
     type Ramp,
 } from './live-changes';
-import { SIDE_S, type Stretch } from './peaks';
+import { SIDE, type Stretch } from './peaks';
 import { pausedStretch, repsAmong } from './reps';
 import type { LiveInterval, Movement } from './types';
 
@@ -165,7 +165,7 @@ export class LiveIntervals {
         const now = this.stretchUntil(this.now);
         if (!now || now.seconds < shortestIntervalS(now.speedMps)) return;
         // What the runner is doing is taken to last, and standing to be a rest, not the run's end.
-        const rest = { ...now, seconds: Math.max(now.seconds, SIDE_S) };
+        const rest = { ...now, seconds: Math.max(now.seconds, SIDE.nearS) };
         const sequel = { ...rest, movement: 'walking' as const };
         const rep = repsAmong([...this.closed, rest, sequel], this.noise)
             .filter(({ last }) => last < this.closed.length)

@@ -14,7 +14,10 @@ export interface Effort extends Level {
     last: number;
 }
 
-/** A side is the stretch that fills most of the time next to it. A run's ends have none. */
+/**
+ * A side is all the slower time next to a peak, with the speed and movement that fill most of its
+ * nearest seconds. A run's ends have none.
+ */
 export interface Peak extends Effort {
     before: Stretch | undefined;
     after: Stretch | undefined;
@@ -23,13 +26,18 @@ export interface Peak extends Effort {
 /** Whether one speed is clearly faster than another, or by `times` that margin. */
 export type IsFaster = (aMps: number, bMps: number, times?: number) => boolean;
 
-export const SIDE_S = 30;
+export const SIDE = { nearS: 45, longestS: 600 };
 /** "Clearly faster" is this share faster, or more with a noisy pod. */
-const CLEARLY = { min: 0.095, max: 0.2, timesNoise: 12 };
-/** Speeds within this many margins of each other can be parts of one uneven effort. */
-const UNEVEN_MARGINS = 2;
-/** A slower spell that is brief, and this small a share of the running around it, ends nothing. */
-const DIP = { longestS: 30, mostShare: 0.15 };
+const CLEARLY = { min: 0.095, max: 0.2, timesNoise: 13 };
+/** One uneven effort may hold speeds that are this many times each other. */
+const UNEVEN = 1.35;
+const DIP = {
+    /** A slower spell ends nothing if it is this brief, and this small a share of what is around it. */
+    longestS: 45,
+    mostShare: 0.15,
+    /** Nor if the running that it lies in lasts no longer than this, from one rest to the next. */
+    inRepS: 300,
+};
 /** An effort in two parts is one if both its sides are this many times further down. */
 const SHOULDER_DROP = 2;
 
@@ -49,20 +57,20 @@ export function peaksOf(stretches: readonly Stretch[], isFaster: IsFaster): Peak
     let end = stretches.length;
     while (end > 0 && isStop(stretches[end - 1])) end -= 1;
 
-    const sideOf = (effort: Effort, from: number, step: number) => {
-        let side: Stretch | undefined;
-        let [leftS, mostS] = [SIDE_S, 0];
-        for (let at = from; at >= start && at < end && leftS > 0; at += step) {
+    const sideOf = (effort: Effort, from: number, step: number): Stretch | undefined => {
+        let main: Stretch | undefined;
+        let [seconds, mainS] = [0, 0];
+        for (let at = from; at >= start && at < end && seconds < SIDE.longestS; at += step) {
             const stretch = stretches[at];
-            if (!stretch || !isFaster(effort.speedMps, stretch.speedMps)) return side ?? stretch;
-            const seconds = Math.min(leftS, stretch.seconds);
-            if (seconds > mostS) [side, mostS] = [stretch, seconds];
-            leftS -= seconds;
+            if (!stretch || !isFaster(effort.speedMps, stretch.speedMps)) break;
+            const nearS = Math.min(SIDE.nearS - seconds, stretch.seconds);
+            if (nearS > mainS) [main, mainS] = [stretch, nearS];
+            seconds += stretch.seconds;
         }
-        return side;
+        if (main) return { ...main, seconds };
+        return from >= start && from < end ? stretches[from] : undefined;
     };
-    const efforts = bridgeDips(effortsOf(stretches, isFaster), stretches, isFaster);
-    return joinShoulders(efforts, isFaster)
+    return joinShoulders(bridgeDips(effortsOf(stretches, isFaster), stretches))
         .filter((effort) => !isStop(stretches[effort.first]))
         .map((effort) => ({
             ...effort,
@@ -93,28 +101,33 @@ function effortsOf(stretches: readonly Stretch[], isFaster: IsFaster): Effort[] 
     return efforts.sort((a, b) => a.first - b.first);
 }
 
-function bridgeDips(efforts: Effort[], stretches: readonly Stretch[], isFaster: IsFaster) {
+function bridgeDips(efforts: Effort[], stretches: readonly Stretch[]): Effort[] {
+    const isRest = (at: number) => !!stretches[at] && stretches[at].movement !== 'running';
+    const endsNothing = (before: Effort, dip: Effort, after: Effort) => {
+        const isShallow = ({ speedMps }: Effort) =>
+            speedMps > dip.speedMps && speedMps < dip.speedMps * UNEVEN;
+        if (isRest(dip.first) || !isShallow(before) || !isShallow(after)) return false;
+        const aroundS = before.seconds + after.seconds;
+        if (
+            isRest(before.first - 1) &&
+            isRest(after.last + 1) &&
+            aroundS + dip.seconds <= DIP.inRepS
+        )
+            return true;
+        return dip.seconds < Math.min(DIP.longestS, DIP.mostShare * aroundS);
+    };
     const bridged: Effort[] = [];
     for (const after of efforts) {
         const [before, dip] = [bridged.at(-2), bridged.at(-1)];
-        const isDip =
-            before &&
-            dip &&
-            !isStop(stretches[dip.first]) &&
-            dip.seconds <
-                Math.min(DIP.longestS, DIP.mostShare * (before.seconds + after.seconds)) &&
-            [before, after].every(
-                ({ speedMps }) =>
-                    speedMps > dip.speedMps && !isFaster(speedMps, dip.speedMps, UNEVEN_MARGINS),
-            );
-        if (isDip) bridged.splice(-2, 2, joinEfforts([before, dip, after]));
+        if (before && dip && endsNothing(before, dip, after))
+            bridged.splice(-2, 2, joinEfforts([before, dip, after]));
         else bridged.push(after);
     }
     return bridged;
 }
 
 /** A rep that starts too fast and fades has two levels, both far above its recoveries. */
-function joinShoulders(efforts: Effort[], isFaster: IsFaster): Effort[] {
+function joinShoulders(efforts: Effort[]): Effort[] {
     const joined: Effort[] = [];
     efforts.forEach((second, index) => {
         const [before, first, after] = [joined.at(-2), joined.at(-1), efforts[index + 1]];
@@ -122,9 +135,7 @@ function joinShoulders(efforts: Effort[], isFaster: IsFaster): Effort[] {
         const lowMps = Math.min(first.speedMps, second.speedMps);
         const highMps = Math.max(first.speedMps, second.speedMps);
         const dropMps = lowMps - Math.max(before.speedMps, after.speedMps);
-        const isOne =
-            !isFaster(highMps, lowMps, UNEVEN_MARGINS) &&
-            dropMps >= SHOULDER_DROP * (highMps - lowMps);
+        const isOne = highMps < lowMps * UNEVEN && dropMps >= SHOULDER_DROP * (highMps - lowMps);
         if (isOne) joined.splice(-1, 1, joinEfforts([first, second]));
         else joined.push(second);
     });

@@ -3,10 +3,10 @@ import { repsOf, simulateBelt } from '@test/simulated-belt';
 import { intervalsOf } from './find-intervals';
 import { LiveIntervals } from './live-intervals';
 
-const SESSIONS_OF_EACH = Number(process.env.BELT_SESSIONS ?? 10);
+const SESSIONS_OF_EACH = 10;
 const WITHIN_S = 8;
 
-const times = (count, value) => Array.from({ length: count }, () => value);
+const times = (count, value) => Array.from({ length: Math.round(count) }, () => value);
 const easy = (pick) => ({ kph: pick(8.5, 10.5), seconds: pick(120, 400) });
 const jog = (pick) => ({ kph: pick(7.3, 7.9), seconds: pick(45, 120) });
 const rails = (pick) => ({ kph: 0, seconds: pick(20, 60) });
@@ -52,6 +52,24 @@ const KINDS = {
         const [kph, seconds] = [pick(8.5, 12), pick(90, 240)];
         return [0, 0.5, 1, 1.5, 2].map((more) => ({ kph: kph + more, seconds }));
     },
+    'a ladder of speeds': (pick) => {
+        const rest = jog(pick);
+        const rungs = [12, 13, 14, 15, 16].map((kph) => ({ kph, seconds: 120, isRep: true }));
+        return [easy(pick), ...rungs.flatMap((rung) => [rung, rest])];
+    },
+    'mild reps, with a dropout in each': (pick) => {
+        const base = easy(pick);
+        const set = repsOf(base.kph + pick(1.5, 2.4), times(4, pick(120, 240)), base);
+        return [base, ...set.map((stage) => ({ ...stage, dropoutS: 25 })), base];
+    },
+    'forty on and twenty off': (pick) => {
+        const set = repsOf(pick(13, 14.5), times(8, 40), { kph: pick(10, 11), seconds: 20 });
+        return [easy(pick), ...set, easy(pick)];
+    },
+    'up and down by half a km/h': (pick) => {
+        const [kph, seconds] = [pick(8.5, 12), pick(60, 120)];
+        return [0, 0.5, 0, 0.5, 1, 0.5].map((more) => ({ kph: kph + more, seconds }));
+    },
     'one tempo block': (pick) => [easy(pick), { kph: pick(12, 15), seconds: 900 }, easy(pick)],
     'a steady run with dropouts and drinks': (pick) => {
         const kph = pick(9, 14);
@@ -63,11 +81,10 @@ const KINDS = {
 function sessionOf(kind, seed) {
     const random = seededRandom(seed * 7919);
     const between = (least, most) => least + random() * (most - least);
-    const pick = (least, most) =>
-        Number.isInteger(least + most) && (most > 18 || most <= 10)
-            ? Math.round(between(least, most))
-            : between(least, most);
-    const stages = KINDS[kind](pick);
+    const stages = KINDS[kind](between).map((stage) => ({
+        ...stage,
+        seconds: Math.round(stage.seconds),
+    }));
     const equipment = {
         rampMps2: between(0.08, 0.4),
         noiseMps: between(0.01, 0.03),
@@ -75,7 +92,7 @@ function sessionOf(kind, seed) {
         lagS: between(0, 2.5),
         seed,
     };
-    return { stages, ...simulateBelt(stages, equipment) };
+    return { stages, lagS: equipment.lagS, ...simulateBelt(stages, equipment) };
 }
 
 const isNear = (tMs, { fromS, toS }) =>
@@ -90,7 +107,7 @@ function summaryFault({ stages, run, ramps }) {
         : intervals.map((i) => `${i.fromMs / 1000}${i.isRep ? ' rep' : ''}`).join();
 }
 
-function liveFault({ stages, run, ramps }) {
+function liveFault({ stages, run, ramps, lagS }) {
     const live = new LiveIntervals();
     const begun = [{ fromMs: 0, shownAtMs: 0 }];
     const lastReps = new Set();
@@ -104,7 +121,10 @@ function liveFault({ stages, run, ramps }) {
     }
     const isRight = ({ fromMs, shownAtMs }, at) => {
         const isSmall = at > 0 && Math.abs(stages[at].kph - stages[at - 1].kph) < 1.6;
-        return isNear(fromMs, ramps[at]) && shownAtMs / 1000 <= ramps[at].toS + (isSmall ? 30 : 10);
+        return (
+            isNear(fromMs, ramps[at]) &&
+            shownAtMs / 1000 <= ramps[at].toS + lagS + (isSmall ? 30 : 10)
+        );
     };
     if (begun.length !== stages.length || !begun.every(isRight))
         return begun.map((i) => `${i.fromMs / 1000} at ${i.shownAtMs / 1000}`).join();

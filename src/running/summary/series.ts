@@ -2,7 +2,7 @@ import { CHANNELS, CHANNEL_NAMES, countedValue, type Channel } from '../channels
 import { hasSpeed } from '../gait';
 import type { Interval } from '../intervals/types';
 import type { Range } from '../limits';
-import { ascending, median, sum } from '../statistics';
+import { ascending, meanOf, median, sum } from '../statistics';
 import type { CorrectedRun, Sample } from '../types';
 import { SECOND_MS } from '../units';
 
@@ -36,6 +36,9 @@ const SPIKE_S = { speed: 10, other: 45 };
 const VISIBLE_GAP_S = 10;
 /** A step's value is the mean of its seconds without this share at each extreme. */
 const OUTER_SHARE = 0.4;
+/** Short steps are also averaged over this long on either side, leaving out real differences. */
+const CALMED_S = 20;
+const NOISE_SHARE_OF_SPAN = 0.15;
 
 /**
  * Averaging over a step calms the noise. No step spans two intervals, so a real change stays
@@ -45,13 +48,15 @@ export function seriesOf(run: CorrectedRun, intervals: readonly Interval[]): Run
     const { samples, pauses, end } = run;
     const ends = stepEnds(samples.length, intervals);
     const steps = ends.map((to, index) => samples.slice(ends[index - 1] ?? 0, to));
+    const reach = Math.floor(CALMED_S / stepSeconds(samples.length));
     const repEnds = new Set(intervals.filter((interval) => interval.isRep).map(({ toMs }) => toMs));
     const isSure = (index: number, channel: Channel) =>
         repEnds.has((ends[index] ?? 0) * SECOND_MS) ||
         (steps[index]?.length ?? 0) >= SPIKE_S[channel === 'speedMps' ? 'speed' : 'other'];
     const series: RunSeries['series'] = {};
     for (const channel of CHANNEL_NAMES) {
-        const points = steps.map((step) => pointOf(step, channel));
+        const means = steps.map((step) => pointOf(step, channel));
+        const points = calmed(means, reach, CHANNELS[channel].smallestSpan * NOISE_SHARE_OF_SPAN);
         const lasting = ascending(lastingPoints(points, (index) => isSure(index, channel)));
         const [min, max] = [lasting[0], lasting.at(-1)];
         if (min === undefined || max === undefined) continue;
@@ -76,9 +81,13 @@ export function readAt({ endsMs, endsM }: RunSeries, tMs: number) {
     return { index, distanceM: fromM + ((endsM[index] ?? 0) - fromM) * share };
 }
 
+function stepSeconds(seconds: number): number {
+    return Math.max(SHORTEST_STEP_S, seconds / STEPS);
+}
+
 /** In seconds. Each interval is cut into equal steps. */
 function stepEnds(seconds: number, intervals: readonly Interval[]): number[] {
-    const stepS = Math.max(SHORTEST_STEP_S, seconds / STEPS);
+    const stepS = stepSeconds(seconds);
     const changes = intervals.slice(1).map(({ fromMs }) => Math.round(fromMs / SECOND_MS));
     const ends: number[] = [];
     for (const to of [...changes, seconds]) {
@@ -104,8 +113,20 @@ function pointOf(step: readonly Sample[], channel: Channel): number | null {
     if (values.length * 2 < step.length) return null;
     const outer = Math.floor(values.length * OUTER_SHARE);
     const middle = Array.from(Float64Array.from(values).sort()).slice(outer, values.length - outer);
-    // Finer than any display, and a third of the size when stored.
-    return Number((sum(middle) / middle.length).toPrecision(5));
+    return sum(middle) / middle.length;
+}
+
+/** Averages each point with those near it that differ by no more than noise, so steps stay sharp. */
+function calmed(points: (number | null)[], reach: number, noise: number): (number | null)[] {
+    return points.map((point, index) => {
+        if (point === null) return null;
+        const near = points.slice(Math.max(0, index - reach), index + reach + 1);
+        const mean = meanOf(near, (other) =>
+            other !== null && Math.abs(other - point) <= noise ? other : null,
+        );
+        // Finer than any display, and a third of the size when stored.
+        return Number((mean ?? point).toPrecision(5));
+    });
 }
 
 /** The points, with each that may be a spike brought back to the nearer of its neighbours. */

@@ -14,8 +14,8 @@ export interface Column {
     title: string;
     unit: string;
     cells: string[];
-    /** Shown under these cells on a narrow screen, and beside them on a wide one. */
-    below?: Column;
+    /** On a narrow screen it is left out of the columns, and written under its row. */
+    isSecondary?: boolean;
 }
 
 /** A metric's column, or none if no row has a value for it. */
@@ -57,10 +57,8 @@ export function FigureTable(props: FigureTableProps) {
     const largest = CELL_SIZE * useFontScale();
     const sizeFor = (some: Column[]) =>
         panelWidth / (sum(some.map(emsOf)) + GAP_EMS * (some.length - 1) + (bars ? BAR_EMS : 0));
-    const spread = given.flatMap(({ below, ...column }): Column[] =>
-        below ? [column, below] : [column],
-    );
-    const columns = sizeFor(spread) >= largest ? spread : given;
+    const secondary = sizeFor(given) >= largest ? [] : given.filter((column) => column.isSecondary);
+    const columns = given.filter((column) => !secondary.includes(column));
     const fontSize = Math.min(largest, sizeFor(columns));
     const widths = columns.map((column) => emsOf(column) * fontSize);
 
@@ -100,31 +98,43 @@ export function FigureTable(props: FigureTableProps) {
                 {Array.from({ length: shown }, (_, row) => (
                     <Fragment key={row}>
                         {aside(asides?.[row])}
-                        <View
-                            accessible
-                            role="row"
-                            aria-label={spoken(spread, row)}
-                            style={styles.row}
-                        >
-                            {columns.map(({ title, cells, below }, index) => (
-                                <Fragment key={index}>
-                                    <View role="cell" style={cellStyle(index)}>
-                                        <FittedLine
-                                            text={cells[row] ?? ''}
-                                            fontSize={fontSize}
-                                            weight={
-                                                title === given[strongColumn]?.title
-                                                    ? 'heavy'
-                                                    : 'regular'
-                                            }
-                                        />
-                                        {below && small(withUnit(below, row))}
-                                    </View>
-                                    {bars && index === 1 && (
-                                        <Bar share={bars[row] ?? 0} color={barColors?.[row]} />
+                        <View accessible role="row" aria-label={spoken(given, row)}>
+                            <View style={styles.row}>
+                                {columns.map(({ title, cells }, index) => (
+                                    <Fragment key={index}>
+                                        <View role="cell" style={cellStyle(index)}>
+                                            <FittedLine
+                                                text={cells[row] ?? ''}
+                                                fontSize={fontSize}
+                                                weight={
+                                                    title === given[strongColumn]?.title
+                                                        ? 'heavy'
+                                                        : 'regular'
+                                                }
+                                            />
+                                        </View>
+                                        {bars && index === 1 && (
+                                            <Bar share={bars[row] ?? 0} color={barColors?.[row]} />
+                                        )}
+                                    </Fragment>
+                                ))}
+                            </View>
+                            {secondary.length > 0 && (
+                                <View
+                                    role="cell"
+                                    style={[
+                                        styles.under,
+                                        { marginLeft: (widths[0] ?? 0) + fontSize * GAP_EMS },
+                                    ]}
+                                >
+                                    {small(
+                                        secondary
+                                            .map((column) => withUnit(column, row))
+                                            .join(' · '),
+                                        largest * SMALL_SHARE,
                                     )}
-                                </Fragment>
-                            ))}
+                                </View>
+                            )}
                         </View>
                     </Fragment>
                 ))}
@@ -149,12 +159,9 @@ function spoken(columns: Column[], row: number): string {
     return columns.map((column) => `${column.title} ${withUnit(column, row)}`.trim()).join(', ');
 }
 
-function emsOf({ title, unit, cells, below }: Column): number {
-    const smallTexts = [title, unit, ...(below?.cells.map((_, row) => withUnit(below, row)) ?? [])];
-    return Math.max(
-        ...smallTexts.map((text) => widthInEms(text) * SMALL_SHARE),
-        ...cells.map(widthInEms),
-    );
+function emsOf({ title, unit, cells }: Column): number {
+    const headingEms = Math.max(widthInEms(title), widthInEms(unit)) * SMALL_SHARE;
+    return Math.max(headingEms, ...cells.map(widthInEms));
 }
 
 function Bar({ share, color }: { share: number; color?: string }) {
@@ -180,6 +187,7 @@ const styles = StyleSheet.create((theme) => ({
         justifyContent: 'space-between',
         columnGap: theme.gap(1),
     },
+    under: { alignItems: 'flex-start' },
     aside: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
     rule: { flex: 1, height: 1, backgroundColor: theme.colors.raised },
     track: { flex: 1, alignSelf: 'center', paddingLeft: theme.gap(1) },

@@ -6,7 +6,7 @@ import { rowsAndBreaks, type Break } from '@/running/intervals/breaks';
 import type { Interval } from '@/running/intervals/types';
 import type { RunAnalysis } from '@/running/summary/summarise';
 import { METRES_PER } from '@/running/units';
-import { FigureTable, metricColumn } from './figure-table';
+import { FigureTable, metricColumn, type Column } from './figure-table';
 
 const IS_ROW = {
     reps: (interval: Interval) => interval.isRep,
@@ -28,18 +28,17 @@ export function IntervalsPanel({ kind, analysis }: { kind: TableKind; analysis: 
         metricColumn(metric, rows.map(valueOf), display);
     // Short reps are counted in metres.
     const isInMetres = display.units === 'km' && rows.every((row) => row.distanceM < METRES_PER.km);
-    const [distance] = column(METRICS.distance, (row) => row.distanceM).map((inKm) => {
+    const distance = column(METRICS.distance, (row) => row.distanceM).map((inKm) => {
         const cells = rows.map((row) => String(Math.round(row.distanceM)));
         return isInMetres ? { ...inKm, unit: t('metrics:unit.m'), cells } : inKm;
     });
-    const [speed] = column(METRICS.speed, (row) => row.speedMps);
+    const secondary = (each: Column) => ({ ...each, isSecondary: true });
     const columns = [
         { title: '', unit: '', cells: rows.map((_, index) => String(index + 1)) },
-        ...column(METRICS.time, (row) => row.toMs - row.fromMs).map((time) => ({
-            ...time,
-            below: distance,
-        })),
-        ...column(METRICS.pace, (row) => row.speedMps).map((pace) => ({ ...pace, below: speed })),
+        ...column(METRICS.time, (row) => row.toMs - row.fromMs),
+        ...distance.map(secondary),
+        ...column(METRICS.pace, (row) => row.speedMps),
+        ...column(METRICS.speed, (row) => row.speedMps).map(secondary),
         ...column(METRICS.cadence, (row) => row.cadenceSpm),
         ...column(METRICS.groundContact, (row) => row.gctMs),
         ...column(METRICS.heartRate, (row) => row.peakHr).map((hr) => ({
@@ -54,7 +53,7 @@ export function IntervalsPanel({ kind, analysis }: { kind: TableKind; analysis: 
     });
     return (
         <Panel testID={kind} title={t(`summary:intervals.${kind}`)}>
-            <FigureTable columns={columns} asides={asides} strongColumn={2} />
+            <FigureTable columns={columns} asides={asides} strongColumn={3} />
         </Panel>
     );
 }
