@@ -60,9 +60,9 @@ export const form = {
             same: '{{figure}} at {{pace}} stayed about the same: {{first}} in the first rep, and {{last}} in the last.',
         },
         bridged: 'That allows for the last being run at {{pace}}.',
-        rowChanged: '{{amount}} {{way}}',
-        rowSame: 'Similar',
-        row: '{{figure}}: from {{first}} to {{last}}. {{verdict}}.',
+        rowChanged: '{{way}}',
+        rowSame: 'similar',
+        row: '{{figure}}: from {{first}} to {{last}}, {{verdict}}.',
     },
     trend: {
         title: 'Form at {{speed}}',

@@ -59,7 +59,7 @@ export const form: typeof english = {
             same: '{{figure}}ที่เพซ {{pace}} ใกล้เคียงเดิม: {{first}} ในเที่ยวแรก และ {{last}} ในเที่ยวสุดท้าย',
         },
         bridged: 'ค่าหลังปรับจากเพซจริง {{pace}} แล้ว',
-        rowChanged: '{{way}}เดิม {{amount}}',
+        rowChanged: '{{way}}เดิม',
         rowSame: 'ใกล้เคียง',
         row: '{{figure}}: จาก {{first}} เป็น {{last}} {{verdict}}',
     },

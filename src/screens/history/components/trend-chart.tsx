@@ -24,9 +24,9 @@ const DOT = { radius: 4.5, crowdedRadius: 3, crowdedCount: 40 };
 /** A finger that moves further is scrolling. */
 const TAP_SLOP = 10;
 const SHORTEST_AXIS_DAYS = 6;
-/** The fewest days between dates on the axis that leave no more than `MOST_DATES`. */
-const DATE_STEPS_DAYS = [2, 7, 14, 21, 28];
-const MOST_DATES = 4;
+/** The fewest days between dates on the axis that leave each `DATE_WIDTH` of room. */
+const DATE_STEPS_DAYS = [2, 3, 7, 14, 21, 28, 35];
+const DATE_WIDTH = 76;
 
 interface TrendChartProps {
     figure: FormFigure;
@@ -58,7 +58,7 @@ function Dots({ figure, speedMps, dots, room }: TrendChartProps & { room: Layout
     const plot = plotOf(
         room.width,
         room.height - X_LABELS_HEIGHT,
-        dateAxis(first, last, display),
+        dateAxis(first, last, room.width, display),
         yAxis,
     );
     const marks = dots.map(({ run, value }) => ({
@@ -108,10 +108,11 @@ function Dots({ figure, speedMps, dots, room }: TrendChartProps & { room: Layout
 }
 
 /** Dates count back from the latest run's, which is always named. */
-function dateAxis(first: Dot, last: Dot, { t }: Display): Axis {
+function dateAxis(first: Dot, last: Dot, width: number, { t }: Display): Axis {
     const end = localStart(last.run);
     const days = Math.max(SHORTEST_AXIS_DAYS, end.diff(localStart(first.run), 'day') + 1);
-    const step = DATE_STEPS_DAYS.find((each) => days / each < MOST_DATES) ?? days;
+    const step =
+        DATE_STEPS_DAYS.find((each) => days / each < Math.floor(width / DATE_WIDTH)) ?? days;
     const ticks = Array.from({ length: Math.floor(days / step) + 1 }, (_, index) => {
         const date = end.subtract(index * step, 'day');
         return { value: date.valueOf(), text: dateText(date, 'dayMonth', t) };

@@ -1,5 +1,6 @@
+import { View } from 'react-native';
 import { Circle, Polygon, Polyline } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { metricAxis, padded } from '@/components/charts/axes';
 import { ChartFrame, plotOf } from '@/components/charts/chart-frame';
 import { formAxis } from '@/components/charts/form-axis';
@@ -65,7 +66,7 @@ export function CurveChart({ figure, speeds, curve }: CurveChartProps) {
         bandOpacity: 2 * BAND.opacity,
     };
     return (
-        <>
+        <View>
             <AppText variant="small" color="muted">
                 {unitOf(metric, display)}
             </AppText>
@@ -100,8 +101,15 @@ export function CurveChart({ figure, speeds, curve }: CurveChartProps) {
                     />
                 ))}
             </ChartFrame>
-            <Legend entries={band.length > 0 ? [thisRun, usual] : [thisRun]} />
-        </>
+            <View style={styles.foot}>
+                <Legend entries={band.length > 0 ? [thisRun, usual] : [thisRun]} />
+                <View style={styles.speedUnit}>
+                    <AppText variant="small" color="muted">
+                        {unitOf(METRICS.speed, display)}
+                    </AppText>
+                </View>
+            </View>
+        </View>
     );
 }
 
@@ -118,15 +126,14 @@ function bandOf(curve: Curve, figure: FormFigure, dots: { speedMps: number }[]) 
     });
 }
 
-/** Its last tick carries the unit. */
 function speedAxis(marks: { speedMps: number }[], display: Display) {
     const speeds = marks.map(({ speedMps }) => speedMps);
+    // The first margin gives a lone speed some width.
     const range = { min: Math.min(...speeds) * 0.99, max: Math.max(...speeds) * 1.01 };
-    const axis = metricAxis(METRICS.speed, padded(range, 0.04), display, MOST_SPEED_TICKS);
-    const last = axis.ticks.at(-1);
-    const unit = unitOf(METRICS.speed, display);
-    const ticks = axis.ticks.map((tick) =>
-        tick === last ? { ...tick, text: `${tick.text} ${unit}` } : tick,
-    );
-    return { ...axis, ticks };
+    return metricAxis(METRICS.speed, padded(range, 0.04), display, MOST_SPEED_TICKS);
 }
+
+const styles = StyleSheet.create({
+    foot: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center' },
+    speedUnit: { marginLeft: 'auto' },
+});

@@ -29,7 +29,7 @@ export function Legend({ entries }: { entries: LegendEntry[] }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.gap(4) },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: theme.gap(4) },
     entry: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(1.5) },
     swatch: { width: theme.gap(2.5), height: theme.gap(2.5), borderRadius: theme.corner.pill },
     band: { width: theme.gap(5), borderRadius: theme.gap(0.5) },

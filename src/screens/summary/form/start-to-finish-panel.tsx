@@ -59,9 +59,11 @@ function EndsRow({ figure, first, change, verdict }: EndsComparison & { figure: 
             aria-label={t('form:ends.row', { ...words, ...values, verdict: note })}
             style={styles.row}
         >
-            <AppText variant="note" color="muted" style={{ flex: 1 }}>
-                {labelOf(metric, t, 'short')}
-            </AppText>
+            <View style={styles.name}>
+                <AppText variant="note" color="muted">
+                    {labelOf(metric, t, 'short')}
+                </AppText>
+            </View>
             <AppText variant="note">{`${values.first} → ${values.last}`}</AppText>
             <View style={styles.note}>
                 <ChangeNote verdict={verdict} text={note} />
@@ -73,11 +75,13 @@ function EndsRow({ figure, first, change, verdict }: EndsComparison & { figure: 
 const styles = StyleSheet.create((theme) => ({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: theme.gap(2),
+        columnGap: theme.gap(2),
         paddingTop: theme.gap(3),
         borderTopWidth: 1,
         borderTopColor: theme.colors.raised,
     },
-    note: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+    name: { minWidth: theme.gap(15) },
+    note: { marginLeft: 'auto' },
 }));
