@@ -61,6 +61,9 @@ export function fitWording(wordings: string[], width: number, largest: number): 
     return { text, fontSize: Math.min(largest, sizeToFit(text, width)) };
 }
 
+/** A message stays on one line if that costs no more than this share of its size. */
+const ONE_LINE_COST = 0.15;
+
 /** Breaks a message at its spaces, into lines that fill a box at the largest size. */
 export function fitParagraph(message: string, box: Size, largest: number): FittedText {
     for (let fontSize = Math.floor(largest); ; fontSize -= 1) {
@@ -73,6 +76,8 @@ export function fitParagraph(message: string, box: Size, largest: number): Fitte
         }
         const height = lines.length * fontSize * LEADING[scriptOf(message)];
         if (fontSize <= 1 || (height <= box.height && lines.every(fits))) {
+            const oneLine = fitWording([message], box.width, fontSize);
+            if (oneLine.fontSize >= fontSize * (1 - ONE_LINE_COST)) return oneLine;
             return { text: lines.join('\n'), fontSize };
         }
     }

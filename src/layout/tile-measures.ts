@@ -23,8 +23,8 @@ const SMALLEST_LABEL = 9.5;
 const LABEL_SIZE = { min: 11, max: 30 };
 /** However large the phone's text is set, a label stays under this share of its digits' size. */
 const LARGEST_LABEL_SHARE = 0.42;
-/** A note's figure is read while running, and so is larger than a label. */
-const NOTE_OVER_LABEL = 1.3;
+/** A note's figure is read while running, so it follows the digits and is larger than a label. */
+const NOTE = { shareOfDigits: 0.41, overLabel: { min: 1.2, max: 1.45 } };
 /** A note's height over its figure's size, with room for the tails and marks of its words. */
 const NOTE_LEADING: Record<Script, number> = { latin: 1.15, thai: 1.35 };
 
@@ -32,7 +32,8 @@ const NOTE_LEADING: Record<Script, number> = { latin: 1.15, thai: 1.35 };
 export function measureTile(shape: TileShape, digitSize: number, fontScale: number) {
     const wanted = Math.min((7 + digitSize * 0.145) * fontScale, digitSize * LARGEST_LABEL_SHARE);
     const labelSize = clampTo(wanted, LABEL_SIZE);
-    const noteSize = labelSize * NOTE_OVER_LABEL;
+    const noteSize =
+        labelSize * clampTo((digitSize * NOTE.shareOfDigits) / labelSize, NOTE.overLabel);
     return {
         digitSize,
         labelSize,

@@ -14,7 +14,6 @@ export const workout = {
         full: 'Storage is full. The run is kept; retrying.',
         other: 'Can’t write to storage. The run is kept; retrying.',
     },
-    average: 'average {{value}}',
     note: {
         average: 'average',
         averageShort: 'avg',

@@ -16,7 +16,6 @@ export const workout: typeof english = {
         full: 'พื้นที่เต็ม ข้อมูลยังอยู่ กำลังลองบันทึกใหม่',
         other: 'บันทึกไม่สำเร็จ ข้อมูลยังอยู่ กำลังลองใหม่',
     },
-    average: 'เฉลี่ย {{value}}',
     note: {
         average: 'เฉลี่ย',
         averageShort: 'เฉลี่ย',

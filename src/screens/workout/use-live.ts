@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { textOf, type Metric } from '@/format/metric-table';
 import { useDisplay } from '@/hooks/use-display';
 import { useRunState } from '@/hooks/use-stores';
@@ -10,11 +11,22 @@ export function useLive<Value>(select: (view: LiveView) => Value): Value | null 
 
 const asItIs = (text: string) => text;
 
-export function useLiveText(metric: Metric, reshape = asItIs): string {
+/** Most packets leave most values as they were, so only a new value is put into words. */
+function lastText(textFor: (value: number | null) => string) {
+    let last: { value: number | null; text: string } | undefined;
+    return (value: number | null) => {
+        if (last?.value !== value) last = { value, text: textFor(value) };
+        return last.text;
+    };
+}
+
+function useLiveText(metric: Metric, reshape = asItIs): string {
     const display = useDisplay();
-    return useRunState(({ view }) =>
-        reshape(textOf(metric, view && metric.valueIn(view), display)),
+    const textFor = useMemo(
+        () => lastText((value) => reshape(textOf(metric, value, display))),
+        [metric, reshape, display],
     );
+    return useRunState(({ view }) => textFor(view && metric.valueIn(view)));
 }
 
 const withZeros = (text: string) => text.replace(/\d/g, '0');

@@ -63,12 +63,11 @@ function ZoneChip() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(0.5) },
+    row: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(1) },
     held: { opacity: 0.65 },
     rate: { width: widthInEms(METRICS.heartRate.widest) * RATE_SIZE },
     zone: {
         width: theme.gap(11),
-        marginLeft: theme.gap(0.5),
         paddingVertical: theme.gap(0.5),
         borderRadius: theme.corner.pill,
         backgroundColor: theme.colors.onFill,

@@ -7,13 +7,14 @@ import { METRICS, textOf, textWithUnit, unitOf, type Metric } from '@/format/met
 import { useDisplay } from '@/hooks/use-display';
 import type { Size } from '@/layout/size';
 import { VALUE_LEADING, VALUE_TRACKING, fitWording, valueEms } from '@/layout/text-fit';
+import { LEADING } from '@/model/scripts';
 import { LiveText, useLive, useLiveShape } from '../use-live';
 
 const SPLIT_SHOWN_MS = 10_000;
 
 // All sizes are in ems of the clock's digits.
 const WIDTH = { edge: 0.15, gap: 0.2, beside: 2, far: 3.2, mostSpare: 1.5 };
-const TEXT = { caption: 0.32, figure: 0.44, word: 0.56, split: 0.78 };
+const TEXT = { caption: 0.32, figure: 0.44, split: 0.78 };
 const FIGURE_LEADING = 1.22;
 
 const INTERVAL_TIME: Metric = {
@@ -31,33 +32,27 @@ interface Scaled {
     em: number;
 }
 
-/** The time and distance at this pace, with the last rep or a split that has just ended. */
-export function IntervalClock({ room }: { room: Size }) {
-    return (
-        <ClockRow room={room} clock={INTERVAL_TIME}>
-            {(em) => (
-                <>
-                    <Movement em={em} />
-                    <SplitOrLastRep em={em} />
-                </>
-            )}
-        </ClockRow>
-    );
-}
-
+/** The word comes first, or its clock would read as a run that had been reset. */
 export function PauseClock({ room }: { room: Size }) {
-    const { t } = useDisplay();
+    const word = `${useDisplay().t('workout:paused')} `;
+    const shape = useLiveShape(PAUSE_TIME);
+    const fitted = fitWording([word + shape], room.width, room.height / LEADING.thai);
     return (
-        <ClockRow room={room} clock={PAUSE_TIME}>
-            {(em) => <Word text={t('workout:paused')} em={em} />}
-        </ClockRow>
+        <View style={styles.row}>
+            <FittedLine {...fitted} weight="heavy" color="onFill">
+                {word}
+                <LiveText metric={PAUSE_TIME} />
+            </FittedLine>
+        </View>
     );
 }
 
-/** It keeps room for all that can stand beside the clock, so that their coming changes nothing. */
-function ClockRow(props: { room: Size; clock: Metric; children: (em: number) => ReactNode }) {
-    const { room, clock, children } = props;
-    const shape = useLiveShape(clock);
+/**
+ * The time and distance at this pace, with the last rep or a split that has just ended. It keeps
+ * room for those, so that their coming moves nothing.
+ */
+export function IntervalClock({ room }: { room: Size }) {
+    const shape = useLiveShape(INTERVAL_TIME);
     const ems = valueEms(shape) + 2 * (WIDTH.edge + WIDTH.gap) + WIDTH.beside + WIDTH.far;
     const em = Math.min(room.height / VALUE_LEADING.latin, room.width / ems);
     const width = Math.min(room.width, (ems + WIDTH.mostSpare) * em);
@@ -74,16 +69,12 @@ function ClockRow(props: { room: Size; clock: Metric; children: (em: number) => 
                 weight="heavy"
                 color="onFill"
             >
-                <LiveText metric={clock} />
+                <LiveText metric={INTERVAL_TIME} />
             </FittedLine>
-            {children(em)}
+            <Movement em={em} />
+            <SplitOrLastRep em={em} />
         </View>
     );
-}
-
-function Word({ text, em }: Scaled & { text: string }) {
-    const fitted = fitWording([text], (WIDTH.beside + WIDTH.far) * em, TEXT.word * em);
-    return <FittedLine {...fitted} weight="heavy" color="onFill" />;
 }
 
 function Movement({ em }: Scaled) {

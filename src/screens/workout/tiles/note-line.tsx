@@ -15,34 +15,34 @@ export interface NoteRoom {
     noteSize: number;
 }
 
-const WORDS_SHARE = 0.72;
-const SPACE_EMS = 0.22;
-/** Before it shrinks further than this, a note turns to a shorter wording. */
-const LEAST_SHARE = 0.85;
+/** The words' size over the figures'. Short of room, the words shrink first. */
+const WORDS_SHARE = { min: 0.56, max: 0.68 };
+const SPACE_EMS = 0.2;
+/** Before its figures shrink further than this, a note turns to a shorter wording. */
+const LEAST_SHARE = 0.9;
 
-const emsOf = (parts: NotePart[]) =>
-    SPACE_EMS * (parts.length - 1) +
-    sum(
-        parts.map((part) =>
-            typeof part === 'string' ? widthInEms(part) * WORDS_SHARE : widthInEms(part.figure),
-        ),
-    );
+/** The sizes at which a wording fits. */
+function sizesFor(parts: NotePart[], { width, noteSize }: NoteRoom) {
+    const wordEms = sum(parts.map((part) => (typeof part === 'string' ? widthInEms(part) : 0)));
+    const figureEms =
+        sum(parts.map((part) => (typeof part === 'string' ? 0 : widthInEms(part.figure)))) +
+        SPACE_EMS * (parts.length - 1);
+    const size = Math.min(noteSize, width / (figureEms + wordEms * WORDS_SHARE.min));
+    const wordSize = Math.min(size * WORDS_SHARE.max, (width - figureEms * size) / wordEms);
+    return { size, wordSize };
+}
 
 /** The line under a value, in the first of its wordings that fits. */
-export function NoteLine({ wordings, width, noteSize }: NoteRoom & { wordings: NotePart[][] }) {
-    const fits = (parts: NotePart[]) => emsOf(parts) * noteSize * LEAST_SHARE <= width;
-    const parts = wordings.find(fits) ?? wordings.at(-1) ?? [];
-    const size = Math.min(noteSize, width / emsOf(parts));
+export function NoteLine({ wordings, ...room }: NoteRoom & { wordings: NotePart[][] }) {
+    const fits = (parts: NotePart[]) => sizesFor(parts, room).size >= room.noteSize * LEAST_SHARE;
+    const parts = wordings.find(fits) ?? wordings.at(-1);
+    if (!parts?.length) return null;
+    const { size, wordSize } = sizesFor(parts, room);
     return (
         <View testID="note" style={[styles.line, { gap: size * SPACE_EMS }]}>
             {parts.map((part, index) =>
                 typeof part === 'string' ? (
-                    <FittedLine
-                        key={index}
-                        text={part}
-                        fontSize={size * WORDS_SHARE}
-                        color="muted"
-                    />
+                    <FittedLine key={index} text={part} fontSize={wordSize} color="muted" />
                 ) : (
                     <FittedLine
                         key={index}
