@@ -16,7 +16,7 @@ test('Pause stops time and distance and says so; Resume goes on', async ({ app }
     await app.stride(40);
     await app.byId('pause').click();
     await app.stride(30);
-    await expect(app.byId('status')).toHaveText('0:30Paused');
+    await expect(app.byId('status')).toHaveText('Paused 0:30');
     await expect(app.value('time')).toHaveText('0:40');
     await expect(app.value('distance')).toHaveText('0.12');
     await app.byId('resume').click();
@@ -93,9 +93,9 @@ test('a dropout shows the banner and dashes, moves nothing, and heals by itself'
     await page.evaluate(() => window.air.setPodInReach(false));
     await page.clock.runFor(4900);
     await expect(app.byId('status')).toContainText('at this pace');
-    await expect(app.byId('header-hr')).toHaveText('--');
     await page.clock.runFor(15_100);
     await expect(app.byId('status')).toHaveText(POD_LOST);
+    await expect(app.byId('header-hr')).toHaveText('--');
     await expect(app.value('pace')).toHaveText('--:--');
     await expect(app.value('cadence')).toHaveText('--');
     await expect(app.value('time')).toHaveText('0:40');
@@ -174,6 +174,22 @@ test('check 8: a dial set for landscape shows only in landscape, and turning los
     await app.button('Turn the screen').click();
     await expect(app.byId('zone-dial')).toBeVisible();
     await expect(app.value('distance')).toHaveText('0.06');
+});
+
+test('a screen that was turned by its button is upright once the phone is turned', async ({
+    app,
+}) => {
+    await startRun(app);
+    const isUpright = async () => {
+        const { width, height } = await app.value('pace').boundingBox();
+        return width > height;
+    };
+    await app.button('Turn the screen').click();
+    await expect.poll(isUpright).toBe(false);
+    await app.resize(844, 390);
+    expect(await isUpright()).toBe(true);
+    await app.resize(390, 844);
+    expect(await isUpright()).toBe(true);
 });
 
 test('Back never ends a run: Home shows it, and leads back', async ({ app, page }) => {
