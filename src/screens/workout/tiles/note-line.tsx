@@ -18,8 +18,8 @@ export interface NoteRoom {
 /** The words' size over the figures'. Short of room, the words shrink first. */
 const WORDS_SHARE = { min: 0.56, max: 0.68 };
 const SPACE_EMS = 0.2;
-/** Before its figures shrink further than this, a note turns to a shorter wording. */
-const LEAST_SHARE = 0.9;
+/** Before it shrinks further than this, a note turns to a shorter wording. */
+const LEAST = { figureShare: 0.9, wordSize: 9 };
 
 /** The sizes at which a wording fits. */
 function sizesFor(parts: NotePart[], { width, noteSize }: NoteRoom) {
@@ -27,14 +27,16 @@ function sizesFor(parts: NotePart[], { width, noteSize }: NoteRoom) {
     const figureEms =
         sum(parts.map((part) => (typeof part === 'string' ? 0 : widthInEms(part.figure)))) +
         SPACE_EMS * (parts.length - 1);
-    const size = Math.min(noteSize, width / (figureEms + wordEms * WORDS_SHARE.min));
+    const leastShare = Math.max(WORDS_SHARE.min, LEAST.wordSize / noteSize);
+    const size = Math.min(noteSize, width / (figureEms + wordEms * leastShare));
     const wordSize = Math.min(size * WORDS_SHARE.max, (width - figureEms * size) / wordEms);
     return { size, wordSize };
 }
 
 /** The line under a value, in the first of its wordings that fits. */
 export function NoteLine({ wordings, ...room }: NoteRoom & { wordings: NotePart[][] }) {
-    const fits = (parts: NotePart[]) => sizesFor(parts, room).size >= room.noteSize * LEAST_SHARE;
+    const fits = (parts: NotePart[]) =>
+        sizesFor(parts, room).size >= room.noteSize * LEAST.figureShare;
     const parts = wordings.find(fits) ?? wordings.at(-1);
     if (!parts?.length) return null;
     const { size, wordSize } = sizesFor(parts, room);
