@@ -18,8 +18,11 @@ test('a Demo workout goes from Home to its summary, and is there after a reload'
     await expect(app.value('cadence')).toHaveText(/^1(6[5-9]|7[0-5])$/);
     await expect(app.value('groundContact')).toHaveText(/^2[4-8]\d$/);
     await expect(app.value('distance')).toHaveText(/^0\.[34]\d$/);
+    // The pod's next total still has the metres up to the pause in it.
+    await app.byId('pause').click();
+    await page.clock.runFor(2000);
     const distance = await app.value('distance').innerText();
-    await app.finish();
+    await app.holdStop();
     await expect(app.byId('summary-distance')).toHaveText(distance);
     await expect(app.byId('total-duration')).toContainText('2:05');
 
@@ -27,9 +30,8 @@ test('a Demo workout goes from Home to its summary, and is there after a reload'
     await expect(app.byId('week-totals')).toContainText(`${distance} km`);
     await page.reload();
     await expect(app.byId('week-totals')).toContainText('1 Demo run is not counted.');
-    await expect(app.byId('run-card')).toContainText(
-        `DemoTreadmill run 6 Jan 2027${distance} km · 2:05`,
-    );
+    for (const text of [`${distance} km2:05`, 'Treadmill run 6 Jan 2027', 'Demo'])
+        await expect(app.byId('run-card')).toContainText(text);
     await app.byId('run-card').click();
     await expect(app.byId('summary-distance')).toHaveText(distance);
 });

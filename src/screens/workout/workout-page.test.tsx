@@ -40,7 +40,16 @@ async function startRun() {
     return app;
 }
 
+/** Earlier runs leave free pages in the file, so it takes a while for a write to fail. */
+const runOutOfStorage = () =>
+    onPhone(async () => {
+        phone.disk.setFull(true);
+        do await phone.stride(40);
+        while (!phone.run.writeFault);
+    });
+
 afterEach(async () => {
+    phone.disk.setFull(false);
     await onPhone(() => phone.app.session.discard());
     jest.restoreAllMocks();
 });
@@ -125,8 +134,7 @@ test('a screen reader stops through a question', async () => {
 
 test('a failed write is shown until a retry succeeds', async () => {
     await startRun();
-    phone.disk.setFull(true);
-    await onPhone(() => phone.stride(150));
+    await runOutOfStorage();
     expect(screen.getByTestId('status')).toHaveTextContent(/Storage is full/);
     phone.disk.setFull(false);
     await onPhone(() => phone.stride(4));
@@ -135,17 +143,14 @@ test('a failed write is shown until a retry succeeds', async () => {
 
 test('a storage message shares the banner with a lost pod', async () => {
     await startRun();
-    phone.disk.setFull(true);
-    await onPhone(() => phone.stride(150));
+    await runOutOfStorage();
     await onPhone(() => phone.wait(5000));
     expect(screen.getByTestId('status')).toHaveTextContent(/^Pod not sending.*Storage is full/);
-    phone.disk.setFull(false);
 });
 
 test('a stopped run that cannot be written says that it is waiting, and offers no Resume', async () => {
     const app = await startRun();
-    phone.disk.setFull(true);
-    await onPhone(() => phone.stride(150));
+    await runOutOfStorage();
     await onPhone(() => fireEvent(screen.getByTestId('stop'), 'accessibilityAction'));
     await press('End run');
     expect(screen.getByTestId('status')).toHaveTextContent(/^Waiting to be saved.*Storage is full/);
@@ -163,7 +168,7 @@ test('an error in the screen does not end the run, which can still be saved', as
     const broken = jest.spyOn(METRICS.cadence, 'format').mockImplementation(() => {
         throw new Error('A fault in a tile');
     });
-    await onPhone(() => phone.stride(40));
+    await onPhone(() => phone.stride(40, { cadenceSpm: 180 }));
     expect(screen.getByText('Your run is still being recorded.')).toBeOnTheScreen();
     await onPhone(() => phone.stride(20));
     broken.mockRestore();
