@@ -31,13 +31,8 @@ export const SIDE = { nearS: 45, longestS: 600 };
 const CLEARLY = { min: 0.095, max: 0.2, timesNoise: 13 };
 /** One uneven effort may hold speeds that are this many times each other. */
 const UNEVEN = 1.35;
-const DIP = {
-    /** A slower spell ends nothing if it is this brief, and this small a share of what is around it. */
-    longestS: 45,
-    mostShare: 0.15,
-    /** Nor if the running that it lies in lasts no longer than this, from one rest to the next. */
-    inRepS: 300,
-};
+/** A slower spell that is brief, and this small a share of the running around it, ends nothing. */
+const DIP = { longestS: 45, mostShare: 0.15 };
 /** An effort in two parts is one if both its sides are this many times further down. */
 const SHOULDER_DROP = 2;
 
@@ -102,18 +97,12 @@ function effortsOf(stretches: readonly Stretch[], isFaster: IsFaster): Effort[] 
 }
 
 function bridgeDips(efforts: Effort[], stretches: readonly Stretch[]): Effort[] {
-    const isRest = (at: number) => !!stretches[at] && stretches[at].movement !== 'running';
     const endsNothing = (before: Effort, dip: Effort, after: Effort) => {
         const isShallow = ({ speedMps }: Effort) =>
             speedMps > dip.speedMps && speedMps < dip.speedMps * UNEVEN;
-        if (isRest(dip.first) || !isShallow(before) || !isShallow(after)) return false;
+        if (stretches[dip.first]?.movement !== 'running' || !isShallow(before) || !isShallow(after))
+            return false;
         const aroundS = before.seconds + after.seconds;
-        if (
-            isRest(before.first - 1) &&
-            isRest(after.last + 1) &&
-            aroundS + dip.seconds <= DIP.inRepS
-        )
-            return true;
         return dip.seconds < Math.min(DIP.longestS, DIP.mostShare * aroundS);
     };
     const bridged: Effort[] = [];

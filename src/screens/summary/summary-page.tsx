@@ -55,6 +55,11 @@ function RunSummary({
                     <PageColumn>
                         <MeasurementNotes workout={workout} />
                         {analysis && <RunDetails workout={workout} analysis={analysis} />}
+                        {!analysis && !hasAnalysisFailed && (
+                            <AppText variant="note" color="muted" isCentred>
+                                {t('summary:analysing')}
+                            </AppText>
+                        )}
                         {!analysis && hasAnalysisFailed && (
                             <>
                                 <AppText role="alert">{t('summary:analysisFailed')}</AppText>

@@ -20,7 +20,7 @@ import { RepNumbers, SeriesMarks } from './series-marks';
 const HEIGHT = { leading: 156, plain: 112 };
 /** Room above and below the line, as a share of its scale. Reps' numbers need more. */
 const ROOM = { plain: 0.1, numbers: 0.22 };
-const TIME_TICK_WIDTH = 60;
+const TIME_TICK_WIDTH = 48;
 const READING_SIZE = 15;
 const DOT_SIZE = 10;
 

@@ -2,21 +2,13 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/primitives/app-text';
 import { FittedLine } from '@/components/primitives/fitted-line';
 import { PillButton } from '@/components/primitives/pill-button';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { labelOf, textOf, unitOf, type Display, type Metric } from '@/format/metric-table';
-import { sizeToFit, widthInEms } from '@/layout/text-fit';
-import { sum } from '@/running/statistics';
 import { usePanelWidth } from '../use-panel-width';
-
-export interface Column {
-    title: string;
-    unit: string;
-    cells: string[];
-    /** On a narrow screen it is left out of the columns, and written under its row. */
-    isSecondary?: boolean;
-}
+import { GAP_EMS, SMALL_SHARE, layOutTable, type Column } from './table-layout';
 
 /** A metric's column, or none if no row has a value for it. */
 export function metricColumn(
@@ -30,10 +22,6 @@ export function metricColumn(
 }
 
 const CELL_SIZE = 15;
-/** Headings and notes are this share of the cells' size. */
-const SMALL_SHARE = 0.82;
-const GAP_EMS = 0.6;
-const BAR_EMS = 3;
 /** Past the limit, all but the first rows wait behind a button, so that any run opens as fast. */
 const ROWS = { first: 12, limit: 16 };
 
@@ -55,27 +43,32 @@ export function FigureTable(props: FigureTableProps) {
     const [showsAll, setShowsAll] = useState(false);
     const panelWidth = usePanelWidth();
     const largest = CELL_SIZE * useFontScale();
-    const sizeFor = (some: Column[]) =>
-        panelWidth / (sum(some.map(emsOf)) + GAP_EMS * (some.length - 1) + (bars ? BAR_EMS : 0));
-    const secondary = sizeFor(given) >= largest ? [] : given.filter((column) => column.isSecondary);
-    const columns = given.filter((column) => !secondary.includes(column));
-    const fontSize = Math.min(largest, sizeFor(columns));
-    const widths = columns.map((column) => emsOf(column) * fontSize);
-
+    const { columns, under, fontSize, widths } = layOutTable(given, panelWidth, largest, !!bars);
     const total = given[0]?.cells.length ?? 0;
     const shown = showsAll || total <= ROWS.limit ? total : ROWS.first;
     const cellStyle = (index: number) => ({
         width: widths[index],
+        marginLeft: index === 0 ? 0 : fontSize * GAP_EMS,
         alignItems: index === 0 ? ('flex-start' as const) : ('flex-end' as const),
     });
-    const small = (text: string, size = fontSize * SMALL_SHARE) => (
-        <FittedLine text={text || ' '} fontSize={size} weight="regular" color="muted" />
+    const small = (text: string) => (
+        <FittedLine
+            text={text || ' '}
+            fontSize={fontSize * SMALL_SHARE}
+            weight="regular"
+            color="muted"
+        />
+    );
+    const note = (text: string) => (
+        <AppText variant="note" color="muted" style={{ fontSize: largest * SMALL_SHARE }}>
+            {text}
+        </AppText>
     );
     const aside = (text: string | null | undefined) =>
         !!text && (
             <View role="row" testID="aside" style={styles.aside}>
-                <View role="cell">
-                    {small(text, Math.min(largest * SMALL_SHARE, sizeToFit(text, panelWidth)))}
+                <View role="cell" style={styles.asideText}>
+                    {note(text)}
                 </View>
                 <View style={styles.rule} />
             </View>
@@ -119,20 +112,9 @@ export function FigureTable(props: FigureTableProps) {
                                     </Fragment>
                                 ))}
                             </View>
-                            {secondary.length > 0 && (
-                                <View
-                                    role="cell"
-                                    style={[
-                                        styles.under,
-                                        { marginLeft: (widths[0] ?? 0) + fontSize * GAP_EMS },
-                                    ]}
-                                >
-                                    {small(
-                                        secondary
-                                            .map((column) => withUnit(column, row))
-                                            .join(' · '),
-                                        largest * SMALL_SHARE,
-                                    )}
+                            {under.length > 0 && (
+                                <View role="cell" style={{ marginLeft: fontSize * (1 + GAP_EMS) }}>
+                                    {note(underText(under, row))}
                                 </View>
                             )}
                         </View>
@@ -159,9 +141,13 @@ function spoken(columns: Column[], row: number): string {
     return columns.map((column) => `${column.title} ${withUnit(column, row)}`.trim()).join(', ');
 }
 
-function emsOf({ title, unit, cells }: Column): number {
-    const headingEms = Math.max(widthInEms(title), widthInEms(unit)) * SMALL_SHARE;
-    return Math.max(headingEms, ...cells.map(widthInEms));
+/** A secondary column's unit says what it is. Any other keeps its title. */
+function underText(columns: Column[], row: number): string {
+    return columns
+        .filter(({ cells }) => cells[row])
+        .map((column) => (column.isSecondary ? withUnit(column, row) : spoken([column], row)))
+        .map((text) => text.replaceAll(' ', '\u00a0'))
+        .join(' · ');
 }
 
 function Bar({ share, color }: { share: number; color?: string }) {
@@ -185,12 +171,11 @@ const styles = StyleSheet.create((theme) => ({
         flexDirection: 'row',
         alignItems: 'flex-start',
         justifyContent: 'space-between',
-        columnGap: theme.gap(1),
     },
-    under: { alignItems: 'flex-start' },
+    asideText: { flexShrink: 1 },
     aside: { flexDirection: 'row', alignItems: 'center', gap: theme.gap(2) },
     rule: { flex: 1, height: 1, backgroundColor: theme.colors.raised },
-    track: { flex: 1, alignSelf: 'center', paddingLeft: theme.gap(1) },
+    track: { flex: 1, alignSelf: 'center', paddingLeft: theme.gap(2) },
     bar: {
         height: theme.gap(2.5),
         borderRadius: theme.corner.pill,

@@ -6,7 +6,9 @@ import { rowsAndBreaks, type Break } from '@/running/intervals/breaks';
 import type { Interval } from '@/running/intervals/types';
 import type { RunAnalysis } from '@/running/summary/summarise';
 import { METRES_PER } from '@/running/units';
-import { FigureTable, metricColumn, type Column } from './figure-table';
+import { RepFormChange } from '../form/start-to-finish-panel';
+import { FigureTable, metricColumn } from './figure-table';
+import type { Column } from './table-layout';
 
 const IS_ROW = {
     reps: (interval: Interval) => interval.isRep,
@@ -54,6 +56,7 @@ export function IntervalsPanel({ kind, analysis }: { kind: TableKind; analysis: 
     return (
         <Panel testID={kind} title={t(`summary:intervals.${kind}`)}>
             <FigureTable columns={columns} asides={asides} strongColumn={3} />
+            <RepFormChange analysis={analysis} />
         </Panel>
     );
 }

@@ -1,8 +1,12 @@
 import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
+import { NO_VALUE } from '@/format/durations';
 import { METRICS } from '@/format/metric-table';
 import type { MovementTime } from '@/running/summary/movement-times';
 import { FigureTable, metricColumn } from './figure-table';
+
+/** Standing has no pace or cadence, so dashes would only suggest a fault. */
+const unlessMissing = (text: string) => (text.startsWith(NO_VALUE) ? '' : text);
 
 /** The averages of a run that mixes running, walking and standing describe none of them. */
 export function MovementPanel({ times }: { times: MovementTime[] }) {
@@ -28,8 +32,13 @@ export function MovementPanel({ times }: { times: MovementTime[] }) {
         ),
     ];
     return (
-        <Panel testID="movement">
-            <FigureTable columns={columns} />
+        <Panel testID="movement" title={display.t('summary:movement.title')}>
+            <FigureTable
+                columns={columns.map((column) => ({
+                    ...column,
+                    cells: column.cells.map(unlessMissing),
+                }))}
+            />
         </Panel>
     );
 }
