@@ -14,6 +14,7 @@ async function tour(app, look) {
     const ask = async (open) => {
         await open();
         await expect(page.getByRole('dialog')).toBeVisible();
+        await expect(page.getByRole('progressbar')).toBeHidden();
         await look();
         await dismiss();
     };
@@ -45,8 +46,35 @@ async function tour(app, look) {
     for (const action of ['match', 'rename', 'delete']) await ask(() => app.byId(action).click());
     await page.goBack();
     await lookAt('run-card');
+
+    // A second run has a usual to be compared with, and gives History its trend.
+    await app.start();
+    await page.clock.runFor(200_000);
+    await look();
+    await app.finish();
+    await lookAt('form-by-speed');
+    await page.goBack();
     await app.goTo('history');
-    await lookAt('history');
+    await lookAt('trend-dot');
+
+    await app.goTo('settings');
+    await ask(() => Promise.all([page.waitForEvent('download'), app.byId('back-up').click()]));
+    await ask(async () => {
+        const chooser = page.waitForEvent('filechooser');
+        await app.byId('restore').click();
+        await (await chooser).setFiles('package.json');
+    });
+
+    await app.goTo('home');
+    await app.start();
+    await page.clock.runFor(40_000);
+    await page.clock.resume();
+    await ask(() => page.reload());
+    const answers = page.getByRole('dialog').getByRole('button');
+    await answers.last().click();
+    await look();
+    await answers.first().click();
+    await expect(page.getByRole('dialog')).toBeHidden();
 
     for (const path of [
         '/layout',
@@ -59,7 +87,12 @@ async function tour(app, look) {
         await expect(page.getByRole('heading').first()).toBeVisible();
         await look();
     }
+    await page.getByRole('textbox').first().fill('500');
+    await ask(() => page.getByRole('button').first().click());
 }
+
+// The tour is long, and axe takes seconds on a summary.
+test.slow();
 
 for (const theme of ['light', 'dark']) {
     test(`axe finds nothing serious on any screen in the ${theme} theme`, async ({ app, page }) => {
@@ -102,7 +135,7 @@ test('check 12: in Thai and dark, every screen switches, with no English left', 
         const { words, ground } = await page.evaluate(readScreen);
         expect(words).toMatch(/[ก-๛]{4}/);
         expect(
-            words.replace(/Treadmill Companion|English|GPS/g, '').match(/[a-z]{2,}/gi),
+            words.replace(/Treadmill Companion|English|GPS|\.jsonl\.gz/g, '').match(/[a-z]{2,}/gi),
         ).toBeNull();
         expect(['rgb(10, 10, 10)', 'rgba(0, 0, 0, 0.6)']).toContain(ground);
     });

@@ -128,3 +128,23 @@ test('a removed tile comes back by Undo, in its place and size', async ({ app, p
     await expect(rows(page)).toHaveText(before);
     await expect(app.button('Reset layout')).toBeDisabled();
 });
+
+test('Delete says which run it means, and a default name follows the language', async ({
+    app,
+    page,
+}) => {
+    await app.open();
+    await app.pair(['pod']);
+    await app.record(40);
+    await app.byId('delete').tap();
+    await expect(page.getByRole('dialog')).toContainText(/06:3\d\s+0\.12\skm · 0:40/);
+    await app.button('Cancel').tap();
+    await app.byId('rename').tap();
+    await app.button('Save').tap();
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await page.goto('/settings/language');
+    await page.getByRole('radio', { name: 'ไทย' }).tap();
+    await page.goto('/history');
+    await expect(app.byId('run-card')).toContainText('วิ่งลู่ 6 ม.ค. 2570');
+});
