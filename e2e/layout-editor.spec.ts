@@ -8,6 +8,13 @@ const expectOrder = (page, ...names) =>
 const inSheet = (page, role, name) =>
     page.getByRole('dialog').getByRole(role, { name, exact: true });
 
+/** The default layout has its two heart tiles only with a monitor. */
+async function openWithMonitor(app, { path, ...options }) {
+    await app.open(options);
+    await app.pair(['hr']);
+    await app.page.goto(path);
+}
+
 async function dragOnto(app, metric, target) {
     const { mouse } = app.page;
     const to = await app.byId(`layout-handle-${target}`).boundingBox();
@@ -64,7 +71,7 @@ test('a tap on a handle changes nothing, and leaves the list usable', async ({ a
     await app.byId('layout-handle-time').click({ delay: 200 });
     await expect(app.button('Reset layout')).toBeDisabled();
     await app.byId('layout-row-time').click();
-    await expect(page.getByRole('dialog')).toContainText('Position 2 of 7');
+    await expect(page.getByRole('dialog')).toContainText('Position 2 of 5');
 });
 
 test('tiles move without dragging, and the last one stays', async ({ app, page }) => {
@@ -85,7 +92,7 @@ test('tiles move without dragging, and the last one stays', async ({ app, page }
 });
 
 test('each orientation has its own layout and its own reset', async ({ app, page }) => {
-    await app.open({
+    await openWithMonitor(app, {
         path: '/layout?orientation=landscape',
         layouts: { portrait: layoutOf('hrZone') },
     });
@@ -107,7 +114,7 @@ test('each orientation has its own layout and its own reset', async ({ app, page
 });
 
 test('adding to a full layout asks which tile to replace', async ({ app, page }) => {
-    await app.open({ path: '/settings' });
+    await openWithMonitor(app, { path: '/settings' });
     await app.button(/^Workout layout/).click();
     await app.button('Add a tile').click();
     await expect(inSheet(page, 'button', 'Pace')).toBeHidden();
@@ -127,7 +134,7 @@ for (const theme of ['light', 'dark']) {
         app,
         page,
     }) => {
-        await app.open({ path: '/layout', settings: { theme } });
+        await openWithMonitor(app, { path: '/layout', settings: { theme } });
         await expect(rows(page)).toHaveCount(7);
         await expectAccessible(page);
         for (const opener of [app.byId('layout-row-hrZone'), app.button('Add a tile')]) {

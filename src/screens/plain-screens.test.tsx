@@ -113,6 +113,8 @@ describe('Share and Rate', () => {
 
 test('a tile’s sheet changes the layout, and closes by the phone’s Back', async () => {
     await openApp('/layout?orientation=landscape');
+    await press('Add a tile');
+    await press('Heart rate zone');
     await press(/^Heart rate zone/);
     await press('Dial', 'radio');
     await press('Move up');
