@@ -19,24 +19,26 @@ export function HeartReading() {
     const metric = METRICS.heartRate;
     const isHeld = useLive((view) => view.isHrHeld);
     return (
-        <View testID="heart" style={[styles.row, isHeld && styles.held]}>
-            <View
-                accessible
-                role="img"
-                aria-label={`${labelOf(metric, display.t)} ${unitOf(metric, display)}`}
-            >
-                <Icon icon={Heart} size={18} color="onFill" isFilled />
-            </View>
-            <View style={styles.rate}>
-                <FittedLine
-                    testID="header-hr"
-                    text={metric.widest}
-                    fontSize={RATE_SIZE}
-                    weight="heavy"
-                    color="onFill"
+        <View style={styles.row}>
+            <View testID="heart" style={[styles.row, isHeld && styles.held]}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label={`${labelOf(metric, display.t)} ${unitOf(metric, display)}`}
                 >
-                    <LiveText metric={metric} />
-                </FittedLine>
+                    <Icon icon={Heart} size={18} color="onFill" isFilled />
+                </View>
+                <View style={styles.rate}>
+                    <FittedLine
+                        testID="header-hr"
+                        text={metric.widest}
+                        fontSize={RATE_SIZE}
+                        weight="heavy"
+                        color="onFill"
+                    >
+                        <LiveText metric={metric} />
+                    </FittedLine>
+                </View>
             </View>
             <ZoneChip />
         </View>
