@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 const MINUTE_S = 61;
@@ -52,6 +53,7 @@ test('from the second run, tiles and the summary compare form with the runner’
     await expect(app.byId('form-by-speed').getByRole('img').first()).toHaveAccessibleName(
         'Cadence against speed. 175 spm at 12.6 km/h, usually 175 spm.',
     );
+    await expectAccessible(app.page);
 });
 
 test('a pod with no form gets cadence and stride, and History shows them changing', async ({
@@ -84,6 +86,7 @@ test('a pod with no form gets cadence and stride, and History shows them changin
     await expect(app.byId('run-card').first()).toBeInViewport();
 
     await expect(app.byId('trend-dot')).toHaveCount(6);
+    await expectAccessible(page);
     const { x, y } = await app.byId('trend-dot').nth(3).boundingBox();
     await page.mouse.click(x + 8, y + 12);
     await expect(app.byId('usual')).toContainText('Compared with your last 3 runs');

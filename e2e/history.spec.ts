@@ -61,7 +61,7 @@ test('a swipe asks before it deletes, and a name stays text', async ({ app, page
         await page.mouse.move(150, y + 40, { steps: 8 });
         await page.mouse.up();
         await expect(page.getByRole('dialog')).toContainText(`“${name}” and its charts`);
-        await expect(page.getByRole('dialog')).toContainText(/06:30.*0\.09 km.*0:31/);
+        await expect(page.getByRole('dialog')).toContainText(/06:30\s0\.09 km · 0:31/);
     }
     await swipe();
     await app.button('Cancel').click();

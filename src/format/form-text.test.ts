@@ -46,6 +46,7 @@ test('the trend says what changed and since when, or why it says no more', () =>
     const say = (changes, display = english) =>
         plain(trendSentence('cadenceSpm', { ...trend, ...changes }, display));
     expect(say({})).toBe('Cadence is 5 spm higher than in November.');
+    expect(say({ isLastDotOdd: true })).toMatch(/November\. The latest run stands apart\.$/);
     expect(say({}, thai)).toBe('รอบขาสูงกว่าเดือนพฤศจิกายน 5 ก้าว/นาที');
     expect(say({ verdict: 'usual' })).toBe('Cadence varies from run to run, with no clear change.');
     expect(say({ verdict: 'usual', isSmall: true, earlyRun: on('2027-01-03') })).toBe(

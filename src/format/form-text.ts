@@ -67,6 +67,7 @@ export function trendSentence(
         isSmall,
         earlyRun,
         latestRun,
+        isLastDotOdd,
     }: TrendComparison<Pick<RunHeader, 'startedAt' | 'utcOffsetMin'>>,
     display: Display,
 ): string {
@@ -77,7 +78,11 @@ export function trendSentence(
     const when = t(isSameMonth ? 'form:trend.earlierInMonth' : 'form:trend.inMonth', { month });
     const unchanged = isSmall ? 'same' : 'unclear';
     const words = changeWords(figure, change, display);
-    return t(`form:trend.${verdict === 'usual' ? unchanged : 'changed'}`, { ...words, when });
+    const sentence = t(`form:trend.${verdict === 'usual' ? unchanged : 'changed'}`, {
+        ...words,
+        when,
+    });
+    return isLastDotOdd ? `${sentence} ${t('form:trend.lastIsOdd')}` : sentence;
 }
 
 /** Each strike from heel to toe, with its whole percentage and words such as "Heel 12%". */

@@ -2,7 +2,7 @@ export const form = {
     title: 'Running form',
     stepsTitle: 'Cadence and stride',
     figure: 'Figure to show',
-    runningOnly: 'Cadence and stride here are those of steady running, without the walking.',
+    runningOnly: 'Cadence and stride here are from steady running only.',
     way: {
         gctMs: { lower: 'shorter', higher: 'longer' },
         legSwingMs: { lower: 'shorter', higher: 'longer' },
@@ -72,6 +72,7 @@ export const form = {
         changed: '{{figure}} is {{amount}} {{way}} than {{when}}.',
         same: '{{figure}} is about the same as {{when}}.',
         unclear: '{{figure}} varies from run to run, with no clear change.',
+        lastIsOdd: 'The latest run stands apart.',
         inMonth: 'in {{month}}',
         earlierInMonth: 'earlier in {{month}}',
         runsNeeded_one: '{{count}} more run at this speed will show whether it is changing.',

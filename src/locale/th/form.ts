@@ -4,7 +4,7 @@ export const form: typeof english = {
     title: 'ท่าวิ่ง',
     stepsTitle: 'รอบขาและช่วงก้าว',
     figure: 'ค่าที่จะแสดง',
-    runningOnly: 'รอบขาและช่วงก้าวในส่วนนี้มาจากช่วงที่วิ่งคงที่ ไม่รวมการเดิน',
+    runningOnly: 'รอบขาและช่วงก้าวในส่วนนี้มาจากช่วงที่วิ่งคงที่เท่านั้น',
     way: {
         gctMs: { lower: 'สั้นกว่า', higher: 'นานกว่า' },
         legSwingMs: { lower: 'สั้นกว่า', higher: 'นานกว่า' },
@@ -71,6 +71,7 @@ export const form: typeof english = {
         changed: '{{figure}}{{way}}{{when}} {{amount}}',
         same: '{{figure}}ใกล้เคียงกับ{{when}}',
         unclear: '{{figure}}ต่างกันไปในแต่ละครั้ง ยังไม่เห็นการเปลี่ยนแปลงที่ชัดเจน',
+        lastIsOdd: 'ครั้งล่าสุดต่างจากครั้งอื่น',
         inMonth: 'เดือน{{month}}',
         earlierInMonth: 'ช่วงก่อนหน้าในเดือน{{month}}',
         runsNeeded_one: 'วิ่งที่ความเร็วนี้อีก {{count}} ครั้ง จะเห็นว่าเปลี่ยนไปหรือไม่',

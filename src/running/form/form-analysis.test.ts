@@ -59,6 +59,11 @@ describe('held speeds', () => {
         expect(speeds[0].gctMs - 265).toBeLessThan(1);
     });
 
+    test('a runner who changes form for part of a run gets the average of both parts', () => {
+        const { speeds } = analyse([10.8, 400], [10.8, 200, { cadenceSpm: 182 }]).formPoints;
+        expect(speeds[0].cadenceSpm).toBeCloseTo(174, 0);
+    });
+
     test('any run’s points are small enough to read ten at Start', () => {
         const stages = Array.from({ length: 30 }, (_, step) => [7 + step / 2, 90]);
         const { formPoints } = analyse(...stages);

@@ -8,6 +8,8 @@ const SAME_SPEED_MPS = 0.35 / 3.6;
 const MOST_SPEEDS = 12;
 /** A stretch this many scatters from its fellows is a stumble, or a reading that stuck. */
 const STRAY_SCATTERS = 5;
+/** More of a speed's time than this is no stumble: the runner really ran in two ways. */
+const MOST_STRAY_SHARE = 0.15;
 
 /**
  * Joins the intervals that were run at one speed, slowest first. Whole intervals are sorted, never
@@ -39,9 +41,9 @@ export function averageForm(stretches: readonly Stretch[]): SteadyForm {
         const known = valuesAt(speedMps, stretches, figure);
         const middle = median(known.map(({ value }) => value));
         const reach = middle * STRAY_SCATTERS * FIGURE_RULES[figure].stretchScatter;
-        return meanOverTime(known, ({ value }) =>
-            Math.abs(value - middle) > reach ? null : value,
-        );
+        const near = known.filter(({ value }) => Math.abs(value - middle) <= reach);
+        const areStraysFew = secondsOf(near) >= secondsOf(known) * (1 - MOST_STRAY_SHARE);
+        return meanOverTime(areStraysFew ? near : known, ({ value }) => value);
     };
     return { ...perFigure(averageOf), speedMps, seconds: secondsOf(stretches) };
 }

@@ -32,6 +32,8 @@ export interface TrendComparison<Run> extends Comparison {
     /** The middle one of the early runs, which dates them. */
     earlyRun: Run;
     latestRun: Run;
+    /** The very last dot lies far from its fellows, and was left out. */
+    isLastDotOdd: boolean;
 }
 
 export interface Trend<Run> {
@@ -143,5 +145,6 @@ function compareEnds<Run>(
         isSmall: Math.abs(after - before) < smallestChange,
         earlyRun: middle.run,
         latestRun: latest.run,
+        isLastDotOdd: latest !== dots.at(-1),
     };
 }

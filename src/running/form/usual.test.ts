@@ -142,6 +142,9 @@ describe('the trend', () => {
             verdict: 'usual',
             isSmall: false,
         });
-        expect(trend(runsOf(0, 1, 0, 1, 0, 30)).comparison.verdict).toBe('usual');
+        expect(trend(runsOf(0, 1, 0, 1, 0, 30)).comparison).toMatchObject({
+            verdict: 'usual',
+            isLastDotOdd: true,
+        });
     });
 });

@@ -133,7 +133,12 @@ function speedAxis(marks: { speedMps: number }[], display: Display) {
     return metricAxis(METRICS.speed, padded(range, 0.04), display, MOST_SPEED_TICKS);
 }
 
-const styles = StyleSheet.create({
-    foot: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center' },
+const styles = StyleSheet.create((theme) => ({
+    foot: {
+        flexDirection: 'row',
+        flexWrap: 'wrap-reverse',
+        alignItems: 'center',
+        marginVertical: theme.gap(1),
+    },
     speedUnit: { marginLeft: 'auto' },
-});
+}));

@@ -82,6 +82,6 @@ const styles = StyleSheet.create((theme) => ({
         borderTopWidth: 1,
         borderTopColor: theme.colors.raised,
     },
-    name: { minWidth: theme.gap(15) },
+    name: { minWidth: theme.gap(16) },
     note: { marginLeft: 'auto' },
 }));
