@@ -1,7 +1,7 @@
 import { createTranslator } from '@/locale/translator';
 import { analysePace } from '@/running/summary/pace-analysis';
 import { repsOf, simulateBelt } from '@test/simulated-belt';
-import { descriptionDetail, descriptionText } from './run-description';
+import { descriptionDetails, descriptionText } from './run-description';
 
 const EASY = { kph: 9.5, seconds: 300 };
 const JOG = { kph: 8, seconds: 90 };
@@ -39,8 +39,8 @@ test('the same stored description follows the units and the language', () => {
 });
 
 test('reps at different speeds give their range beside the line', () => {
-    const detail = descriptionDetail(descriptionOf(session(fading)), displayOf());
-    expect(detail).toBe('3:40–4:03 /km · 14.8–16.4 km/h');
+    const detail = descriptionDetails(descriptionOf(session(fading)), displayOf());
+    expect(detail).toEqual(['3:40–4:03 /km', '14.8–16.4 km/h']);
 });
 
 test.each([

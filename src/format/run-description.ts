@@ -12,11 +12,11 @@ export function descriptionText(description: RunDescription, display: Display): 
 }
 
 /** The speeds that the line leaves out, or gives only as a pace or only as a belt speed. */
-export function descriptionDetail(description: RunDescription, display: Display): string {
+export function descriptionDetails(description: RunDescription, display: Display): string[] {
     const pace = speedsText(METRICS.pace, description, display);
-    if (description.kind !== 'reps') return pace;
+    if (description.kind !== 'reps') return [pace];
     const speed = speedsText(METRICS.speed, description, display);
-    return description.slowestMps === description.fastestMps ? speed : `${pace} · ${speed}`;
+    return description.slowestMps === description.fastestMps ? [speed] : [pace, speed];
 }
 
 function repsText(reps: RepsDescription, display: Display): string {

@@ -20,7 +20,7 @@ import { RepNumbers, SeriesMarks } from './series-marks';
 const HEIGHT = { leading: 156, plain: 112 };
 /** Room above and below the line, as a share of its scale. Reps' numbers need more. */
 const ROOM = { plain: 0.1, numbers: 0.22 };
-const TIME_TICK_WIDTH = 48;
+const TIME_TICKS = { width: 48, most: 8 };
 const READING_SIZE = 15;
 const DOT_SIZE = 10;
 
@@ -52,7 +52,7 @@ export function SeriesChart(props: SeriesChartProps) {
     const plot = plotOf(
         width,
         isLeading ? HEIGHT.leading : HEIGHT.plain,
-        timeAxis(workout.activeMs, Math.floor(width / TIME_TICK_WIDTH), t),
+        timeAxis(workout.activeMs, Math.min(TIME_TICKS.most, width / TIME_TICKS.width), t),
         metricAxis(metric, range, display),
     );
     const withUnit = (value: number | null) => textWithUnit(metric, value, display);

@@ -10,7 +10,7 @@ const LEAST_COLUMN_WIDTH = 120;
 /** As many equal columns as the panel and the text size allow. */
 export function FigureGrid({ children }: { children: ReactNode }) {
     const fitting = usePanelWidth() / (LEAST_COLUMN_WIDTH * useFontScale());
-    const columns = clampTo(Math.floor(fitting), { min: 1, max: 4 });
+    const columns = clampTo(Math.floor(fitting), { min: 1, max: 5 });
     return (
         <View style={styles.grid}>
             {Children.map(Children.toArray(children), (figure) => (

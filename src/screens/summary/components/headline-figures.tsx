@@ -8,7 +8,7 @@ import { sum } from '@/running/statistics';
 import type { Workout } from '@/running/types';
 import { useColumnWidth } from '../use-panel-width';
 
-const SIZE = { lead: 52, other: 30, caption: 14 };
+const SIZE = { lead: 52, other: 30, caption: 14, leastCaption: 12 };
 const LEAST_GAP = 16;
 
 /** Distance, time and pace on one line, as large as the screen's width allows. */
@@ -45,7 +45,7 @@ export function HeadlineFigures({ workout }: { workout: Workout }) {
                     </View>
                     <FittedLine
                         text={caption}
-                        fontSize={SIZE.caption * scale}
+                        fontSize={Math.max(SIZE.leastCaption, SIZE.caption * scale)}
                         weight="regular"
                         color="onFill"
                     />

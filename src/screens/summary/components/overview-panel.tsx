@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/primitives/app-text';
 import { Panel } from '@/components/primitives/panel';
 import { useDisplay } from '@/hooks/use-display';
 import { METRICS } from '@/format/metric-table';
-import { descriptionDetail, descriptionText } from '@/format/run-description';
+import { descriptionDetails, descriptionText } from '@/format/run-description';
 import type { SavedRun } from '@/running/summary/summarise';
 import { SeriesChart } from '../charts/series-chart';
 
@@ -20,9 +21,13 @@ export function OverviewPanel(run: SavedRun) {
                     <AppText testID="description" variant="heading" role="heading">
                         {descriptionText(description, display)}
                     </AppText>
-                    <AppText variant="note" color="muted">
-                        {descriptionDetail(description, display)}
-                    </AppText>
+                    <View style={styles.details}>
+                        {descriptionDetails(description, display).map((text) => (
+                            <AppText key={text} variant="note" color="muted">
+                                {text}
+                            </AppText>
+                        ))}
+                    </View>
                 </View>
             )}
             <SeriesChart
@@ -36,3 +41,7 @@ export function OverviewPanel(run: SavedRun) {
         </Panel>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.gap(3) },
+}));
