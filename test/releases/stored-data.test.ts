@@ -56,7 +56,7 @@ describe('what 1.0.0 stored', () => {
         // The console's other 79 m fit in the 21 s that the pod was silent for.
         expect(workout).toMatchObject({ distanceM: 420, unmeasuredM: 79, events: [] });
         expect(analysis.splits.mi).toMatchObject([{ distanceM: 341, activeMs: 125_000 }]);
-        expect(analysis.paceBands.km).toMatchObject([{ seconds: 74, gctMs: 250 }]);
+        expect(analysis.formPoints.speeds).toMatchObject([{ gctMs: 250, cadenceSpm: 170 }]);
         expect(analysis.charts.series.hr.points).toHaveLength(125);
 
         await library.matchTreadmill('run-1', null);
