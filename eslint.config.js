@@ -61,6 +61,7 @@ module.exports = defineConfig([
     },
     {
         files: ['src/**'],
+        ignores: TESTS,
         rules: { 'no-restricted-globals': ['error', 'crypto', 'Buffer'] }, // absent on Hermes
     },
     {

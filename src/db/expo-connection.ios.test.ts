@@ -18,7 +18,7 @@ jest.mock('../../node_modules/expo-sqlite/src/ExpoSQLite', () => ({
     NativeDatabase: class {
         async initAsync() {
             if (mockNative.failsToOpen) throw new Error('database is locked');
-            this.sqlite = new (await require('sql.js')()).Database();
+            this.sqlite = new (await jest.requireActual('sql.js')()).Database();
             mockNative.opened += 1;
         }
         execAsync = async (sql) => void this.sqlite.exec(sql);

@@ -30,7 +30,10 @@ async function afterUpdate() {
 test('launch reads no samples, lists stay right, and a run is rebuilt when it is opened', async () => {
     const { phone, runs } = await afterUpdate();
     const { library } = phone.app;
-    expect(await library.week('2027-01-06', false)).toMatchObject({ runCount: 3, distanceM: 450 });
+    expect((await library.weeks('2027-01-06', 1, false))[0]).toMatchObject({
+        runCount: 3,
+        distanceM: 450,
+    });
     expect(await library.peek('run-2')).toEqual({ workout: runs[1].workout, analysis: null });
     expect(phone.disk.statements.filter((sql) => sql.includes('"sample"'))).toEqual([]);
     expect(await library.open('run-2')).toEqual(runs[1]);

@@ -1,6 +1,6 @@
 import { TestPhone, settle } from '@test/test-phone';
 
-const STANDING = { speedMps: 0, cadenceSpm: 0, hr: 100 };
+const STANDING = { speedMps: 0, cadenceSpm: 0, hr: 125 };
 const HOUR_MS = 3_600_000;
 
 async function afterRunning(seconds = 100) {
@@ -51,7 +51,7 @@ test('a trimmed run ends where the movement did, and its samples can bring the r
     await library.trim('run-1', false);
     expect((await library.open('run-1')).workout).toMatchObject({
         activeMs: 500_000,
-        avgHr: 110,
+        avgHr: 130,
         avgSpeedMps: 0.6,
     });
     await library.trim('run-1', true);
