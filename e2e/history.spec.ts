@@ -92,7 +92,7 @@ test.describe(() => {
         await page.clock.setSystemTime(new Date('2027-03-28T00:00:00Z'));
         await app.stride(60);
         await app.finish();
-        await expect(app.byId('summary')).toContainText(/27 Mar 2027.*Sat 22:58/);
+        await expect(app.byId('summary')).toContainText(/27\sMar\s2027.*Sat\s22:58/);
         await expect(app.byId('summary')).toContainText('5:00Time');
         await expect(app.byId('summary-distance')).toHaveText('0.90');
 

@@ -23,8 +23,8 @@ export async function replayLog(phone: ReplayPhone, name: string, rows: LogRow[]
     const { workout, analysis } = await openRun(phone, id);
     const { gctMs, cadenceSpm } = (await formHistory.compare(workout, analysis.formPoints)).vsUsual;
     return {
-        // `maxHr` is the specification's name for the peak.
-        workout: { ...workout, maxHr: workout.peakHr },
+        // Scripts know the peak as `maxHr`, and read `movedWhilePaused`.
+        workout: { ...workout, maxHr: workout.peakHr, movedWhilePaused: workout.podPausedM !== 0 },
         kmSplitsMs: analysis.splits.km.filter((split) => split.isWhole).map((s) => s.activeMs),
         shownSpeedMps,
         intervals: analysis.intervals.map(({ fromMs, toMs, isRep }) => ({ fromMs, toMs, isRep })),

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { FORM_FIRMWARE } from '@/model/device';
+import { FORM_FIRMWARE } from '@/model/firmware-version';
 import { createRuntime, type Runtime } from '@/runtime/create-runtime';
 import { encodeText } from '@/sensors/protocol/encoders';
 import { GATT } from '@/sensors/protocol/identifiers';

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
+import { useColors } from '@/hooks/use-colors';
 
 const SCENES = { fitting: Fitting, waking: Waking, pairing: Pairing, training: Training };
 export type Scene = keyof typeof SCENES;
-
-const useColors = () => useUnistyles().theme.colors;
 
 /** A line drawing on a card. It is decoration: the words beside it say the same. */
 export function Illustration({ scene, height }: { scene: Scene; height: number }) {

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Footprints from 'lucide-react-native/icons/footprints';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ListedRun } from '@/db/run-reads';
@@ -10,7 +8,6 @@ import { descriptionText } from '@/format/run-description';
 import { runName } from '@/format/run-name';
 import { startText } from '@/format/run-start';
 import { DemoBadge } from './demo-badge';
-import { Explanation } from './explanation';
 import { AppText } from './primitives/app-text';
 import { Tappable, type TappableProps } from './primitives/tappable';
 
@@ -47,11 +44,6 @@ export function RunCard({ run, ...rest }: { run: ListedRun } & Omit<TappableProp
             </View>
         </Tappable>
     );
-}
-
-export function NoRunsYet() {
-    const { t } = useTranslation();
-    return <Explanation icon={Footprints} body={t('common:noRuns')} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

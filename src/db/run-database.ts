@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { migrate } from './migrate';
-import { inTransaction, openMarked, type SqlConnection } from './sql-connection';
+import { inTransaction, openWithSqliteErrors, type SqlConnection } from './sql-connection';
 
 export type Queries = SqliteRemoteDatabase;
 
@@ -34,7 +34,7 @@ export class RunDatabase {
     }
 
     private async open(): Promise<Opened> {
-        const connection = await openMarked(this.connect);
+        const connection = await openWithSqliteErrors(this.connect);
         try {
             // First, so that a database that is damaged or too new is never written to.
             await migrate(connection);

@@ -33,6 +33,10 @@ export async function writeEdits(db: Queries, id: string, edits: Partial<RunEdit
     await db.update(workoutTable).set(edits).where(eq(workoutTable.id, id));
 }
 
+export async function writePodId(db: Queries, from: string, podId: string) {
+    await db.update(workoutTable).set({ podId }).where(eq(workoutTable.podId, from));
+}
+
 /** Its samples and figures go with it, through their foreign keys. */
 export async function eraseRun(db: Queries, id: string) {
     await db.delete(workoutTable).where(eq(workoutTable.id, id));

@@ -18,7 +18,9 @@ function asSqliteError(error: unknown): never {
 }
 
 /** Opens a connection whose every failure is an `SqliteError`. */
-export async function openMarked(connect: () => Promise<SqlConnection>): Promise<SqlConnection> {
+export async function openWithSqliteErrors(
+    connect: () => Promise<SqlConnection>,
+): Promise<SqlConnection> {
     const connection = await connect().catch(asSqliteError);
     return {
         exec: (sql) => connection.exec(sql).catch(asSqliteError),

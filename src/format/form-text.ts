@@ -24,7 +24,7 @@ export function leadingFigure(all: Record<FormFigure, Comparison | null>): FormF
 }
 
 /** A value stays on one line with its unit. */
-export function unbroken(metric: Metric, value: number | null, display: Display): string {
+function unbroken(metric: Metric, value: number | null, display: Display): string {
     return textWithUnit(metric, value, display).replace(' ', '\u00a0');
 }
 

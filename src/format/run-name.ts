@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
-import { localStart } from '@/model/calendar';
+import { localStart, type Started } from '@/model/calendar';
 import { hasVisibleText } from '@/model/visible-text';
 import type { Workout } from '@/running/types';
 import { dateText } from './dates';
-
-type Started = Pick<Workout, 'startedAt' | 'utcOffsetMin'>;
 
 export function defaultRunName(run: Started, t: TFunction): string {
     return t('common:defaultRunName', { date: dateText(localStart(run), 'short', t) });

@@ -37,15 +37,18 @@ export function useAllRuns() {
 /** Its totals come first. If its analysis has to be built, that starts once they are on screen. */
 export function useSavedRun(id: string) {
     const run = useQuery({ queryKey: ['run', id], queryFn: () => library.peek(id) });
-    const isStale = run.data?.analysis === null;
+    const { data, error, refetch, isPending } = run;
+    const isStale = data?.analysis === null;
     const [triedId, setTriedId] = useState<string | null>(null);
     useEffect(() => {
         if (!isStale) return;
         const frame = requestAnimationFrame(() => {
-            void library.rebuildStale([id]).then((isRebuilt) => isRebuilt || setTriedId(id));
+            void library.rebuildStale([id]).then(async (isRebuilt) => {
+                // The background may have got there first.
+                if (!isRebuilt && !(await refetch()).data?.analysis) setTriedId(id);
+            });
         });
         return () => cancelAnimationFrame(frame);
-    }, [id, isStale]);
-    const { data, error, refetch, isPending } = run;
+    }, [id, isStale, refetch]);
     return { data, error, refetch, isPending, hasAnalysisFailed: isStale && triedId === id };
 }

@@ -1,4 +1,4 @@
-import { formSupport, type FormSupport } from '@/model/device';
+import { formSupport, type FormSupport } from '@/model/firmware-version';
 import { defaultTiles, type Orientation, type Tile } from '@/layout/tile-layout';
 import { useDevices, useLayouts } from './use-stores';
 

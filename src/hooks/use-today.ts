@@ -2,8 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { localDay } from '@/model/calendar';
 import { runtime } from '@/runtime';
 import { onlyInForeground } from './in-foreground';
+import { MINUTE_MS } from '@/running/units';
 
-const MINUTE_MS = 60_000;
 const { clock } = runtime;
 
 /** Checking on each minute catches midnight, and a change of clock or time zone too. */

@@ -2,16 +2,16 @@ import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { sum } from '@/running/statistics';
 import type { Workout } from '@/running/types';
+import { MINUTE_MS } from '@/running/units';
 
 dayjs.extend(utc);
 
-const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const DAY_FORMAT = 'YYYY-MM-DD';
 /** More than any time zone lies from UTC. */
 const ZONE_MARGIN_DAYS = 1;
 
-type Started = Pick<Workout, 'startedAt' | 'utcOffsetMin'>;
+export type Started = Pick<Workout, 'startedAt' | 'utcOffsetMin'>;
 
 /** What the phone's calendar and clock read when the run started. */
 export function localStart({ startedAt, utcOffsetMin }: Started): Dayjs {

@@ -34,7 +34,7 @@ const STEADY_RATIO = 1.12;
 const LONGEST_PACKET_GAP_MS = 7000;
 
 /** Packets in a row, at a steady speed, that all clearly say the same. */
-interface Stretch {
+interface SteadySpell {
     feet: Feet;
     isRunning: boolean;
     fromMs: number;
@@ -52,7 +52,7 @@ const fadeTowards = (from: number, to: number, afterMs: number, fadeMs: number) 
  */
 export class FeetDetector {
     private guess: number | null = null;
-    private stretch: Stretch | null = null;
+    private stretch: SteadySpell | null = null;
     private recent: { speed?: number; cadence?: number } = {};
     private lastMs = -Infinity;
 
@@ -100,7 +100,12 @@ export class FeetDetector {
         return value < level / TREND.ratio ? 'falling' : 'level';
     }
 
-    private extendStretch(tMs: number, speedMps: number, rawCadence: number, feet: Feet): Stretch {
+    private extendStretch(
+        tMs: number,
+        speedMps: number,
+        rawCadence: number,
+        feet: Feet,
+    ): SteadySpell {
         const { stretch } = this;
         const isRunning =
             feet === 'both' ? isTooFastForOneFoot(rawCadence) : speedMps >= RUNNING_SPEED_MPS;
@@ -116,7 +121,7 @@ export class FeetDetector {
         return this.stretch;
     }
 
-    private settleOn({ feet, isRunning, fromMs }: Stretch, tMs: number): void {
+    private settleOn({ feet, isRunning, fromMs }: SteadySpell, tMs: number): void {
         const { feetDetected, isDetectedRunning } = this.settled;
         const isOutranked = isDetectedRunning && !isRunning;
         const isKnown = feet === feetDetected && isRunning === isDetectedRunning;

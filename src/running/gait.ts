@@ -31,6 +31,10 @@ export function paceSeconds(speedMps: number | null, units: Units): number | nul
     return hasSpeed(speedMps) ? Math.round(METRES_PER[units] / speedMps) : null;
 }
 
+export function measuredMsOf({ tMs, unmeasuredMs }: { tMs: number; unmeasuredMs: number }): number {
+    return tMs - unmeasuredMs;
+}
+
 export function averageSpeed(distanceM: number, activeMs: number, unmeasuredMs: number): number {
     const measuredMs = activeMs - unmeasuredMs;
     return measuredMs > 0 ? (distanceM * SECOND_MS) / measuredMs : 0;

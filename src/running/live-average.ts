@@ -1,13 +1,12 @@
 import { clampTo } from './limits';
 import type { Progress } from './types';
 import { SECOND_MS, metresAt } from './units';
+import { measuredMsOf } from './gait';
 
 /** A total that moves in steps is off by up to about a stride. */
 const MOST_SLACK_M = 3;
 /** With each packet, so that one odd step is forgotten in a minute or two. */
 const SLACK_FADE = 0.98;
-
-const measuredMsOf = ({ tMs, unmeasuredMs }: Progress) => tMs - unmeasuredMs;
 
 /**
  * The run's average speed, fit to watch. It is the average that would be saved, except that it

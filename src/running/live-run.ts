@@ -8,20 +8,11 @@ import { HR_HELD_MS } from './limits';
 import { LiveAverage } from './live-average';
 import { LiveSplits } from './live-splits';
 import { stillTailMs } from './movement-end';
-import { RunRecorder } from './run-recorder';
+import { RunRecorder, type RunSoFar } from './run-recorder';
 import { SteadyValue } from './steady-value';
 import { StrikeVote } from './strike-vote';
 import { applyFactor } from './treadmill-factor';
-import type {
-    HrReading,
-    PodReading,
-    Readings,
-    RunEvent,
-    RunHeader,
-    RunTotals,
-    Sample,
-    Zone,
-} from './types';
+import type { HrReading, PodReading, Readings, RunEvent, RunHeader, Sample, Zone } from './types';
 import { zoneOf, zonePosition } from './zones';
 
 /** What the tiles and the notification show: steadied, and with the pod's factor applied. */
@@ -59,7 +50,7 @@ export class LiveRun {
     private readonly splits: LiveSplits;
     private heldHr: { hr: number; untilMs: number } | null = null;
 
-    constructor(private readonly run: Pick<RunHeader, 'zoneSetup' | 'podFactor'> & RunTotals) {
+    constructor(private readonly run: Pick<RunHeader, 'zoneSetup' | 'podFactor'> & RunSoFar) {
         this.recorder = new RunRecorder(run, run.zoneSetup, (sample) =>
             this.takeSecond(applyFactor(sample, run.podFactor)),
         );

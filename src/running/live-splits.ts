@@ -1,5 +1,6 @@
 import type { Progress } from './types';
 import { METRES_PER, SECOND_MS, UNIT_SYSTEMS, perUnitSystem, type Units } from './units';
+import { measuredMsOf } from './gait';
 
 /** A whole km or mile that has just been run. */
 export interface LiveSplit {
@@ -10,8 +11,6 @@ export interface LiveSplit {
     /** The active time at which it became known, which after a dropout is later than it ended. */
     knownAtMs: number;
 }
-
-const measuredMsOf = ({ tMs, unmeasuredMs }: Progress) => tMs - unmeasuredMs;
 
 /** Follows the latest split in both units, since the runner can change them during a run. */
 export class LiveSplits {

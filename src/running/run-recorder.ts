@@ -11,6 +11,9 @@ import { zoneOf } from './zones';
 /** After this long with no movement, Stop has been forgotten and the run pauses itself. */
 const SELF_PAUSE_MS = 3_600_000;
 
+/** What a recorder carries on from. An interrupted run's samples tell where its movement ended. */
+export type RunSoFar = RunTotals & { movedUntilMs?: number };
+
 export const totalsAtStart = (startedAt: number): RunTotals => ({
     stoppedAt: startedAt,
     recordedMs: 0,
@@ -45,7 +48,7 @@ export class RunRecorder {
      * `onSecond` hears each sample once, as it stood before any later packet revised it.
      */
     constructor(
-        private readonly earlier: RunTotals,
+        private readonly earlier: RunSoFar,
         private readonly zoneSetup: ZoneSetup,
         private readonly onSecond?: (sample: PodSample) => void,
     ) {
@@ -59,7 +62,7 @@ export class RunRecorder {
             this.movement.take(progress);
         });
         this.log = new SampleLog(this.meter.progress);
-        this.movement = new MovementEnd(this.meter.progress);
+        this.movement = new MovementEnd({ ...this.meter.progress, tMs: earlier.movedUntilMs ?? 0 });
     }
 
     get isPaused(): boolean {

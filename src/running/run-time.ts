@@ -60,11 +60,12 @@ export class RunTime {
         if (!this.lastPacket) return false;
         const { reading: before, uptimeMs } = this.lastPacket;
         const waitedMs = this.last.uptimeMs - uptimeMs;
-        if (!packet || packet.podTotalM === null || before.podTotalM === null) {
-            return (
-                leapMs > LONGEST_NAP_MS && waitedMs < POD_FRESH_MS && hasSpeed(before.podSpeedMps)
-            );
-        }
+        const wasMoving = hasSpeed(before.podSpeedMps);
+        const stayedInTouch = leapMs > LONGEST_NAP_MS && waitedMs < POD_FRESH_MS;
+        // A standing runner's total stays put either way. But a pod that slept wakes by moving.
+        if (!wasMoving)
+            return stayedInTouch && packet !== undefined && !hasSpeed(packet.podSpeedMps);
+        if (!packet || packet.podTotalM === null || before.podTotalM === null) return stayedInTouch;
         const fasterMps = Math.max(before.podSpeedMps ?? 0, packet.podSpeedMps ?? 0);
         const explainedM = metresAt(fasterMps, waitedMs) * TOTAL_SLACK.share + TOTAL_SLACK.metres;
         const increaseM = packet.podTotalM - before.podTotalM;

@@ -41,3 +41,7 @@ export function wholePercentages(shares: readonly number[]): number[] {
         .map(({ index }) => index);
     return floors.map((floor, index) => floor + (roundedUp.includes(index) ? 1 : 0));
 }
+
+export function secondsOf(parts: readonly { seconds: number }[]): number {
+    return sum(parts.map(({ seconds }) => seconds));
+}

@@ -3,22 +3,22 @@ import type { MotionReading, PodSample, Sample } from './types';
 
 // The one place where a pod's own values become the treadmill's.
 
-export function correctedDistance(podDistanceM: number, factor: number): number {
-    return podDistanceM * factor;
+export function corrected(podValue: number, factor: number): number {
+    return podValue * factor;
 }
 
-const corrected = (value: number | null, factor: number) =>
-    value && correctedDistance(value, factor);
+export const correctedOrNull = (value: number | null, factor: number) =>
+    value && corrected(value, factor);
 
 export function applyFactor(pod: PodSample, factor: number): Sample {
     const values = perChannel((channel) => {
         const { podName } = CHANNELS[channel];
-        return podName === channel ? pod[podName] : corrected(pod[podName], factor);
+        return podName === channel ? pod[podName] : correctedOrNull(pod[podName], factor);
     });
     return Object.assign(values, {
         strike: pod.strike,
         tMs: pod.tMs,
-        distanceM: correctedDistance(pod.podDistanceM, factor),
+        distanceM: corrected(pod.podDistanceM, factor),
         unmeasuredMs: pod.unmeasuredMs,
     });
 }
@@ -32,8 +32,8 @@ export function asFirstPod(
     const ratio = spareFactor / firstFactor;
     return {
         ...spare,
-        podSpeedMps: corrected(spare.podSpeedMps, ratio),
-        podStrideCm: corrected(spare.podStrideCm, ratio),
-        podTotalM: corrected(spare.podTotalM, ratio),
+        podSpeedMps: correctedOrNull(spare.podSpeedMps, ratio),
+        podStrideCm: correctedOrNull(spare.podStrideCm, ratio),
+        podTotalM: correctedOrNull(spare.podTotalM, ratio),
     };
 }

@@ -154,8 +154,10 @@ export interface MatchBasis {
     measuredM: number;
     /** The most that the belt can have moved while paused, unmeasured or with the app dead. */
     gapsM: number;
-    /** The most that it can have moved while the runner stood on the rails. */
+    /** The most that it can have moved while the runner stood in the middle of the run. */
     standingM: number;
+    /** The same for a long stand at either end, and for a silence that was trimmed away. */
+    endsM: number;
 }
 
 /** What is worked out from a run's facts, with any correction applied. */

@@ -2,7 +2,7 @@ import { RunDatabase } from '@/db/run-database';
 import type { SqlConnection } from '@/db/sql-connection';
 import { createTranslator } from '@/locale/translator';
 import type { Clock } from '@/model/clock';
-import { sendErrorsTo } from '@/model/log-error';
+import { logError, sendErrorsTo } from '@/model/log-error';
 import type { Language } from '@/model/settings';
 import type { Radio } from '@/sensors/radio/radio';
 import { BackupSettings } from '@/services/backup/backup-settings';
@@ -68,7 +68,11 @@ export function createRuntime(platform: PlatformParts) {
     const { queries, refreshQueries } = createQueries(stores.app);
     const database = new RunDatabase(platform.connectDatabase);
     const library = new RunLibrary(database, refreshQueries);
-    const formHistory = new FormHistory(database, library);
+    const formHistory = new FormHistory(
+        database,
+        library,
+        () => stores.run.getState().phase !== 'idle',
+    );
     const rebuild = new BackgroundRebuild(clock, library, refreshQueries);
     stores.run.subscribe(({ phase }, before) => {
         if (phase !== 'idle') rebuild.stop();
@@ -77,6 +81,9 @@ export function createRuntime(platform: PlatformParts) {
     rebuild.start();
 
     const sensors = new PairedSensors(clock, stores, platform.radio);
+    sensors.pods.moved.add(({ from, to }) => {
+        library.movePod(from, to).catch((error: unknown) => logError('renaming a pod', error));
+    });
     const demo = new DemoMode(clock, platform.random, stores, sensors);
     sensors.arrived.add((kind) => kind === 'hr' && platform.vibrate());
     const firmware = new FirmwareUpdater(

@@ -1,7 +1,7 @@
 import { getRandomBytes } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { customRandom, urlAlphabet } from 'nanoid';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { openExpoConnection } from '@/db/expo-connection';
 import { forwardOnlyTime, type Clock } from '@/model/clock';
@@ -46,8 +46,12 @@ export function createPlatformParts(): PlatformParts {
         files: platformFiles,
         connectDatabase: openExpoConnection,
         phoneLanguage,
-        watchForeground: (listener) =>
-            AppState.addEventListener('change', (state) => listener(state !== 'background')),
+        watchForeground(listener) {
+            const report = (state: AppStateStatus) => listener(state !== 'background');
+            // Android can start the app with no screen, for a press on its notification.
+            report(AppState.currentState);
+            AppState.addEventListener('change', report);
+        },
         vibrate,
         newId: customRandom(urlAlphabet, ID_LENGTH, getRandomBytes),
         random: Math.random,

@@ -1,4 +1,5 @@
-import { NEW_POD_SETTINGS, formSupport, type Device } from '@/model/device';
+import { NEW_POD_SETTINGS, type Device } from '@/model/device';
+import { formSupport } from '@/model/firmware-version';
 import type { Feet } from '@/running/feet-detector';
 import { PLAUSIBLE, isWithin, orMissing } from '@/running/limits';
 import { SpeedLeapFilter } from '@/running/speed-leaps';

@@ -7,6 +7,7 @@ export type RunPhase = 'idle' | 'running' | 'paused' | 'saving';
 
 export interface InterruptedRun extends Pick<LiveView, 'distanceM' | 'stillTailMs'> {
     facts: RunFacts;
+    movedUntilMs: number;
 }
 
 export interface RunState {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { formatDuration } from '@/format/durations';
 import { textOf, type Display, type Metric } from '@/format/metric-table';
 import { isWithin, type Range } from '@/running/limits';
-import { METRES_PER, SECOND_MS } from '@/running/units';
+import { MINUTE_MS, METRES_PER, SECOND_MS } from '@/running/units';
 
 export interface Tick {
     value: number;
@@ -16,7 +16,6 @@ export interface Axis {
 }
 
 const MOST_TICKS = 4;
-const MINUTE_MS = 60 * SECOND_MS;
 /** A pace below a stroll's means nothing to a runner, and is marked only if little else is. */
 const STROLL_MPS = 0.9;
 const PACE_STEPS_S = [1, 2, 5, 10, 15, 30];
@@ -25,7 +24,7 @@ const TIME_STEPS_S = [10, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 14_400, 
 const PACE_TICK_GAP = { first: 0.22, least: 0.17 };
 
 /** Multiples of 1, 2 or 5 times a power of ten. */
-export function roundValues(range: Range, most = MOST_TICKS): number[] {
+function roundValues(range: Range, most = MOST_TICKS): number[] {
     if (!(range.max > range.min)) return [range.min];
     const power = 10 ** Math.floor(Math.log10((range.max - range.min) / most));
     const steps = [1, 2, 5, 10, 20].map((times) => times * power);

@@ -20,7 +20,6 @@ export function stillTailDialog(
         answers: [
             {
                 label: t('corrections:trim.cut', times),
-                look: 'accent',
                 onPress: () => onAnswer(true),
             },
             { label: t('corrections:trim.keep', times), onPress: () => onAnswer(false) },

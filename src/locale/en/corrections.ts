@@ -34,7 +34,7 @@ export const corrections = {
         action: 'Leave out {{still}} with no movement',
         done: '{{still}} with no movement left out',
         title: 'End the run where you stopped?',
-        body: 'The pod sensed no movement in the last {{still}}. You can change your answer on the run’s summary.',
+        body: 'The pod reported no movement in the last {{still}}. If you were still running, keep it all. You can change this on the run’s summary.',
         cut: 'End at {{moved}}',
         keep: 'Keep all {{whole}}',
     },

@@ -19,6 +19,12 @@ export const home = {
         none: 'No heart rate monitor',
         away: 'Monitor not connected',
     },
+    backupPod: {
+        title: 'Is this the pod from your backup?',
+        body: 'The backup has a pod with a treadmill factor of {{factor}}. If it is the one paired here, it gets back its settings and its runs.',
+        yes: 'It’s the same pod',
+        no: 'It’s another pod',
+    },
     needPod: {
         title: 'Pair a pod first',
         body: 'Speed, distance and cadence come from the pod on your shoe. With no pod, Demo mode shows the app with made-up readings.',

@@ -12,6 +12,7 @@ export const workout = {
     podLost: "Pod not sending — check it's awake.",
     writeFault: {
         full: 'Storage is full. The run is kept; retrying.',
+        bug: 'An app error is stopping the recording.',
         other: 'Can’t write to storage. The run is kept; retrying.',
     },
     note: {

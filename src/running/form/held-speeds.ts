@@ -1,6 +1,6 @@
-import { median } from '../statistics';
+import { secondsOf, median } from '../statistics';
 import { FIGURE_RULES, perFigure, type FormFigure } from './form-figures';
-import { meanOverTime, meanSpeedOf, secondsOf, type SteadyForm, type Stretch } from './stretches';
+import { meanOverTime, meanSpeedOf, type SteadyForm, type Stretch } from './stretches';
 
 /** Intervals nearer than 0.35 km/h are one belt speed, as a pod tells it. */
 const SAME_SPEED_MPS = 0.35 / 3.6;

@@ -1,5 +1,5 @@
 import type { Interval } from '../intervals/types';
-import { meanOf, sum } from '../statistics';
+import { secondsOf, meanOf, sum } from '../statistics';
 import type { CorrectedRun, StrikeShares } from '../types';
 import { SECOND_MS } from '../units';
 import { strikeShares } from '../summary/averages';
@@ -65,10 +65,6 @@ function cut(seconds: readonly RunningSecond[], intervalMs: number): Stretch[] {
             footStrike: strikeShares(part),
         };
     });
-}
-
-export function secondsOf(parts: readonly { seconds: number }[]): number {
-    return sum(parts.map(({ seconds }) => seconds));
 }
 
 /** The mean over time of the values that are there, or null if none is. */

@@ -11,7 +11,8 @@ import {
     type VsUsual,
 } from './form-figures';
 import { ODD_SCATTERS, scatterWithin, withoutOdd } from './scatter';
-import { meanOverTime, meanSpeedOf, secondsOf, type SteadyForm } from './stretches';
+import { meanOverTime, meanSpeedOf, type SteadyForm } from './stretches';
+import { secondsOf } from '../statistics';
 
 /** One run's form at each speed that it held. */
 export type RunForm = readonly SteadyForm[];

@@ -5,7 +5,7 @@ import type { Pause, Sample } from '../types';
 import type { Movement } from './types';
 
 /** Anything briefer is a stumble or a ramp. Stepping onto the rails is plain sooner. */
-export const SHORTEST_INTERVAL_S = { moving: 8, standing: 5 };
+const SHORTEST_INTERVAL_S = { moving: 8, standing: 5 };
 /** A small change has to last for this long, since a pod wanders as far for a few seconds. */
 export const SMALL_CHANGE_HELD_S = 20;
 /** A small change is two thirds of half a km/h, so that a pod which under-reads still shows it. */

@@ -1,4 +1,4 @@
-import { ascending, median, sum } from '../statistics';
+import { secondsOf, ascending, median } from '../statistics';
 import type { Progress } from '../types';
 import { SECOND_MS } from '../units';
 import { LEAST_CHANGE_MPS, joinLevels, type Level } from './definitions';
@@ -17,7 +17,7 @@ const SPEED_GRAIN_MPS = 0.02;
 const LEAST_MOVING_S = 20;
 const MOST_UNMEASURED_SHARE = 0.5;
 
-export function levelOf({ fromMs, toMs, speedMps }: Interval): Level {
+function levelOf({ fromMs, toMs, speedMps }: Interval): Level {
     return { speedMps, seconds: (toMs - fromMs) / SECOND_MS };
 }
 
@@ -108,8 +108,4 @@ function longestRise(levels: readonly Level[]): Level[] {
 function rangeOf(levels: readonly Level[]) {
     const speeds = ascending(levels.map((level) => level.speedMps));
     return { slowestMps: speeds[0] ?? 0, fastestMps: speeds.at(-1) ?? 0 };
-}
-
-function secondsOf(levels: readonly Level[]): number {
-    return sum(levels.map((level) => level.seconds));
 }

@@ -2,10 +2,11 @@ import { averageSpeed, hasSpeed } from '../gait';
 import { MovementEnd } from '../movement-end';
 import { ascending, quantile } from '../statistics';
 import { deadMsOf, pausesOf } from '../timer-events';
-import { applyFactor, correctedDistance } from '../treadmill-factor';
+import { applyFactor, corrected } from '../treadmill-factor';
 import type { CorrectedRun, MatchBasis, PodProgress, PodSample, RunFacts } from '../types';
-import { SECOND_MS, metresAt } from '../units';
+import { metresAt } from '../units';
 import { matchedFactor } from './match';
+import { railsMsOf } from './rails';
 
 /** Nobody knows the belt's speed in a gap, but it is unlikely to pass this share of the run's. */
 const FAST_QUANTILE = 0.95;
@@ -34,7 +35,7 @@ export function correct(
         samples: kept.map((sample) => applyFactor(sample, factor)),
         end: {
             tMs: end.tMs,
-            distanceM: correctedDistance(end.podDistanceM, factor),
+            distanceM: corrected(end.podDistanceM, factor),
             unmeasuredMs: end.unmeasuredMs,
         },
         pauses: pausesOf(facts.events, end.tMs),
@@ -54,23 +55,14 @@ function matchBasis(facts: RunFacts, samples: readonly PodSample[], end: PodProg
     // A trimmed run's end is the runner's word that the belt had stopped by then.
     const events = facts.events.filter(({ activeMs }) => !facts.isTrimmed || activeMs < end.tMs);
     const unknownMs = end.unmeasuredMs + deadMsOf(events);
-    const corrected = (podM: number) => correctedDistance(podM, facts.podFactor);
+    // Unless the pod had died, and the runner was wrong to trim.
+    const cutSilenceMs = facts.podUnmeasuredMs - end.unmeasuredMs;
+    const { middleMs, endsMs } = railsMsOf(samples);
+    const atRunFactor = (podM: number) => corrected(podM, facts.podFactor);
     return {
-        measuredM: corrected(end.podDistanceM),
-        gapsM: corrected((facts.podPausedM ?? 0) + metresAt(gapSpeedMps, unknownMs)),
-        standingM: corrected(metresAt(gapSpeedMps, standingMidRunMs(samples))),
+        measuredM: atRunFactor(end.podDistanceM),
+        gapsM: atRunFactor((facts.podPausedM ?? 0) + metresAt(gapSpeedMps, unknownMs)),
+        standingM: atRunFactor(metresAt(gapSpeedMps, middleMs)),
+        endsM: atRunFactor(metresAt(gapSpeedMps, endsMs + cutSilenceMs)),
     };
-}
-
-/** Measured time with no distance, between the first movement and the last. */
-function standingMidRunMs(samples: readonly PodSample[]): number {
-    let [standingMs, sinceMovingMs, hasMoved] = [0, 0, false];
-    samples.forEach((sample, index) => {
-        const before = samples[index - 1] ?? { podDistanceM: 0, unmeasuredMs: 0 };
-        if (hasSpeed(sample.podSpeedMps ?? sample.podDistanceM - before.podDistanceM)) {
-            if (hasMoved) standingMs += sinceMovingMs;
-            [sinceMovingMs, hasMoved] = [0, true];
-        } else sinceMovingMs += SECOND_MS - (sample.unmeasuredMs - before.unmeasuredMs);
-    });
-    return standingMs;
 }

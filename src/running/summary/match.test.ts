@@ -88,3 +88,34 @@ test.each([
         factor ? { factor: expect.closeTo(factor, 4) } : { reason },
     );
 });
+
+describe('with a belt that ran on under a standing runner, a pod that was right is left alone', () => {
+    const standing = (first, last, atM) => belt(first, last, 0, atM);
+    test.each([
+        ['at the start', [...standing(0, 60, 0), ...belt(61, 1260, 3, 3)], 3780],
+        [
+            'briefly in the middle',
+            [...belt(0, 600), ...standing(601, 660, 1800), ...belt(661, 1260, 3, 1803)],
+            3780,
+        ],
+        ['at the end', [...belt(0, 1200), ...standing(1201, 1290, 3600)], 3870],
+    ])('%s', (_, events, consoleM) => {
+        const run = matched(events, consoleM);
+        expect(run.avgStrideCm).toBeCloseTo(105.88);
+        expect(run.offer).toEqual({ reason: 'standing' });
+    });
+});
+
+test('a long wait before Stop that the console plainly did not count still gives a factor', () => {
+    const run = matched([...STEADY, ...belt(501, 680, 0, 1500)], 1575);
+    expect(run.offer).toEqual({ factor: 1.05 });
+});
+
+test('a trimmed silence is a dead pod if the console says so, and otherwise a forgotten Stop', () => {
+    const events = [...STEADY, command('pause', 900_000)];
+    expect(matched(events, 2700, { isTrimmed: true })).toMatchObject({
+        avgSpeedMps: 3,
+        unmeasuredM: 1200,
+    });
+    expect(matched(events, 1575, { isTrimmed: true }).offer).toEqual({ factor: 1.05 });
+});

@@ -2,6 +2,7 @@ import { averageSpeed } from '../gait';
 import { meanOf } from '../statistics';
 import type { Progress, Sample } from '../types';
 import { averagesOf, type Averages } from './averages';
+import { ROUNDING_M } from '../units';
 
 export interface Split extends Averages {
     distanceM: number;
@@ -13,8 +14,6 @@ export interface Split extends Averages {
     isWhole: boolean;
 }
 
-/** Floating point must neither miss a whole km nor leave a sliver after it. */
-const ROUNDING_M = 1e-6;
 /** Distance stops at the last packet and time at Stop, which would skew the pace of less than this. */
 const SHORTEST_TIMED_M = 200;
 /** Splits must differ by this share for the slowest to get the shortest bar: an even run looks even. */

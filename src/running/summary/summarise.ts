@@ -7,12 +7,10 @@ import { zoneTimesOf } from '../zones';
 import { averagesOf, peakHrOf, strikeShares } from './averages';
 import { correct } from './correction';
 import { analysePace, type PaceAnalysis } from './pace-analysis';
+import { ROUNDING_M } from '../units';
 
 /** Raise this when `summarise` would give a stored run anything new. Old runs are then rebuilt. */
 export const CACHE_VERSION = 1;
-
-/** Less than this between two distances is floating point's doing. */
-const ROUNDING_M = 1e-6;
 
 /** All that a summary shows beyond the totals. It is stored, so opening a run reads no samples. */
 export type RunAnalysis = PaceAnalysis & FormAnalysis;

@@ -6,7 +6,7 @@ import { BackupReminder } from '@/components/backup-reminder';
 import { ReadFailure } from '@/components/explanation';
 import { DeleteRunDialog } from '@/components/overlays/delete-run-dialog';
 import { Page } from '@/components/page';
-import { NoRunsYet } from '@/components/run-card';
+import { NoRunsYet } from '@/components/no-runs-yet';
 import type { ListedRun } from '@/db/run-reads';
 import { useRunsInNoBackup } from '@/hooks/use-backup';
 import { useAllRuns } from '@/hooks/use-stored-runs';

@@ -4,9 +4,11 @@ import { DemoBadge } from '@/components/demo-badge';
 import { ReadFailure } from '@/components/explanation';
 import { Page } from '@/components/page';
 import { SectionTitle } from '@/components/primitives/panel';
-import { NoRunsYet, RunCard } from '@/components/run-card';
+import { RunCard } from '@/components/run-card';
+import { NoRunsYet } from '@/components/no-runs-yet';
 import { useRecentRuns, useWeeks } from '@/hooks/use-stored-runs';
 import { useRunState, useSetting } from '@/hooks/use-stores';
+import { BackupPodQuestion } from './components/backup-pod-question';
 import { RunInProgress } from './components/run-in-progress';
 import { SensorChips } from './components/sensor-chips';
 import { StartControl } from './components/start-control';
@@ -32,6 +34,7 @@ export function HomePage() {
                     {!isShort && overview}
                     <SensorChips />
                     {isIdle ? <StartControl /> : <RunInProgress />}
+                    {isIdle && <BackupPodQuestion />}
                     {isShort && overview}
                     <SectionTitle title={t('home:recent')} />
                 </>

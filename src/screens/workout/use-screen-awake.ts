@@ -1,10 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { useAppStatus } from '@/hooks/use-stores';
+import { logError } from '@/model/log-error';
 
 const TAG = 'workout';
 /** A browser may refuse, and the run goes on regardless. */
-const refused = () => undefined;
+const refused = (error: unknown) => logError('keeping the screen on', error);
 
 /** Asks again on each return to the app, since a browser lets go when its tab is hidden. */
 export function useScreenAwake(): void {

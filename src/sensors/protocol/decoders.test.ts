@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formSupport, parseVersion } from '@/model/device';
+import { formSupport, parseVersion } from '@/model/firmware-version';
 import { describeRecorded, hexBytes, recordedPackets } from '@test/recorded-packets';
 import {
     decodeBattery,

@@ -1,6 +1,9 @@
 import type { Cancel } from '@/model/clock';
 import type { BluetoothState, DeviceKind } from '@/model/device';
 
+/** A write or a notification holds this much less than the MTU. */
+export const ATT_HEADER_BYTES = 3;
+
 /** Both identifiers are lower-case, 128-bit UUIDs. */
 export interface Characteristic {
     service: string;

@@ -1,7 +1,6 @@
 import type { ZodType } from 'zod';
 import type { Cancel } from '@/model/clock';
 import { GATT } from '../protocol/identifiers';
-import type { Link } from '../radio/radio';
 import {
     FrameReader,
     encodeFrame,
@@ -12,11 +11,11 @@ import {
     type Frame,
 } from './smp-frames';
 import { UpdateError, failureOf, type UpdateGuard } from './update-guard';
+import { ATT_HEADER_BYTES, type Link } from '../radio/radio';
 
 export const REPLY_TIMEOUT_MS = 5000;
 export const TRIES_PER_REQUEST = 3;
 const WANTED_MTU = 247;
-const ATT_HEADER_BYTES = 3;
 
 /** Sends one request at a time over one link. */
 export class SmpClient {

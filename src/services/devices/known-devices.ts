@@ -12,6 +12,7 @@ import {
     type PodSettings,
     type RememberedPod,
 } from '@/model/device';
+import { Listeners } from '@/sensors/listeners';
 import type { Stores } from '@/stores';
 import { ownDevices, podSettingsOf } from '@/stores/device-store';
 
@@ -20,6 +21,9 @@ const differs = <Value extends object>(value: Value, changes: Partial<Value>) =>
 
 /** Every change to which devices are paired, and to what is remembered about a pod. */
 export class KnownDevices {
+    /** A pod that the runner says is an earlier one under another id. */
+    readonly moved = new Listeners<{ from: string; to: string }>();
+
     constructor(private readonly store: Stores['devices']) {}
 
     factorOf(podId: string): number {
@@ -49,10 +53,23 @@ export class KnownDevices {
                 feetChosen: here.feetChosen ?? feetChosen,
             };
             if (id === DEMO_IDS.pod || !differs(here, merged)) continue;
+            const isUnknown = !this.isKnown(id);
             this.changePod(id, merged);
+            if (isUnknown) this.markFromBackup(id, true);
             changed += 1;
         }
         return changed;
+    }
+
+    /** Each iPhone gives a pod an id of its own, so only the runner can say whether two are one. */
+    answerBackupPod(id: string, isPairedPod: boolean): void {
+        const state = this.store.getState();
+        const to = state.paired.pod?.id;
+        if (!isPairedPod || !to) return this.markFromBackup(id, false);
+        const { factor, feetChosen } = podSettingsOf(state, id);
+        this.amend('pod', { factor, feetChosen });
+        this.store.setState({ formerPods: state.formerPods.filter((pod) => pod.id !== id) });
+        this.moved.emit({ from: id, to });
     }
 
     /** Changes what is saved about a paired device. */
@@ -74,7 +91,9 @@ export class KnownDevices {
     /** The paired device has come back under a new address, and keeps all that is saved about it. */
     moveTo(kind: DeviceKind, id: string): void {
         const device = this.store.getState().paired[kind];
-        if (device) this.put(kind, { ...device, id });
+        if (!device) return;
+        this.put(kind, { ...device, id });
+        if (kind === 'pod') this.moved.emit({ from: device.id, to: id });
     }
 
     forget(kind: DeviceKind): void {
@@ -85,6 +104,18 @@ export class KnownDevices {
     useDemo(demo: PairedDevices | null): void {
         const own = ownDevices(this.store.getState());
         this.store.setState({ paired: demo ?? own, setAside: demo && own });
+    }
+
+    private isKnown(podId: string): boolean {
+        const state = this.store.getState();
+        return [ownDevices(state).pod, ...state.formerPods].some((pod) => pod?.id === podId);
+    }
+
+    private markFromBackup(id: string, isFromBackup: boolean): void {
+        const { formerPods } = this.store.getState();
+        this.store.setState({
+            formerPods: formerPods.map((pod) => (pod.id === id ? { ...pod, isFromBackup } : pod)),
+        });
     }
 
     private put(kind: DeviceKind, device: Device | null): void {

@@ -41,7 +41,10 @@ export interface DemoSetup {
 export class PairedSensors {
     readonly sources: Sources;
     /** What is remembered about each pod, paired or not. */
-    readonly pods: Pick<KnownDevices, 'factorOf' | 'setFactor' | 'list' | 'merge'>;
+    readonly pods: Pick<
+        KnownDevices,
+        'factorOf' | 'setFactor' | 'list' | 'merge' | 'answerBackupPod' | 'moved'
+    >;
     readonly arrived: Signal<DeviceKind>;
 
     private readonly known: KnownDevices;

@@ -1,4 +1,5 @@
-import { compareVersions, parseVersion, type Device } from '@/model/device';
+import { type Device } from '@/model/device';
+import { compareVersions, parseVersion } from '@/model/firmware-version';
 import { batteryObstacle, type UpdateFailure, type UpdateObstacle } from '@/model/firmware';
 import type { UpdateOffer } from '@/stores/firmware-store';
 import type { BundledImage } from './bundled-images';

@@ -41,6 +41,7 @@ export class FormHistory {
     constructor(
         private readonly database: RunDatabase,
         private readonly library: RunLibrary,
+        private readonly isRunUnderWay: () => boolean,
     ) {}
 
     /** For a run that is starting. It rebuilds no old run, which would hold up the tiles. */
@@ -48,11 +49,12 @@ export class FormHistory {
         return usualOf(await this.runsBefore(run), run, run.podFactor);
     }
 
-    /** A saved run against the runs before it. */
+    /** A saved run against the runs before it. Old ones are rebuilt first, unless a run is under way. */
     async compare(run: ComparedRun, points: FormPoints): Promise<RunVsUsual> {
         let earlier = await this.runsBefore(run);
         const stale = earlier.filter((one) => !one.points).map(({ id }) => id);
-        if (await this.library.rebuildStale(stale)) earlier = await this.runsBefore(run);
+        if (!this.isRunUnderWay() && (await this.library.rebuildStale(stale)))
+            earlier = await this.runsBefore(run);
         const usual = usualOf(earlier, run, points.factor);
         return { ...usual, vsUsual: compareWithUsual(points.speeds, usual.curves) };
     }

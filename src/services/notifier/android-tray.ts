@@ -58,7 +58,7 @@ export class AndroidTray implements Tray {
         });
     }
 
-    async post({ isPaused, title, body, labels }: NotifierState): Promise<void> {
+    async post({ isPaused, isWaiting, title, body, labels }: NotifierState): Promise<void> {
         const mode = await this.chooseMode();
         const action = isPaused ? 'resume' : 'pause';
         const modeBefore = this.mode;
@@ -79,7 +79,9 @@ export class AndroidTray implements Tray {
                     autoCancel: false,
                     localOnly: true,
                     pressAction: { id: 'default', launchActivity: 'default' },
-                    actions: [{ title: labels[action], pressAction: { id: action } }],
+                    actions: isWaiting
+                        ? []
+                        : [{ title: labels[action], pressAction: { id: action } }],
                 },
             });
         } catch (error) {

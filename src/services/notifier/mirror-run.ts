@@ -14,13 +14,15 @@ const BODY: MetricId[] = ['pace', 'heartRate'];
 function describe(run: RunState, view: LiveView, display: Display): NotifierState {
     const { t } = display;
     const isPaused = run.phase !== 'running';
+    const isWaiting = run.phase === 'saving' && run.writeFault !== null;
     const title = [
         run.header?.isDemo && fixedWord(t, 'common:demo'),
-        isPaused && fixedWord(t, 'workout:paused'),
+        isPaused && fixedWord(t, isWaiting ? 'corrections:inProgress.waiting' : 'workout:paused'),
         readMetrics(TITLE, view, display),
     ];
     return {
         isPaused,
+        isWaiting,
         title: title.filter(Boolean).join(' · '),
         body: readMetrics(BODY, view, display),
         labels: {

@@ -28,14 +28,14 @@ const tray: Tray = {
         }
     },
 
-    post: ({ isPaused, title, body }) =>
+    post: ({ isPaused, isWaiting, title, body }) =>
         Notifications.scheduleNotificationAsync({
             identifier: NOTIFICATION_ID,
             trigger: null,
             content: {
                 title,
                 body,
-                categoryIdentifier: isPaused ? 'resume' : 'pause',
+                ...(!isWaiting && { categoryIdentifier: isPaused ? 'resume' : 'pause' }),
                 interruptionLevel: 'passive',
                 sound: false,
             },

@@ -5,6 +5,8 @@ export type NotifierAction = 'pause' | 'resume';
 /** What the notification shows, already translated and formatted as on screen. */
 export interface NotifierState {
     isPaused: boolean;
+    /** The run has stopped and is waiting to be saved, so there is no button. */
+    isWaiting: boolean;
     /** Time and distance, such as "24:18 · 4.89 km". */
     title: string;
     /** Pace and heart rate, such as "4:52 /km · 152 bpm". */

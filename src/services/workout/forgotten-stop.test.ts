@@ -71,6 +71,14 @@ test('an interrupted run can be saved up to where its movement ended', async () 
     });
 });
 
+test('a resumed run still knows where its movement ended', async () => {
+    const phone = await afterRunning();
+    await phone.wait(600_000, 60_000);
+    await phone.relaunch();
+    phone.app.starter.resumeInterrupted();
+    expect(phone.run.view.stillTailMs).toBe(600_000);
+});
+
 describe('when the clock leaps and uptime does not', () => {
     test.each([
         ['it was set forward if the total grew by one second', HOUR_MS, 0, 110_000, 330],
@@ -88,6 +96,17 @@ describe('when the clock leaps and uptime does not', () => {
             unmeasuredMs: 0,
             endedAt: workout.startedAt + activeMs,
         });
+    });
+
+    test.each([
+        ['a rest that the phone slept through counts', 120_000, {}, 231_000],
+        ['an hour forward during a rest does not', HOUR_MS, STANDING, 111_000],
+    ])('%s', async (_, leapMs, after, activeMs) => {
+        const phone = await afterRunning();
+        await phone.stride(10, STANDING);
+        phone.clock.leap(leapMs);
+        await phone.stride(1, after);
+        expect(phone.run.view.activeMs).toBe(activeMs);
     });
 
     test('Pause before the next packet adds no hour', async () => {

@@ -130,6 +130,10 @@ test('on a full disk the run says so, goes on, and is saved whole once there is 
     await phone.app.session.save();
     await phone.wait(10_000);
     expect(phone.run).toMatchObject({ phase: 'saving', writeFault: 'full' });
+    expect(phone.notifier.showing).toMatchObject({
+        isWaiting: true,
+        title: 'Waiting to be saved · 5:00 · 0.90 km',
+    });
     phone.disk.setFull(false);
     await phone.wait(3000);
     expect(phone.run).toMatchObject({ phase: 'idle', writeFault: null, isSaved: true });
@@ -138,6 +142,23 @@ test('on a full disk the run says so, goes on, and is saved whole once there is 
         activeMs: 300_000,
         distanceM: 900,
     });
+});
+
+test('a bug at Stop is not retried, and the run is offered again at once', async () => {
+    const phone = await TestPhone.paired();
+    phone.start();
+    await phone.stride(40);
+    phone.disk.beforeStatement = (sql) => {
+        if (sql.startsWith('update')) throw new Error('NOT NULL constraint failed');
+    };
+    await phone.app.session.save();
+    await settle();
+    expect(phone.run).toMatchObject({
+        phase: 'idle',
+        writeFault: null,
+        interrupted: { distanceM: 120 },
+    });
+    expect(phone.app.errorLog.text()).toContain('constraint failed');
 });
 
 test('writes that fail at random, from the first one on, change nothing that is saved', async () => {

@@ -13,7 +13,7 @@ import {
     type RunPlace,
     type StoredRun,
 } from '@/db/run-reads';
-import { eraseRun, writeCache, writeEdits, writeFinished } from '@/db/run-writes';
+import { eraseRun, writeCache, writeEdits, writeFinished, writePodId } from '@/db/run-writes';
 import { latestWeeks, weeksSpan } from '@/model/calendar';
 import { logError } from '@/model/log-error';
 import { summarise, totalsOf } from '@/running/summary/summarise';
@@ -143,6 +143,11 @@ export class RunLibrary {
 
     rename(id: string, name: string): Promise<void> {
         return this.change((db) => writeEdits(db, id, { name }));
+    }
+
+    /** The runner has said that two ids are one pod, so its earlier runs go with it. */
+    movePod(from: string, to: string): Promise<void> {
+        return this.change((db) => writePodId(db, from, to));
     }
 
     remove(id: string): Promise<void> {

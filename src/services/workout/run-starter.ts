@@ -20,7 +20,15 @@ export interface RunStarterParts {
 
 /** Decides which run begins: a new one, or one that the app was killed in. */
 export class RunStarter {
-    constructor(private readonly parts: RunStarterParts) {}
+    constructor(private readonly parts: RunStarterParts) {
+        // A run that could be neither saved nor discarded is still there to ask about.
+        parts.stores.run.subscribe(({ phase, isSaved }, before) => {
+            if (phase !== 'idle' || before.phase !== 'saving' || isSaved) return;
+            this.findInterrupted().catch((error: unknown) =>
+                logError('finding an unsaved run', error),
+            );
+        });
+    }
 
     /** Opens the database and looks for an interrupted run. */
     async launch(): Promise<void> {
@@ -60,9 +68,9 @@ export class RunStarter {
     /** A run that was paused comes back paused. The demo pod is gone, so a Demo run cannot go on. */
     resumeInterrupted(): void {
         const { clock, stores, session } = this.parts;
-        const facts = stores.run.getState().interrupted?.facts;
-        if (!facts || facts.isDemo) return;
-        session.begin(withRestart(facts, clock.wallTime()));
+        const { interrupted } = stores.run.getState();
+        if (!interrupted || interrupted.facts.isDemo) return;
+        session.begin(withRestart(interrupted.facts, clock.wallTime()), interrupted.movedUntilMs);
         stores.run.setState({ interrupted: null });
     }
 
@@ -90,6 +98,7 @@ export class RunStarter {
         stores.run.setState({
             interrupted: {
                 facts,
+                movedUntilMs,
                 distanceM: end.distanceM,
                 stillTailMs: stillTailMs(end.tMs, movedUntilMs),
             },

@@ -45,9 +45,9 @@ export class WorkoutSession {
     }
 
     /** Carries on from these facts, which are a new run's or an interrupted one's. */
-    begin(facts: RunFacts): void {
+    begin(facts: RunFacts, movedUntilMs = 0): void {
         if (this.run || this.isEnding) return;
-        const live = new LiveRun(facts);
+        const live = new LiveRun({ ...facts, movedUntilMs });
         const journal = new RunJournal(facts, live.recorder, this.library, this.clock, (fault) =>
             this.showFault(fault),
         );
@@ -142,7 +142,7 @@ export class WorkoutSession {
             } catch (error) {
                 logError('ending a run', error);
                 const fault = faultOf(error);
-                // The run stays stored as an unfinished one, which the next launch offers again.
+                // The run stays stored as an unfinished one, which the runner is then offered again.
                 if (fault === 'bug') return this.becomeIdle(false);
                 this.showFault(fault);
                 this.clock.after(WRITE_RETRY_MS, () => void attempt());

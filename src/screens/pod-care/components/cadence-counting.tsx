@@ -3,10 +3,8 @@ import { AppText } from '@/components/primitives/app-text';
 import { ChoiceRows } from '@/components/primitives/choice-rows';
 import { SectionTitle } from '@/components/primitives/panel';
 import type { Device } from '@/model/device';
-import type { Feet } from '@/running/feet-detector';
 import { runtime } from '@/runtime';
-
-const FEET: Feet[] = ['one', 'both'];
+import { FEET } from '@/running/feet-detector';
 
 export function CadenceCounting({ pod }: { pod: Device }) {
     const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { Panel } from '@/components/primitives/panel';
 import { PillButton } from '@/components/primitives/pill-button';
 import { runtime } from '@/runtime';
 import { shareText } from '../share-text';
+import { logError } from '@/model/log-error';
 
 function report(): string {
     const { name, version } = Constants.expoConfig ?? {};
@@ -20,7 +21,10 @@ export function ErrorLogPanel() {
     const [unshared, setUnshared] = useState<string | null>(null);
     const share = () => {
         const text = report();
-        shareText(text).catch(() => setUnshared(text));
+        shareText(text).catch((error: unknown) => {
+            logError('sharing the error log', error);
+            setUnshared(text);
+        });
     };
     return (
         <Panel title={t('about:errorLog.title')}>

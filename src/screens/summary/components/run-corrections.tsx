@@ -20,7 +20,7 @@ export function RunCorrections({ workout }: { workout: Workout }) {
     const [asking, setAsking] = useState<'match' | 'trim' | null>(null);
     const close = () => setAsking(null);
     const { matchBasis: basis, isTrimmed } = workout;
-    const isMatched = workout.treadmillDistanceM !== null;
+    const isMatched = basis !== null && workout.treadmillDistanceM !== null;
     const distance = textWithUnit(METRICS.distance, basis?.measuredM ?? null, display);
     const tailMs =
         stillTailMs(workout.recordedMs, workout.movedUntilMs) ??
@@ -29,6 +29,7 @@ export function RunCorrections({ workout }: { workout: Workout }) {
         <View style={styles.buttons}>
             <PillButton
                 testID="match"
+                disabled={!basis}
                 size="small"
                 look="tinted"
                 icon={isMatched ? Check : Ruler}

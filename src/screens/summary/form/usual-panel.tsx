@@ -34,7 +34,7 @@ interface UsualPanelProps {
 /** The answer in one sentence, and then each of the run's averages against the usual. */
 export function UsualPanel({ workout, speeds, usual, isDemoOff }: UsualPanelProps) {
     const { t } = useDisplay();
-    const { averages, leavesOutWalking } = averagesOf(workout, speeds);
+    const { averages, leavesOutWalking } = shownAverages(workout, speeds);
     return (
         <Panel testID="usual" style={styles.panel}>
             {usual && <Answer usual={usual} speeds={speeds} isDemo={workout.isDemo} />}
@@ -61,7 +61,7 @@ export function UsualPanel({ workout, speeds, usual, isDemoOff }: UsualPanelProp
 }
 
 /** The run's own averages, unless walking has pulled its cadence and stride away from running's. */
-function averagesOf(workout: Workout, speeds: RunForm) {
+function shownAverages(workout: Workout, speeds: RunForm) {
     const running = perFigure((figure) => meanOverTime(speeds, (held) => held[figure]));
     const leavesOutWalking =
         (running.cadenceSpm ?? 0) - (workout.avgCadenceSpm ?? 0) > WALKING_SHOWS_SPM;

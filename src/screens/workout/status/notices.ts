@@ -11,5 +11,6 @@ export function runNotice({ phase, view, writeFault }: RunState): ParseKeys | nu
 
 /** It has a line of its own, so that it never hides the run's notice. */
 export function storageNotice({ writeFault }: RunState): ParseKeys | null {
-    return writeFault && `workout:writeFault.${writeFault === 'full' ? 'full' : 'other'}`;
+    if (writeFault === 'full' || writeFault === 'bug') return `workout:writeFault.${writeFault}`;
+    return writeFault && 'workout:writeFault.other';
 }

@@ -1,10 +1,14 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { Characteristic as Discovered, Device, Subscription } from 'react-native-ble-plx';
+import {
+    BleErrorCode,
+    type Characteristic as Discovered,
+    type Device,
+    type Subscription,
+} from 'react-native-ble-plx';
 import type { Cancel } from '@/model/clock';
+import { logError } from '@/model/log-error';
 import { Listeners } from '../../listeners';
-import type { Characteristic, Link } from '../radio';
-
-const ATT_HEADER_BYTES = 3;
+import { ATT_HEADER_BYTES, type Characteristic, type Link } from '../radio';
 
 /** One native monitor, and everyone who hears it. */
 interface Feed {
@@ -92,11 +96,17 @@ export class BleLink implements Link {
     /** Only a fresh monitor asks the device to notify again, which is what cures a silent one. */
     private restart(feed: Feed, { service, uuid }: Characteristic): void {
         this.stop(feed);
-        const monitor = this.device.monitorCharacteristicForService(service, uuid, (_, update) => {
-            // The library goes on delivering until the native side confirms a cancel.
-            if (feed.monitor !== monitor || !update) return;
-            feed.listeners.emit(toByteArray(update.value ?? ''));
-        });
+        const monitor = this.device.monitorCharacteristicForService(
+            service,
+            uuid,
+            (error, update) => {
+                // The library goes on delivering until the native side confirms a cancel.
+                if (feed.monitor !== monitor) return;
+                if (update) feed.listeners.emit(toByteArray(update.value ?? ''));
+                else if (error?.errorCode === BleErrorCode.CharacteristicNotifyChangeFailed)
+                    logError('subscribing to a sensor', error);
+            },
+        );
         feed.monitor = monitor;
     }
 
