@@ -28,7 +28,7 @@ export class HeartRateFilter {
         if (!isWithin(beat.bpm, PLAUSIBLE.hr)) return false;
         if (this.doubted && beat.tMs - this.doubted.tMs > FORGET_AFTER_MS) this.doubted = null;
         const highestBpm = maxHrSetting + ABOVE_MAX_BPM;
-        if (!this.followsOn(beat, highestBpm) && !this.hasHeld(beat, highestBpm)) return false;
+        if (!this.followsOn(beat, maxHrSetting) && !this.hasHeld(beat, highestBpm)) return false;
 
         const isRecent = ({ tMs }: Beat) =>
             isWithin(beat.tMs - tMs, { min: BURST_MS, max: LEAP.withinMs });
@@ -37,7 +37,8 @@ export class HeartRateFilter {
         return true;
     }
 
-    private followsOn(beat: Beat, highestBpm: number): boolean {
+    private followsOn(beat: Beat, maxHrSetting: number): boolean {
+        const highestBpm = maxHrSetting + ABOVE_MAX_BPM;
         const isNear = (earlier: Beat) => !isLeapApart(beat, earlier);
         const isTooHigh = beat.bpm > highestBpm;
         const last = this.believed.at(-1);
@@ -46,7 +47,7 @@ export class HeartRateFilter {
             if (isTooHigh && !(last && last.bpm > highestBpm)) return false;
             return last ? this.believed.every(isNear) : isLeapApart(beat, this.doubted);
         }
-        if (!last || beat.tMs - last.tMs > FORGET_AFTER_MS) return !isTooHigh;
+        if (!last || beat.tMs - last.tMs > FORGET_AFTER_MS) return beat.bpm <= maxHrSetting;
         const recent = this.believed.filter(({ tMs }) => beat.tMs - tMs <= LEAP.withinMs);
         if (recent.length > 0) return recent.every(isNear);
         if (isTooHigh) return isNear(last);

@@ -148,6 +148,28 @@ describe('distance and unmeasured time', () => {
             30,
             0,
         ],
+        [
+            'a backlog that takes 30 s to drain loses nothing',
+            [
+                ...withTotal(0, 10),
+                ...eachSecond(11, 130, (_, s) => motion(100_000 + (s - 10) * 250, 3, 500 + 3 * s)),
+                ...withTotal(131, 140),
+            ],
+            420,
+            0,
+        ],
+        [
+            'a pause and a dropout inside a coarse step lose nothing',
+            [
+                ...eachSecond(0, 400, (tMs, s) =>
+                    s > 205 && s < 230 ? [] : motion(tMs, 2.5, 100 * Math.floor(s / 40)),
+                ),
+                command('pause', 400_000),
+                ...eachSecond(401, 410, (tMs) => motion(tMs, 2.5, 1000)),
+            ],
+            1000,
+            0,
+        ],
         ['a gap of up to 10 s is credited whole', [motion(0), motion(10_000)], 30, 0],
         ['a longer one earns 5 s', [motion(0), motion(10_001)], 15, 5001],
         ['silence after standing is unmeasured', [motion(0, 0), motion(60_000)], 0, 55_000],
@@ -197,7 +219,7 @@ describe('distance and unmeasured time', () => {
         [
             'a total in steps of 100 m is followed, once it has shown that',
             eachSecond(0, 1000, (tMs, s) => motion(tMs, 2.6, 100 * Math.floor(s / 40))),
-            2504,
+            2506.6,
             0,
         ],
         [
@@ -244,6 +266,8 @@ describe('distance and unmeasured time', () => {
         const moved = (...events) => play([...withTotal(0, 10), ...events]).podPausedM;
         expect(moved(pausedFor60[0], motion(11_000, 3, 533))).toBe(3);
         expect(moved(...pausedFor60, ...withTotal(71, 72))).toBe(180);
+        // A pod that slept through the pause counted none of it.
+        expect(moved(...pausedFor60, ...withTotal(71, 72, 320))).toBe(180);
         expect(
             moved(pausedFor60[0], motion(11_000, 0, 530), pausedFor60[1], motion(71_000, 3, 533)),
         ).toBe(0);

@@ -23,6 +23,9 @@ const TOGETHER_MS = 200;
 /** For this long after a late packet, others can still belong to its gap. */
 const CATCH_UP_MS = 10_000;
 
+/** A total that grows this many times faster than the runner is delivering a backlog. */
+const BACKLOG_RATIO = 2;
+
 /** The time since the last packet. */
 interface Wait {
     elapsedMs: number;
@@ -109,14 +112,21 @@ export class DistanceMeter {
     take(reading: MotionReading, isPaused: boolean): void {
         if (reading.podSpeedMps === null && reading.podTotalM === null) return;
         this.shownM = this.progress.podDistanceM;
-        const latest = this.gapEndedBy(reading, isPaused);
+        const fromSpeedM = metresAt(this.speedMps ?? 0, this.wait.elapsedMs);
+        const latest = this.gapEndedBy(
+            reading,
+            this.total.take(reading.podTotalM, fromSpeedM),
+            isPaused,
+        );
         if (this.open && !continues(this.open, latest)) this.settle(this.open);
 
         const { open: before } = this;
         const gap = before ? joined(before.gap, latest) : latest;
-        const gapCase = classifyGap(gap, this.total.fairStretchM);
+        const gapCase = classifyGap(gap);
         const sinceLateMs =
-            latest.elapsedMs >= LATE_MS ? 0 : (before?.sinceLateMs ?? Infinity) + latest.elapsedMs;
+            latest.elapsedMs >= LATE_MS || isCatchingUp(gap, latest)
+                ? 0
+                : (before?.sinceLateMs ?? Infinity) + latest.elapsedMs;
         this.sinceLongWaitMs =
             latest.elapsedMs >= POD_FRESH_MS ? 0 : this.sinceLongWaitMs + latest.elapsedMs;
         this.open = {
@@ -128,10 +138,6 @@ export class DistanceMeter {
         };
         this.wait = { elapsedMs: 0, activeMs: 0, freshMs: 0 };
         this.speedMps = reading.podSpeedMps ?? this.speedMps;
-        this.total.take(
-            reading.podTotalM,
-            latest.hasSilence ? 0 : latest.fromSpeedM + latest.pausedFromSpeedM,
-        );
         if (gapCase === 'wrongTotal') this.total.distrust();
         this.isFromSpeed = this.speedMps !== null && !this.total.isBelieved;
 
@@ -141,7 +147,7 @@ export class DistanceMeter {
         else this.settle(this.open);
     }
 
-    private gapEndedBy(reading: MotionReading, isPaused: boolean): Gap {
+    private gapEndedBy(reading: MotionReading, increaseM: number | null, isPaused: boolean): Gap {
         const { elapsedMs, activeMs, freshMs } = this.wait;
         const speedBeforeMps = this.speedMps ?? 0;
         const speedAfterMps = reading.podSpeedMps ?? speedBeforeMps;
@@ -154,7 +160,7 @@ export class DistanceMeter {
             coveredMs,
             fromSpeedM: metresAt(speedBeforeMps, coveredMs),
             pausedFromSpeedM: metresAt(pausedMps, elapsedMs - activeMs),
-            increaseM: this.total.increaseTo(reading.podTotalM),
+            increaseM,
             speedBeforeMps,
             speedAfterMps,
             isStepping: hasSpeed(speedAfterMps) && reading.cadenceSpm !== 0,
@@ -176,15 +182,25 @@ export class DistanceMeter {
     }
 }
 
+const expectedM = (gap: Gap) => gap.fromSpeedM + gap.pausedFromSpeedM;
+
 /** Whether a packet adds to the gap before it: by coming in its burst, or with its late total. */
 function continues({ gap, gapCase, sinceLateMs }: OpenGap, latest: Gap): boolean {
     if (gapCase === 'undecided') return true;
     if (gap.increaseM === null || sinceLateMs + latest.elapsedMs > CATCH_UP_MS) return false;
     if (gapCase === 'brokenTotal' || latest.elapsedMs >= LATE_MS) return false;
-    const expectedM = latest.fromSpeedM + latest.pausedFromSpeedM;
     const increaseM = latest.increaseM ?? -1;
     return (
-        increaseM >= 0 && (latest.elapsedMs < TOGETHER_MS || !agreesWithSpeed(increaseM, expectedM))
+        increaseM >= 0 &&
+        (latest.elapsedMs < TOGETHER_MS || !agreesWithSpeed(increaseM, expectedM(latest)))
+    );
+}
+
+/** A backlog that drains slowly: the total is still behind after a silence, and is gaining. */
+function isCatchingUp(gap: Gap, latest: Gap): boolean {
+    const isBehind = (gap.increaseM ?? Infinity) < metresAt(gap.speedBeforeMps, gap.elapsedMs);
+    return (
+        gap.hasSilence && isBehind && (latest.increaseM ?? 0) > BACKLOG_RATIO * expectedM(latest)
     );
 }
 

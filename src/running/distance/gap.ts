@@ -9,9 +9,11 @@ const STRIDE_SLACK_M = 5;
 /** Past this much silence, the pod may have been anywhere. */
 const LONGEST_SILENCE_MS = 30 * 60_000;
 /** An increase under this share of the slower speed × the time is too small for a moving runner. */
-const WELL_SHORT = 0.8;
+const WELL_SHORT = 0.9;
 /** A total agrees with the pod's speed if neither gives more than this many times the other. */
 const WIDEST_RATIO = 2;
+/** The runner must go this far before a total can be called wrong, or right again. */
+export const FAIR_STRETCH_M = 30;
 /** A pod's speed can trail a sudden walk for seconds, so a total that moves gets longer to agree. */
 const FAIR_STRETCH_MS = { stuck: 10_000, moving: 20_000 };
 
@@ -58,8 +60,7 @@ export function agreesWithSpeed(increaseM: number, fromSpeedM: number): boolean 
     return increaseM * WIDEST_RATIO >= fromSpeedM && increaseM <= fromSpeedM * WIDEST_RATIO;
 }
 
-/** `fairStretchM` is how far the runner must go before a total can be called wrong. */
-export function classifyGap(gap: Gap, fairStretchM: number): GapCase {
+export function classifyGap(gap: Gap): GapCase {
     const { increaseM } = gap;
     if (increaseM === null) return 'noTotal';
     const mostM = metresAt(PLAUSIBLE.speedMps.max, gap.elapsedMs) + LEAP_SLACK_M;
@@ -68,7 +69,7 @@ export function classifyGap(gap: Gap, fairStretchM: number): GapCase {
     if (!gap.hasSilence && !gap.hasPause) {
         if (!gap.isStepping || agreesWithSpeed(increaseM, gap.fromSpeedM)) return 'counted';
         const fairMs = increaseM === 0 ? FAIR_STRETCH_MS.stuck : FAIR_STRETCH_MS.moving;
-        const isFair = gap.fromSpeedM >= fairStretchM && gap.activeMs >= fairMs;
+        const isFair = gap.fromSpeedM >= FAIR_STRETCH_M && gap.activeMs >= fairMs;
         return isFair ? 'wrongTotal' : 'undecided';
     }
     const leastM = WELL_SHORT * metresAt(slowerSpeed(gap), gap.activeMs) - STRIDE_SLACK_M;
@@ -104,10 +105,12 @@ export function creditFor(gapCase: GapCase, gap: Gap): Credit {
             const distanceM = Math.min(increaseM, metresAt(fasterMps, activeMs));
             // Standing at both ends says nothing of when a total that grew did so.
             const isUnknown = !hasSpeed(fasterMps) && increaseM > STRIDE_SLACK_M;
+            // A pod that was silent may have slept, while the belt moved on both sides of the pause.
+            const mayHaveSlept = gap.hasSilence && hasSpeed(slowerSpeed(gap));
             return {
                 distanceM,
                 measuredMs: isUnknown ? gap.coveredMs : activeMs,
-                pausedM: increaseM - distanceM,
+                pausedM: Math.max(increaseM - distanceM, mayHaveSlept ? gap.pausedFromSpeedM : 0),
             };
         }
         case 'counted':

@@ -1,4 +1,5 @@
 import { formRunner } from '@test/form-runner';
+import { eachSecond, form, motion, summaryOf } from '@test/run-events';
 import { intervalsOf } from '../intervals/find-intervals';
 import { analyseForm } from './form-analysis';
 
@@ -131,4 +132,11 @@ test('foot strike is kept by speed and over time, with a gap for a walk', () => 
     ];
     expect(analysis.formPoints.speeds.map(({ footStrike }) => footStrike)).toEqual([heel, fore]);
     expect([0, 15, 29].map((step) => analysis.strikeOverTime[step])).toEqual([heel, null, fore]);
+});
+
+test('a pod that sends only every six seconds still has its held speed', () => {
+    const events = eachSecond(0, 100, (_, packet) => [motion(packet * 6000), form(packet * 6000)]);
+    expect(summaryOf(events).analysis.formPoints.speeds).toMatchObject([
+        { speedMps: 3, gctMs: 250 },
+    ]);
 });

@@ -17,14 +17,19 @@ const CHANGE_SPREADS = 4;
 const CHANGE_SHARE: Range = { min: 0.04, max: 0.13 };
 /** The usual spread follows about this many seconds. A belt's is small, and a noisy pod's large. */
 const SPREAD_MEMORY_SECONDS = 60;
+/** A slow pod leaves up to this many seconds without a reading, and that is no dropout. */
+const SKIPPED_SECONDS = 5;
 
 /** Picks out the seconds of running that are not near a change of speed, a stop or a dropout. */
 export class SteadyRunning {
     private recent: RunningSecond[] = [];
+    private missingSeconds = 0;
     private usualSpread = CHANGE_SHARE.max / CHANGE_SPREADS / 2;
 
     /** Takes the next second. Gives the second that this one proves steady, if it does. */
     add(sample: Sample): RunningSecond | null {
+        this.missingSeconds = sample.speedMps === null ? this.missingSeconds + 1 : 0;
+        if (this.missingSeconds > 0 && this.missingSeconds <= SKIPPED_SECONDS) return null;
         if (!isRunningSecond(sample)) {
             this.restart();
             return null;
