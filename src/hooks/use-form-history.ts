@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { SavedRun } from '@/running/summary/summarise';
 import { runtime } from '@/runtime';
 import { useSetting } from './use-stores';
@@ -22,5 +23,6 @@ export function useTrendRuns() {
         queryKey: ['trend', today, withDemo],
         queryFn: () => formHistory.trendRuns(today, withDemo),
         placeholderData: keepPreviousData,
+        subscribed: useIsFocused(),
     });
 }

@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ListedRun } from '@/db/run-reads';
 import { runtime } from '@/runtime';
@@ -9,6 +10,8 @@ const RECENT_COUNT = 5;
 const PAGE_SIZE = 20;
 const { library } = runtime;
 
+// A list that lies under another screen is not subscribed, and reads afresh when it is uncovered.
+
 /** The weeks up to this one, oldest first. */
 export function useWeeks(count: number) {
     const today = useToday();
@@ -17,11 +20,16 @@ export function useWeeks(count: number) {
         queryKey: ['weeks', today, count, withDemo],
         queryFn: () => library.weeks(today, count, withDemo),
         placeholderData: keepPreviousData,
+        subscribed: useIsFocused(),
     });
 }
 
 export function useRecentRuns() {
-    return useQuery({ queryKey: ['recent'], queryFn: () => library.page(RECENT_COUNT, null) });
+    return useQuery({
+        queryKey: ['recent'],
+        queryFn: () => library.page(RECENT_COUNT, null),
+        subscribed: useIsFocused(),
+    });
 }
 
 export function useAllRuns() {
@@ -31,12 +39,20 @@ export function useAllRuns() {
         initialPageParam: null as ListedRun | null,
         getNextPageParam: (page) => page[PAGE_SIZE - 1],
         select: ({ pages }) => pages.flat(),
+        subscribed: useIsFocused(),
     });
+}
+
+const savedRunQuery = (id: string) => ({ queryKey: ['run', id], queryFn: () => library.peek(id) });
+
+/** Starts the read now, so that it is done by the time that the summary has opened. */
+export function prefetchSavedRun(id: string): void {
+    void runtime.queries.prefetchQuery(savedRunQuery(id));
 }
 
 /** Its totals come first. If its analysis has to be built, that starts once they are on screen. */
 export function useSavedRun(id: string) {
-    const run = useQuery({ queryKey: ['run', id], queryFn: () => library.peek(id) });
+    const run = useQuery(savedRunQuery(id));
     const { data, error, refetch, isPending } = run;
     const isStale = data?.analysis === null;
     const [triedId, setTriedId] = useState<string | null>(null);

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line } from 'react-native-svg';
-import { StyleSheet } from 'react-native-unistyles';
 import { useColors } from '@/hooks/use-colors';
 import { widthInEms } from '@/layout/text-fit';
 import { clampTo } from '@/running/limits';
@@ -141,6 +140,7 @@ function readingGesture({ width, xAxis }: Plot, onRead: (value: number | null) =
     return Gesture.Simultaneous(drag, rest);
 }
 
+// React Native's own sheet: in a browser, Unistyles would make a CSS class for each label's place.
 const styles = StyleSheet.create({
     frame: { flexDirection: 'row' },
     marks: { overflow: 'hidden' },

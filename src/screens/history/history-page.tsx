@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BackupReminder } from '@/components/backup-reminder';
@@ -18,6 +18,11 @@ import { WeekHeader } from './components/week-header';
 
 type Row = { key: string } & ({ run: ListedRun } | { week: Week; isWhole: boolean });
 
+/** A week's header and two runs: as much as shows under the cards. */
+const FIRST_ROWS = 3;
+/** In points. It is FlashList's default on a phone, and half of its default in a browser. */
+const DRAWN_AHEAD = 250;
+
 export function HistoryPage() {
     const { t } = useTranslation();
     const { data: runs, error, refetch, fetchNextPage, hasNextPage } = useAllRuns();
@@ -25,6 +30,9 @@ export function HistoryPage() {
     const isReminderKnown = !useRunsInNoBackup().isPending;
     const withDemo = useSetting((settings) => settings.demoMode);
     const [runToDelete, setRunToDelete] = useState<ListedRun | null>(null);
+    // The first rows are drawn by themselves, then the cards' contents, and then the other rows.
+    const [isFilled, setIsFilled] = useState(false);
+    const isWhole = useDeferredValue(isFilled);
     const closeDialog = () => setRunToDelete(null);
     return (
         <Page kind="tab" title={t('common:tabs.history')} hasOwnScroll>
@@ -33,12 +41,17 @@ export function HistoryPage() {
                 {runs?.length === 0 && <NoRunsYet />}
                 {!!runs?.length && isReminderKnown && (
                     <FlashList
-                        data={rowsOf(runs, withDemo, hasNextPage)}
+                        data={rowsOf(runs, withDemo, hasNextPage).slice(
+                            0,
+                            isWhole ? undefined : FIRST_ROWS,
+                        )}
+                        onLoad={() => requestAnimationFrame(() => setIsFilled(true))}
+                        drawDistance={DRAWN_AHEAD}
                         keyExtractor={({ key }) => key}
                         getItemType={(row) => ('run' in row ? 'run' : 'week')}
                         ListHeaderComponent={
                             <>
-                                <Overview latestRuns={runs} />
+                                <Overview latestRuns={runs} isFilled={isFilled} />
                                 <BackupReminder />
                             </>
                         }
@@ -51,7 +64,7 @@ export function HistoryPage() {
                         }
                         // A new run goes on top, where it must show and not push the list down.
                         maintainVisibleContentPosition={{ disabled: true }}
-                        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+                        onEndReached={() => isWhole && fetchNextPage({ cancelRefetch: false })}
                     />
                 )}
             </View>

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DarkStatusBar } from '@/components/dark-status-bar';
+import { prefetchSavedRun } from '@/hooks/use-stored-runs';
 import { useRunState } from '@/hooks/use-stores';
 import type { Orientation } from '@/layout/tile-layout';
 import { RunControls } from './components/run-controls';
@@ -21,8 +22,9 @@ export function WorkoutPage() {
     useFocusEffect(
         useCallback(() => {
             if (!isOver) return;
-            if (savedId) router.replace(`/runs/${savedId}`);
-            else router.dismissTo('/');
+            if (!savedId) return router.dismissTo('/');
+            prefetchSavedRun(savedId);
+            router.replace(`/runs/${savedId}`);
         }, [isOver, savedId]),
     );
     if (isOver) return null;

@@ -22,7 +22,7 @@ const LEAST_FOR_A_DOT = { activeMs: 55_000, avgSpeedMps: 1.7 };
  * The cards above the list. They are read after its first rows, so their room is kept from the
  * first frame and the rows never move.
  */
-export function Overview({ latestRuns }: { latestRuns: ListedRun[] }) {
+export function Overview({ latestRuns, isFilled }: { latestRuns: ListedRun[]; isFilled: boolean }) {
     const weeks = useWeeks(HISTORY_WEEKS);
     const trend = useTrendRuns();
     const { from } = weeksSpan(useToday(), HISTORY_WEEKS);
@@ -43,14 +43,16 @@ export function Overview({ latestRuns }: { latestRuns: ListedRun[] }) {
     return (
         <View style={styles.cards}>
             <Panel testID="weeks" style={[styles.card, { minHeight: heightOf(HEIGHTS.weeks) }]}>
-                {weeks.data && <WeekBars weeks={weeks.data} />}
+                {isFilled && weeks.data && <WeekBars weeks={weeks.data} />}
             </Panel>
             {hasTrend && (
                 <Panel
                     testID="trend"
                     style={[styles.card, styles.trend, { minHeight: heightOf(HEIGHTS.trend) }]}
                 >
-                    {trend.data && speeds && <Trend runs={trend.data} speeds={speeds} />}
+                    {isFilled && trend.data && speeds && (
+                        <Trend runs={trend.data} speeds={speeds} />
+                    )}
                 </Panel>
             )}
         </View>
