@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { pausesOf } from '@/running/timer-events';
 import { TestDisk } from '@test/test-disk';
 import { TestPhone } from '@test/test-phone';
 
@@ -77,5 +78,63 @@ describe('what 1.0.0 stored', () => {
         phone.send();
         await phone.stride(8);
         expect((await phone.finish()).workout).toMatchObject({ activeMs: 20_000, distanceM: 63 });
+    });
+});
+
+describe('what 1.1.0 stored', () => {
+    test('settings, layouts and every pod’s factor open whole', async () => {
+        const { stores, sensors } = (await launchOn('1.1.0')).app;
+        expect(stores.app.getState()).toMatchObject({ database: 'open', notice: null });
+        expect(stores.settings.getState()).toMatchObject({
+            units: 'mi',
+            language: 'th',
+            maxHr: 179,
+        });
+        expect(stores.layouts.getState().portrait).toHaveLength(2);
+        expect(sensors.pods.list()).toMatchObject([
+            { id: 'pod-1', factor: expect.closeTo(1.05) },
+            { id: 'spare-pod', factor: 0.97 },
+        ]);
+    });
+
+    test('a run keeps its pause, trim and match, and each can be taken back', async () => {
+        const { library, treadmill } = (await launchOn('1.1.0')).app;
+        const { workout } = await library.open('run-1');
+        expect(workout).toMatchObject({
+            name: 'วิ่งเย็น 🏃',
+            activeMs: 400_000,
+            distanceM: 1272.6,
+            podPausedM: 12,
+            avgGctMs: 250,
+        });
+        expect(pausesOf(workout.events, workout.activeMs)).toEqual([
+            { atMs: 200_000, durationMs: 30_000 },
+        ]);
+        expect(await treadmill.match('run-1', null)).toEqual({ kind: 'undoFactor', factor: 1 });
+        await library.trim('run-1', false);
+        expect((await library.open('run-1')).workout).toMatchObject({
+            activeMs: 710_000,
+            distanceM: 1200,
+        });
+    });
+
+    test('a run whose cache was never built opens, with its kill', async () => {
+        const { workout, analysis } = await (await launchOn('1.1.0')).app.library.open('run-2');
+        expect(workout).toMatchObject({
+            name: '',
+            activeMs: 35_000,
+            podDistanceM: 102,
+            avgHr: 150,
+        });
+        expect(pausesOf(workout.events, workout.activeMs)).toEqual([
+            { atMs: 20_000, durationMs: 60_000 },
+        ]);
+        expect(analysis.splits.km).toHaveLength(1);
+    });
+
+    test('a run that was killed while paused comes back paused', async () => {
+        const phone = await launchOn('1.1.0');
+        phone.app.starter.resumeInterrupted();
+        expect(phone.run).toMatchObject({ phase: 'paused', view: { activeMs: 12_000 } });
     });
 });
