@@ -4,6 +4,11 @@ import { storeHook } from './use-stores';
 
 export const useBackup = storeHook(runtime.stores.backup);
 
+export const runsInNoBackupQuery = {
+    queryKey: ['inNoBackup'],
+    queryFn: () => runtime.backups.runsInNoBackup(),
+};
+
 export function useRunsInNoBackup() {
-    return useQuery({ queryKey: ['inNoBackup'], queryFn: () => runtime.backups.runsInNoBackup() });
+    return useQuery(runsInNoBackupQuery);
 }

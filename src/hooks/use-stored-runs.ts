@@ -1,8 +1,14 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+    infiniteQueryOptions,
+    keepPreviousData,
+    useInfiniteQuery,
+    useQuery,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ListedRun } from '@/db/run-reads';
 import { runtime } from '@/runtime';
+import { runsInNoBackupQuery } from './use-backup';
 import { useSetting } from './use-stores';
 import { useToday } from './use-today';
 
@@ -32,15 +38,25 @@ export function useRecentRuns() {
     });
 }
 
+const allRunsQuery = infiniteQueryOptions({
+    queryKey: ['history'],
+    queryFn: ({ pageParam }) => library.page(PAGE_SIZE, pageParam),
+    initialPageParam: null as ListedRun | null,
+    getNextPageParam: (page) => page[PAGE_SIZE - 1],
+});
+
 export function useAllRuns() {
     return useInfiniteQuery({
-        queryKey: ['history'],
-        queryFn: ({ pageParam }) => library.page(PAGE_SIZE, pageParam),
-        initialPageParam: null as ListedRun | null,
-        getNextPageParam: (page) => page[PAGE_SIZE - 1],
+        ...allRunsQuery,
         select: ({ pages }) => pages.flat(),
         subscribed: useIsFocused(),
     });
+}
+
+/** Reads History's first rows ahead, so that its tab opens with them. */
+export function prefetchHistory(): void {
+    void runtime.queries.prefetchInfiniteQuery(allRunsQuery);
+    void runtime.queries.prefetchQuery(runsInNoBackupQuery);
 }
 
 const savedRunQuery = (id: string) => ({ queryKey: ['run', id], queryFn: () => library.peek(id) });
