@@ -17,7 +17,8 @@ export function RenameDialog({ workout, onClose }: { workout: Workout; onClose: 
         defaultValues: { name: runName(workout, t) },
     });
     const renaming = useMutation({
-        mutationFn: (name: string) => runtime.library.rename(workout.id, nameToStore(name, workout, t)),
+        mutationFn: (name: string) =>
+            runtime.library.rename(workout.id, nameToStore(name, workout, t)),
         onSuccess: onClose,
     });
     const submit = handleSubmit(({ name }) => renaming.mutate(name));
