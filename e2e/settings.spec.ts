@@ -6,6 +6,8 @@ const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 /** Types key by key, as a runner does, and presses Done. */
 async function enter(field, text) {
     await field.clear();
+    // A field selects its text a moment after it gains focus, which would drop a digit typed by then.
+    await field.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     await field.pressSequentially(text);
     await field.press('Enter');
     await expect(field).not.toBeFocused();

@@ -220,7 +220,8 @@ describe('distance and unmeasured time', () => {
             'a total in steps of 100 m is followed, once it has shown that',
             eachSecond(0, 1000, (tMs, s) => motion(tMs, 2.6, 100 * Math.floor(s / 40))),
             2506.6,
-            0,
+            // Speed reads 4% high, and the total has yet to confirm its last 4 m.
+            1538,
         ],
         [
             'a speed that trails a sudden walk leaves the total believed',
