@@ -100,6 +100,8 @@ test.describe('Back keeps typed text', () => {
         await app.record(40);
         await app.byId('rename').tap();
         await expect(page.getByRole('textbox')).toBeFocused();
+        // The field selects its text a moment after it gains focus.
+        await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
         await page.keyboard.type('Easy 5k');
         await page.keyboard.press('Escape');
         await app.button('Keep editing').tap();

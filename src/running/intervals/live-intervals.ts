@@ -39,6 +39,8 @@ interface OpenInterval {
 /** Walking, running and standing are named by the most of this many seconds. */
 const MOVEMENT_S = 5;
 const NOISE_EVERY_MS = 10_000;
+/** The search for the last rep is the costliest step, so it is made at a change and then this often. */
+const REP_SEARCH_EVERY_MS = 3000;
 /** Only this much is remembered, so that a second's work stays flat. */
 const KEPT = { intervalS: 150, noiseS: 300, stretches: 30 };
 
@@ -80,9 +82,11 @@ export class LiveIntervals {
         keep(this.speeds, sample.speedMps, KEPT.noiseS);
         keep(this.open.speeds, sample.speedMps, KEPT.intervalS);
         if (sample.tMs % NOISE_EVERY_MS === 0) this.noise = noiseOf(this.speeds);
+        const { from } = this.open;
         this.follow(sample.speedMps);
         this.nameMovement(movementOf(sample));
-        if (this.open.heldS < SMALL_CHANGE_HELD_S) this.findLastRep();
+        const isDue = this.open.from !== from || sample.tMs % REP_SEARCH_EVERY_MS === 0;
+        if (isDue && this.open.heldS < SMALL_CHANGE_HELD_S) this.findLastRep();
     }
 
     /** Call when the run carries on, with how long it was paused. */
